@@ -1,0 +1,142 @@
+import { filterFix, type FixFilterState, INITIAL_FIX_FILTER_STATE } from './fixFilter';
+import { calculateDistanceM, interpolateCoordinate } from './geodesy';
+import type { LocationFix, TrackBreak, TrackPoint } from './types';
+
+const POINT_SPACING_M = 5;
+/** A stationary phone's fixes stay within about 15 m of the truth, so two of them differ by up to twice that. */
+const MAX_DRIFT_M = 30;
+/** About 1 km/h. Slower movement is treated as drift until it exceeds `MAX_DRIFT_M`. */
+const MIN_WALKING_SPEED_M_PER_SEC = 0.3;
+const POSITION_TIME_CONSTANT_MS = 3000;
+/** Half of the 50 m over which slope is measured. */
+const ELEVATION_DISTANCE_CONSTANT_M = 25;
+
+export interface TrackSamplerState {
+  filter: FixFilterState;
+  /** The low-pass filtered position, which every accepted fix updates. */
+  position: LocationFix | null;
+  /** The point from which the next step is measured. */
+  anchor: TrackPoint | null;
+  /** A segment's first point is withheld until she moves, so that a wrong first fix is never stored. */
+  isAnchorStored: boolean;
+  /** The break between the stored track and a withheld `anchor`. */
+  pendingBreak: TrackBreak | null;
+  /** The last smoothed elevation, retained across fixes that have none. */
+  elevationM: number | null;
+}
+
+export interface TrackSamplerResult {
+  state: TrackSamplerState;
+  points: TrackPoint[];
+}
+
+export const INITIAL_TRACK_SAMPLER_STATE: TrackSamplerState = {
+  filter: INITIAL_FIX_FILTER_STATE,
+  position: null,
+  anchor: null,
+  isAnchorStored: false,
+  pendingBreak: null,
+  elevationM: null,
+};
+
+/** Returns a state that continues a stored track whose last point is `lastPoint`. */
+export function restoreTrackSampler(lastPoint: TrackPoint): TrackSamplerState {
+  const position = { lat: lastPoint.lat, lng: lastPoint.lng, ele: lastPoint.ele ?? null, t: lastPoint.t };
+  return {
+    filter: { lastFix: position, outliers: [] },
+    position,
+    anchor: lastPoint,
+    isAnchorStored: true,
+    pendingBreak: null,
+    elevationM: position.ele,
+  };
+}
+
+/** Ends the current segment, so that the next fix starts another one. */
+export function breakTrack(state: TrackSamplerState, reason: TrackBreak): TrackSamplerState {
+  return { ...INITIAL_TRACK_SAMPLER_STATE, pendingBreak: state.isAnchorStored ? reason : state.pendingBreak };
+}
+
+/** The weight of a new sample in an exponential moving average with irregular intervals. */
+function calculateSampleWeight(interval: number, decayConstant: number): number {
+  return 1 - Math.exp(-interval / decayConstant);
+}
+
+function blendElevation(previous: number | null, sample: number | null, weight: number): number | null {
+  return previous === null || sample === null ? sample : previous + (sample - previous) * weight;
+}
+
+function smoothPosition(previous: LocationFix, fix: LocationFix): LocationFix {
+  const weight = calculateSampleWeight(fix.t - previous.t, POSITION_TIME_CONSTANT_MS);
+  const ele = blendElevation(previous.ele, fix.ele, weight);
+  return { ...interpolateCoordinate(previous, fix, weight), ele, t: fix.t };
+}
+
+/** Grows from `POINT_SPACING_M` to `MAX_DRIFT_M` while she stays near the anchor. */
+function calculateRequiredStepM(elapsedMs: number): number {
+  const slowestWalkM = (MIN_WALKING_SPEED_M_PER_SEC * elapsedMs) / 1000;
+  return Math.min(Math.max(slowestWalkM, POINT_SPACING_M), MAX_DRIFT_M);
+}
+
+/** Rounds to about 10 cm, which halves the size of a stored track. */
+function createTrackPoint({ lat, lng, t }: LocationFix, ele: number | null): TrackPoint {
+  return {
+    lat: Number(lat.toFixed(6)),
+    lng: Number(lng.toFixed(6)),
+    ele: ele === null ? null : Number(ele.toFixed(1)),
+    t: Math.round(t),
+  };
+}
+
+function sampleAcceptedFix(state: TrackSamplerState, fix: LocationFix): TrackSamplerResult {
+  const { anchor, pendingBreak } = state;
+  if (!state.position || !anchor) {
+    const firstPoint = createTrackPoint(fix, fix.ele);
+    return { state: { ...state, position: fix, anchor: firstPoint, elevationM: fix.ele }, points: [] };
+  }
+
+  const position = smoothPosition(state.position, fix);
+  const stepM = calculateDistanceM(anchor, position);
+  if (stepM < calculateRequiredStepM(position.t - anchor.t)) {
+    return { state: { ...state, position }, points: [] };
+  }
+
+  const weight = calculateSampleWeight(stepM, ELEVATION_DISTANCE_CONSTANT_M);
+  const elevationM = blendElevation(state.elevationM, position.ele, weight);
+  const point = createTrackPoint(position, elevationM);
+  const segmentStart = pendingBreak ? { ...anchor, breakBefore: pendingBreak } : anchor;
+  return {
+    state: {
+      filter: state.filter,
+      position,
+      anchor: point,
+      isAnchorStored: true,
+      pendingBreak: null,
+      elevationM: elevationM ?? state.elevationM,
+    },
+    points: state.isAnchorStored ? [point] : [segmentStart, point],
+  };
+}
+
+/** Returns the track points that `fix` adds, in constant time. */
+export function sampleFix(previous: TrackSamplerState, fix: LocationFix): TrackSamplerResult {
+  const { state: filter, acceptedFixes, isAfterGap } = filterFix(previous.filter, fix);
+  let state = { ...(isAfterGap ? breakTrack(previous, 'gap') : previous), filter };
+  const points: TrackPoint[] = [];
+  for (const acceptedFix of acceptedFixes) {
+    const result = sampleAcceptedFix(state, acceptedFix);
+    state = result.state;
+    points.push(...result.points);
+  }
+  return { state, points };
+}
+
+/** Runs a whole recording through `sampleFix`. */
+export function buildTrack(fixes: readonly LocationFix[]): TrackPoint[] {
+  let state = INITIAL_TRACK_SAMPLER_STATE;
+  return fixes.flatMap((fix) => {
+    const result = sampleFix(state, fix);
+    state = result.state;
+    return result.points;
+  });
+}
