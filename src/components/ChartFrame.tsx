@@ -1,0 +1,35 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { colors } from '@/constants/colors';
+
+export const CHART_THEME = {
+  background: colors.transparent,
+  plotBackground: colors.transparent,
+  grid: colors.cardBorder,
+  axis: colors.inputBorder,
+  text: colors.body,
+  mutedText: colors.secondary,
+};
+
+interface ChartFrameProps {
+  label: string;
+  height: number;
+  renderChart: (width: number) => ReactNode;
+}
+
+/** Measures the width that a chart needs, and presents the chart to screen readers as one image. */
+export function ChartFrame({ label, height, renderChart }: ChartFrameProps) {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={{ height }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      <View aria-hidden>{width > 0 && renderChart(width)}</View>
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+
+import { BackButton } from './BackButton';
+import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
+import { Picture, type PictureSource } from './Picture';
+import { ScreenFooter } from './ScreenFooter';
+
+interface HeroScreenProps {
+  children: ReactNode;
+  image?: PictureSource;
+  /** Replaces `image` with custom content. */
+  hero?: ReactNode;
+  /** The picture's share of the window height. */
+  heightRatio?: number;
+  leading?: 'back' | 'close' | 'none';
+  onBack?: () => void;
+  action?: ReactNode;
+  footer?: ReactNode;
+  background?: 'screen' | 'card';
+  testID?: string;
+}
+
+export function HeroScreen({
+  children,
+  image,
+  hero,
+  heightRatio = 0.38,
+  leading = 'none',
+  onBack,
+  action,
+  footer,
+  background = 'card',
+  testID,
+}: HeroScreenProps) {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const backgroundColor = colors[background];
+  const paddingBottom = (footer ? 0 : insets.bottom) + spacing.lg;
+
+  return (
+    <KeyboardAvoidingContainer bottomInset={insets.bottom} style={{ backgroundColor }} testID={testID}>
+      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={{ height: height * heightRatio }}>
+          {hero ?? <Picture image={image} style={styles.picture} />}
+        </View>
+        <View style={[styles.panel, { backgroundColor, paddingBottom }]}>{children}</View>
+      </ScrollView>
+      {footer ? <ScreenFooter bottomInset={insets.bottom}>{footer}</ScreenFooter> : null}
+      <View style={[styles.leading, { top: insets.top + spacing.md }]}>
+        {leading !== 'none' && <BackButton kind={leading} onPress={onBack} floating />}
+      </View>
+      <View style={[styles.action, { top: insets.top + spacing.md }]}>{action}</View>
+    </KeyboardAvoidingContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  picture: { flex: 1 },
+  panel: {
+    flexGrow: 1,
+    gap: spacing.card,
+    marginTop: -radii.sheet,
+    paddingHorizontal: spacing.screen,
+    paddingTop: spacing.xl,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  leading: { position: 'absolute', left: spacing.screen },
+  action: { position: 'absolute', right: spacing.screen, flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,42 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { LucideIcon } from 'lucide-react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { colors } from '@/constants/colors';
+
+export type PictureSource = ImageProps['source'];
+
+interface PictureProps {
+  image: PictureSource;
+  /** Shows while `image` is missing, loading or failed. */
+  fallbackIcon?: LucideIcon;
+  /** Without a label the picture is decorative and hidden from screen readers. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Picture({ image, fallbackIcon: FallbackIcon, label, style }: PictureProps) {
+  return (
+    <View aria-hidden={!label} style={[styles.frame, style]}>
+      {FallbackIcon && <FallbackIcon size={22} color={colors.secondary} />}
+      {image ? (
+        <Image
+          source={image}
+          accessible={Boolean(label)}
+          accessibilityLabel={label}
+          contentFit="cover"
+          style={StyleSheet.absoluteFill}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colors.muted,
+  },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+
+interface ScreenTitleProps {
+  title: string;
+  eyebrow?: string;
+  action?: ReactNode;
+}
+
+export function ScreenTitle({ title, eyebrow, action }: ScreenTitleProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        {eyebrow ? <AppText variant="caption">{eyebrow}</AppText> : null}
+        <AppText variant="title" role="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1 },
+});

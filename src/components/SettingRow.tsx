@@ -1,0 +1,83 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, Switch, View } from 'react-native';
+
+import { colors, type Tone } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { OptionalTouchable } from './OptionalTouchable';
+
+interface SettingRowProps {
+  label: string;
+  icon?: LucideIcon;
+  tone?: Tone;
+  description?: string;
+  value?: string;
+  onPress?: () => void;
+  destructive?: boolean;
+  checked?: boolean;
+  /** Makes the row a switch. */
+  onCheckedChange?: (checked: boolean) => void;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function SettingRow({
+  label,
+  icon,
+  tone = 'neutral',
+  description,
+  value,
+  onPress,
+  destructive = false,
+  checked = false,
+  onCheckedChange,
+  disabled = false,
+  testID,
+}: SettingRowProps) {
+  return (
+    <OptionalTouchable onPress={disabled ? undefined : onPress} style={styles.row} testID={testID}>
+      {icon && <IconTile icon={icon} tone={destructive ? 'destructive' : tone} size={32} />}
+      <View style={styles.text}>
+        <View style={styles.labelRow}>
+          <AppText color={destructive ? 'destructive' : 'title'} style={styles.label}>
+            {label}
+          </AppText>
+          {value ? (
+            <AppText variant="small" style={styles.value}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
+        {description ? <AppText variant="caption">{description}</AppText> : null}
+      </View>
+      {onCheckedChange && (
+        <Switch
+          aria-label={label}
+          value={checked}
+          onValueChange={onCheckedChange}
+          disabled={disabled}
+          trackColor={{ false: colors.outline, true: colors.primary }}
+          thumbColor={colors.card}
+        />
+      )}
+      {onPress && !destructive && <ChevronRight size={18} color={colors.secondary} />}
+    </OptionalTouchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  text: { flex: 1 },
+  labelRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  label: { flexShrink: 1, fontWeight: '500' },
+  value: { flexShrink: 1 },
+});

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { type DimensionValue, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+
+import { colors } from '@/constants/colors';
+import { radii } from '@/constants/layout';
+
+interface SkeletonProps {
+  height: number;
+  width?: DimensionValue;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Skeleton({ height, width, radius = radii.card, style }: SkeletonProps) {
+  const opacity = useSharedValue(1);
+  useEffect(() => {
+    opacity.set(withRepeat(withTiming(0.55, { duration: 800 }), -1, true));
+  }, [opacity]);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View style={[styles.block, { height, width, borderRadius: radius }, style, animatedStyle]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { backgroundColor: colors.inputBorder },
+});

@@ -1,0 +1,67 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface StepperProps {
+  label: string;
+  valueText: string;
+  onDecrement: () => void;
+  onIncrement: () => void;
+  canDecrement?: boolean;
+  canIncrement?: boolean;
+}
+
+export function Stepper({
+  label,
+  valueText,
+  onDecrement,
+  onIncrement,
+  canDecrement = true,
+  canIncrement = true,
+}: StepperProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <AppText variant="bodyStrong">{label}</AppText>
+      <View style={styles.controls}>
+        <IconButton
+          icon={Minus}
+          label={t('common.decrease', { label })}
+          variant="outline"
+          size={40}
+          disabled={!canDecrement}
+          onPress={onDecrement}
+        />
+        <AppText variant="cardTitle" align="center" aria-live="polite" style={styles.value}>
+          {valueText}
+        </AppText>
+        <IconButton
+          icon={Plus}
+          label={t('common.increase', { label })}
+          variant="outline"
+          size={40}
+          disabled={!canIncrement}
+          onPress={onIncrement}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { minWidth: 64, fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface TextLinkProps {
+  label: string;
+  onPress: () => void;
+}
+
+export function TextLink({ label, onPress }: TextLinkProps) {
+  return (
+    <Touchable role="link" onPress={onPress} style={styles.link}>
+      <AppText variant="caption" style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: MIN_TOUCH_TARGET,
+    minWidth: MIN_TOUCH_TARGET,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+  label: { textDecorationLine: 'underline' },
+});
