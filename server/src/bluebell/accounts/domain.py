@@ -1,0 +1,4 @@
+from bluebell.accounts import profile_router
+from bluebell.domain import Domain
+
+domain = Domain(routers=[profile_router.router])

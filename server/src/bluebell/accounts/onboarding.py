@@ -1,0 +1,15 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from bluebell.plans.service import apply_profile
+from bluebell.profiles.schemas import ProfileInput
+from bluebell.profiles.service import save_profile
+
+
+async def save_profile_and_plan(
+    session: AsyncSession, user_id: UUID, profile_input: ProfileInput, now: datetime
+) -> None:
+    change = await save_profile(session, user_id, profile_input, now)
+    await apply_profile(session, change.profile, change.previous_preferences, now)

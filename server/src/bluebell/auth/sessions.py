@@ -1,0 +1,94 @@
+"""Session tokens: JWTs that name a `user_sessions` row, so that deleting the row revokes them."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from hashlib import sha256
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from bluebell.auth.models import DeletedAccount, Role, User, UserSession
+from bluebell.context import Context
+from bluebell.errors import UnauthorizedError
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+_users, _sessions = User.__table__, UserSession.__table__
+# Runs on every request, so it is built once and bypasses the ORM.
+_SELECT_SESSION_USER = (
+    select(_users.c.role, _users.c.suspended_at)
+    .join_from(_sessions, _users)
+    .where(_sessions.c.id == bindparam("session_id"), _users.c.deleted_at.is_(None))
+)
+
+
+@dataclass(frozen=True, slots=True)
+class AuthenticatedUser:
+    id: UUID
+    session_id: UUID
+    is_admin: bool
+    is_suspended: bool
+
+
+def hash_user_id(user_id: UUID) -> str:
+    return sha256(user_id.bytes).hexdigest()
+
+
+def _get_token_key(context: Context) -> jwt.Key:
+    return jwt.Key.from_secret(context.settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def _encode_token(context: Context, user_id: UUID, session_id: UUID, expires_at: datetime) -> str:
+    claims = {"sub": str(user_id), "sid": str(session_id), "exp": expires_at}
+    return jwt.encode(claims, _get_token_key(context))
+
+
+def create_session(session: AsyncSession, context: Context, user_id: UUID) -> str:
+    """Start a session for `user_id` and return its token."""
+    user_session = UserSession(id=uuid4(), user_id=user_id, expires_at=context.clock.now() + SESSION_LIFETIME)
+    session.add(user_session)
+    return _encode_token(context, user_id, user_session.id, user_session.expires_at)
+
+
+async def renew_session(session: AsyncSession, context: Context, user: AuthenticatedUser) -> str:
+    """Return a token with a later expiry. The previous one stays valid, in case the response is lost."""
+    expires_at = context.clock.now() + SESSION_LIFETIME
+    await session.execute(
+        update(UserSession).where(UserSession.id == user.session_id).values(expires_at=expires_at)
+    )
+    return _encode_token(context, user.id, user.session_id, expires_at)
+
+
+async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
+    await session.execute(delete(UserSession).where(UserSession.id == session_id))
+
+
+async def authenticate_token(session: AsyncSession, context: Context, token: str) -> AuthenticatedUser:
+    """Return the user of `token`, or raise `UnauthorizedError`."""
+    try:
+        claims = jwt.decode(
+            token,
+            _get_token_key(context),
+            # The expiry is compared below, with the injected clock.
+            options={"verify_exp": False, "require": ["sub", "sid", "exp"]},
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("session_invalid", "The session token is not valid") from error
+
+    user_id, session_id = UUID(claims["sub"]), UUID(claims["sid"])
+    if claims["exp"] > context.clock.now().timestamp():
+        row = (await session.execute(_SELECT_SESSION_USER, {"session_id": session_id})).first()
+        if row is not None:
+            return AuthenticatedUser(
+                user_id,
+                session_id,
+                is_admin=row.role == Role.ADMIN,
+                is_suspended=row.suspended_at is not None,
+            )
+
+    if await session.get(DeletedAccount, hash_user_id(user_id)):
+        raise UnauthorizedError("account_deleted", "The account has been deleted")
+    raise UnauthorizedError("session_invalid", "The session has expired or been revoked")

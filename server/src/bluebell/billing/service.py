@@ -1,0 +1,50 @@
+"""What a member may access."""
+
+from dataclasses import dataclass
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from bluebell.auth.sessions import AuthenticatedUser
+from bluebell.billing.models import MemberEntitlement, Package
+from bluebell.billing.schemas import Entitlement
+
+_entitlements = MemberEntitlement.__table__
+# Runs for every catalogue page, so it is built once and bypasses the ORM.
+_SELECT_ENTITLEMENT = select(_entitlements.c.premium_expires_at, _entitlements.c.owned_package_ids).where(
+    _entitlements.c.user_id == bindparam("user_id")
+)
+
+
+@dataclass(frozen=True)
+class VideoAccess:
+    has_premium: bool
+    owned_video_ids: frozenset[UUID]
+
+    def can_access_video(self, video_id: UUID, *, is_premium: bool) -> bool:
+        return not is_premium or self.has_premium or video_id in self.owned_video_ids
+
+
+async def get_entitlement(session: AsyncSession, user: AuthenticatedUser, now: datetime) -> Entitlement:
+    result = await session.execute(_SELECT_ENTITLEMENT, {"user_id": user.id})
+    expires_at, owned_package_ids = result.first() or (None, [])
+    return Entitlement(
+        premium_active=user.is_admin or (expires_at is not None and expires_at > now),
+        expires_at=None if user.is_admin else expires_at,
+        owned_package_ids=owned_package_ids,
+    )
+
+
+async def has_premium(session: AsyncSession, user: AuthenticatedUser, now: datetime) -> bool:
+    return (await get_entitlement(session, user, now)).premium_active
+
+
+async def get_video_access(session: AsyncSession, user: AuthenticatedUser, now: datetime) -> VideoAccess:
+    entitlement = await get_entitlement(session, user, now)
+    owned_video_ids: set[UUID] = set()
+    if entitlement.owned_package_ids:
+        statement = select(Package.video_ids).where(Package.id.in_(entitlement.owned_package_ids))
+        owned_video_ids.update(*await session.scalars(statement))
+    return VideoAccess(entitlement.premium_active, frozenset(owned_video_ids))

@@ -1,0 +1,3 @@
+from bluebell.domain import Domain
+
+domain = Domain()

@@ -1,0 +1,282 @@
+"""Create the schema."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_table(
+        "deleted_accounts",
+        sa.Column("user_id_hash", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("user_id_hash", name=op.f("pk_deleted_accounts")),
+    )
+    op.create_table(
+        "email_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("subject_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_email_codes")),
+    )
+    op.create_index(op.f("ix_email_codes_subject_hash"), "email_codes", ["subject_hash"], unique=False)
+    op.create_table(
+        "packages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("video_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_packages")),
+    )
+    op.create_table(
+        "rate_limit_hits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rate_limit_hits")),
+    )
+    op.create_index(op.f("ix_rate_limit_hits_key_hash"), "rate_limit_hits", ["key_hash"], unique=False)
+    op.create_table(
+        "sync_epochs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_epochs")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column(
+            "role", sa.Enum("member", "admin", name="role", native_enum=False, length=32), nullable=False
+        ),
+        sa.Column("display_name", sa.Text(), nullable=False),
+        sa.Column("avatar_media_id", sa.Uuid(), nullable=True),
+        sa.Column("has_profile", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("suspended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(email IS NULL) = (deleted_at IS NOT NULL)", name=op.f("ck_users_email_until_deleted")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("email", name=op.f("uq_users_email")),
+    )
+    op.create_index(
+        "ix_users_deleted_at",
+        "users",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_table(
+        "active_dates",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_active_dates_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "date", name=op.f("pk_active_dates")),
+    )
+    op.create_table(
+        "apple_tokens",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Text(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_apple_tokens_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_apple_tokens")),
+    )
+    op.create_table(
+        "entitlements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("premium_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("owned_package_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
+    )
+    op.create_table(
+        "identities",
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="provider", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_identities_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("provider", "subject", name=op.f("pk_identities")),
+    )
+    op.create_index(op.f("ix_identities_user_id"), "identities", ["user_id"], unique=False)
+    op.create_table(
+        "media",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "purpose",
+            sa.Enum(
+                "meal", "post", "share", "avatar", "recipe", name="mediapurpose", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("width", sa.Integer(), nullable=False),
+        sa.Column("height", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_media_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
+    )
+    op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
+    op.create_table(
+        "points_ledger",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("delta", sa.Integer(), nullable=False),
+        sa.Column("balance_after", sa.Integer(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "workout",
+                "walk",
+                "streak",
+                "purchase",
+                "redeem",
+                "refund",
+                name="ledgerreason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("balance_after >= 0", name=op.f("ck_points_ledger_balance_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_points_ledger_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_points_ledger")),
+        sa.UniqueConstraint(
+            "user_id", "idempotency_key", name=op.f("uq_points_ledger_user_id_idempotency_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_points_ledger_user_id_sequence_number"),
+        "points_ledger",
+        ["user_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
+        "profiles",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column(
+            "goal",
+            sa.Enum("fat_burn", "core", "full_body", "mobility", name="goal", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum("beginner", "intermediate", "advanced", name="level", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("height_cm", sa.Double(), nullable=False),
+        sa.Column("weight_kg", sa.Double(), nullable=False),
+        sa.Column("target_weight_kg", sa.Double(), nullable=False),
+        sa.Column("birth_year", sa.Integer(), nullable=False),
+        sa.Column("water_target_ml", sa.Integer(), nullable=False),
+        sa.Column("kcal_target", sa.Integer(), nullable=False),
+        sa.Column("kcal_override", sa.Integer(), nullable=True),
+        sa.Column(
+            "unit_system",
+            sa.Enum("metric", "imperial", name="unitsystem", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("low_impact", sa.Boolean(), nullable=False),
+        sa.Column("is_pregnant_or_breastfeeding", sa.Boolean(), nullable=False),
+        sa.Column("reminder_interval_min", sa.Integer(), nullable=False),
+        sa.Column("water_reminders_enabled", sa.Boolean(), nullable=False),
+        sa.Column("health_sync", sa.Boolean(), nullable=False),
+        sa.Column("accepted_guidelines", sa.Boolean(), nullable=False),
+        sa.Column("accepted_fasting_notice", sa.Boolean(), nullable=False),
+        sa.CheckConstraint("kcal_target >= 1200", name=op.f("ck_profiles_kcal_target_floor")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_profiles_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
+    )
+    op.create_table(
+        "sync_counters",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("record_type", sa.Text(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_sync_counters_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "record_type", name=op.f("pk_sync_counters")),
+    )
+    op.create_table(
+        "target_periods",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("effective_date", sa.Date(), nullable=False),
+        sa.Column("kcal_target", sa.Integer(), nullable=False),
+        sa.Column("water_target_ml", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_target_periods_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "effective_date", name=op.f("pk_target_periods")),
+    )
+    op.create_table(
+        "user_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_user_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
+    )
+    op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "water_logs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("ml", sa.Integer(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_water_logs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_water_logs")),
+    )
+    op.create_index(op.f("ix_water_logs_user_id_version"), "water_logs", ["user_id", "version"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_table("water_logs")
+    op.drop_table("user_sessions")
+    op.drop_table("target_periods")
+    op.drop_table("sync_counters")
+    op.drop_table("profiles")
+    op.drop_table("points_ledger")
+    op.drop_table("media")
+    op.drop_table("identities")
+    op.drop_table("entitlements")
+    op.drop_table("apple_tokens")
+    op.drop_table("active_dates")
+    op.drop_table("users")
+    op.drop_table("sync_epochs")
+    op.drop_table("rate_limit_hits")
+    op.drop_table("packages")
+    op.drop_table("email_codes")
+    op.drop_table("deleted_accounts")

@@ -1,0 +1,106 @@
+import datetime as dt
+from collections import Counter
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import func, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from bluebell.auth.service import get_user
+from bluebell.points import rules
+from bluebell.points.ledger import LockedLedger, get_balance, lock_ledger
+from bluebell.points.models import ActiveDate, LedgerEntry, LedgerReason
+from bluebell.points.rules import Activity, CompletedWorkout, FinishedWalk
+from bluebell.points.schemas import EarningRules, PointsSummary
+from bluebell.profiles.service import find_profile, get_local_date
+
+
+async def _get_active_dates(session: AsyncSession, user_id: UUID) -> set[dt.date]:
+    return set(await session.scalars(select(ActiveDate.date).where(ActiveDate.user_id == user_id)))
+
+
+def _get_idempotency_key(activity: CompletedWorkout | FinishedWalk) -> str:
+    if isinstance(activity, CompletedWorkout):
+        return f"workout:{activity.video_id}:{activity.date}"
+    return f"walk:{activity.walk_id}"
+
+
+async def _award_activity_points(
+    ledger: LockedLedger, activities: Sequence[CompletedWorkout | FinishedWalk]
+) -> None:
+    related_entries = await ledger.session.execute(
+        select(LedgerEntry.idempotency_key, LedgerEntry.date, LedgerEntry.delta).where(
+            LedgerEntry.user_id == ledger.user_id,
+            or_(
+                LedgerEntry.date.in_({activity.date for activity in activities}),
+                LedgerEntry.idempotency_key.in_({_get_idempotency_key(activity) for activity in activities}),
+            ),
+        )
+    )
+    awarded_keys = set()
+    points_by_date: Counter[dt.date | None] = Counter()
+    for key, date, delta in related_entries:
+        awarded_keys.add(key)
+        points_by_date[date] += delta
+
+    for activity in activities:
+        key = _get_idempotency_key(activity)
+        if key in awarded_keys:
+            continue
+        if isinstance(activity, CompletedWorkout):
+            points, reason, ref_id = rules.WORKOUT_POINTS, LedgerReason.WORKOUT, activity.video_id
+        else:
+            points, reason, ref_id = rules.WALK_POINTS, LedgerReason.WALK, activity.walk_id
+        delta = min(points, rules.MAX_ACTIVITY_POINTS_PER_DATE - points_by_date[activity.date])
+        points_by_date[activity.date] += ledger.add_entry(
+            delta, reason, key, ref_id=ref_id, date=activity.date
+        )
+        awarded_keys.add(key)
+
+
+async def _award_streak_bonuses(ledger: LockedLedger, dates: set[dt.date]) -> None:
+    """Record `dates` as active, and pay the bonuses that they add, whatever order dates arrive in."""
+    session, user_id = ledger.session, ledger.user_id
+    stored_dates = await _get_active_dates(session, user_id)
+    if dates <= stored_dates:
+        return
+    session.add_all(ActiveDate(user_id=user_id, date=date) for date in dates - stored_dates)
+
+    result = await session.execute(
+        select(func.count()).where(LedgerEntry.user_id == user_id, LedgerEntry.reason == LedgerReason.STREAK)
+    )
+    for bonus_index in range(result.scalar_one(), rules.count_streak_bonuses(stored_dates | dates)):
+        ledger.add_entry(rules.STREAK_POINTS, LedgerReason.STREAK, f"streak:{bonus_index}")
+
+
+async def award_activities(
+    session: AsyncSession, user_id: UUID, activities: Sequence[Activity], now: dt.datetime
+) -> None:
+    """Award the points and streak bonuses of `activities`. Ineligible or repeated ones earn nothing."""
+    if not activities:
+        return
+    user = await get_user(session, user_id)
+    eligible = [activity for activity in activities if rules.is_eligible(activity, user.created_at, now)]
+    if not eligible:
+        return
+
+    ledger = await lock_ledger(session, user_id, now)
+    await _award_activity_points(
+        ledger, [activity for activity in eligible if isinstance(activity, CompletedWorkout | FinishedWalk)]
+    )
+    await _award_streak_bonuses(ledger, {activity.date for activity in eligible})
+
+
+async def get_summary(session: AsyncSession, user_id: UUID, now: dt.datetime) -> PointsSummary:
+    profile = await find_profile(session, user_id)
+    today = get_local_date(profile, now) if profile else now.date()
+    active_dates = await _get_active_dates(session, user_id)
+    # The phone's date is ahead of the profile's when the member has travelled east.
+    if today + rules.ONE_DAY in active_dates:
+        today += rules.ONE_DAY
+    return PointsSummary(
+        balance=await get_balance(session, user_id),
+        streak_days=rules.count_current_streak_days(active_dates, today),
+        is_active_today=today in active_dates,
+        rules=EarningRules(),
+    )

@@ -1,0 +1,200 @@
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import Any
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from bluebell.auth.models import User
+from bluebell.auth.service import build_avatar_url
+from bluebell.database import acquire_lock
+from bluebell.errors import NotFoundError, create_field_error
+from bluebell.media.models import MediaPurpose
+from bluebell.media.service import delete_media, get_owned_media
+from bluebell.profiles import rules
+from bluebell.profiles.models import Goal, Level, Profile, TargetPeriod
+from bluebell.profiles.schemas import DatedTargets, MemberProfile, ProfileInput, Targets
+from bluebell.signing import UrlBuilder
+
+# The fields of `ProfileInput` that are stored on the user row, where the feed reads them.
+USER_FIELD_NAMES = {"display_name", "avatar_media_id"}
+PROFILE_FIELD_NAMES = ProfileInput.model_fields.keys() - USER_FIELD_NAMES
+
+
+@dataclass(frozen=True)
+class PlanPreferences:
+    """The profile fields that a plan is generated from."""
+
+    goal: Goal
+    level: Level
+    low_impact: bool
+
+
+@dataclass(frozen=True)
+class ProfileChange:
+    profile: Profile
+    # None when the profile has just been created.
+    previous_preferences: PlanPreferences | None
+
+
+def get_plan_preferences(profile: Profile) -> PlanPreferences:
+    return PlanPreferences(profile.goal, profile.level, profile.low_impact)
+
+
+def get_local_date(profile: Profile, instant: datetime) -> date:
+    return instant.astimezone(ZoneInfo(profile.time_zone)).date()
+
+
+async def find_profile(session: AsyncSession, user_id: UUID) -> Profile | None:
+    return await session.get(Profile, user_id)
+
+
+def _require_profile(profile: Profile | None) -> Profile:
+    if profile is None:
+        raise NotFoundError("profile_not_found", "The account has no profile until Onboarding is finished")
+    return profile
+
+
+async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
+    return _require_profile(await find_profile(session, user_id))
+
+
+async def _lock_and_find_profile(session: AsyncSession, user_id: UUID) -> Profile | None:
+    # An advisory lock, because there is no row to lock before the first save.
+    await acquire_lock(session, f"profile:{user_id}")
+    return await session.get(Profile, user_id, populate_existing=True)
+
+
+def _check_safety_rules(profile: Profile, current_year: int) -> None:
+    if current_year - profile.birth_year < rules.MIN_AGE:
+        raise create_field_error(
+            "under_age", "birthYear", f"must be {current_year - rules.MIN_AGE} or earlier"
+        )
+    if profile.target_weight_kg < rules.calculate_min_healthy_weight_kg(profile.height_cm):
+        minimum = rules.calculate_min_target_weight_kg(profile.height_cm)
+        raise create_field_error(
+            "target_weight_too_low", "targetWeightKg", f"must be at least {minimum} kg", minimum
+        )
+
+
+async def _store_targets(session: AsyncSession, profile: Profile, now: datetime) -> None:
+    """Recalculate the targets, and put them in force from today if they differ from the latest period's."""
+    today = get_local_date(profile, now)
+    profile.kcal_target = rules.calculate_kcal_target(profile, today.year)
+    session.add(profile)
+
+    is_owned = TargetPeriod.user_id == profile.user_id
+    latest = await session.scalar(
+        select(TargetPeriod).where(is_owned).order_by(TargetPeriod.effective_date.desc()).limit(1)
+    )
+    if latest and (latest.kcal_target, latest.water_target_ml) == (
+        profile.kcal_target,
+        profile.water_target_ml,
+    ):
+        return
+    # A period can start after today when the member has since moved to an earlier time zone.
+    await session.execute(delete(TargetPeriod).where(is_owned, TargetPeriod.effective_date >= today))
+    session.add(
+        TargetPeriod(
+            user_id=profile.user_id,
+            effective_date=today,
+            kcal_target=profile.kcal_target,
+            water_target_ml=profile.water_target_ml,
+        )
+    )
+
+
+async def _replace_avatar(session: AsyncSession, user: User, media_id: UUID | None) -> None:
+    if media_id == user.avatar_media_id:
+        return
+    if media_id is not None:
+        await get_owned_media(session, user.id, media_id, MediaPurpose.AVATAR)
+    if user.avatar_media_id is not None:
+        await delete_media(session, user.id, user.avatar_media_id)
+    user.avatar_media_id = media_id
+
+
+async def _apply_values(
+    session: AsyncSession, profile: Profile, values: dict[str, Any], now: datetime
+) -> None:
+    for name in values.keys() & PROFILE_FIELD_NAMES:
+        setattr(profile, name, values[name])
+    _check_safety_rules(profile, get_local_date(profile, now).year)
+    await _store_targets(session, profile, now)
+
+    user = await session.get_one(User, profile.user_id)
+    user.has_profile = True
+    user.display_name = values.get("display_name", user.display_name)
+    await _replace_avatar(session, user, values.get("avatar_media_id", user.avatar_media_id))
+
+
+async def save_profile(
+    session: AsyncSession, user_id: UUID, profile_input: ProfileInput, now: datetime
+) -> ProfileChange:
+    """Create or update the profile. An omitted field takes its default on creation and is kept afterwards."""
+    stored_profile = await _lock_and_find_profile(session, user_id)
+    previous_preferences = get_plan_preferences(stored_profile) if stored_profile else None
+    profile = stored_profile or Profile(user_id=user_id)
+    await _apply_values(
+        session, profile, profile_input.model_dump(exclude_unset=stored_profile is not None), now
+    )
+    return ProfileChange(profile, previous_preferences)
+
+
+async def update_profile(
+    session: AsyncSession, user_id: UUID, values: dict[str, Any], now: datetime
+) -> ProfileChange:
+    """Change the fields of `ProfileInput` that `values` names. The values must already be validated."""
+    profile = _require_profile(await _lock_and_find_profile(session, user_id))
+    previous_preferences = get_plan_preferences(profile)
+    await _apply_values(session, profile, values, now)
+    return ProfileChange(profile, previous_preferences)
+
+
+async def apply_weight(session: AsyncSession, user_id: UUID, weight_kg: float, now: datetime) -> None:
+    """Make `weight_kg` the current weight and recalculate the targets. It does nothing without a profile."""
+    profile = await _lock_and_find_profile(session, user_id)
+    if profile is not None:
+        profile.weight_kg = weight_kg
+        await _store_targets(session, profile, now)
+
+
+def _build_targets(source: Profile | TargetPeriod) -> Targets:
+    macros = rules.calculate_macro_targets(source.kcal_target)
+    return Targets(
+        kcal_target=source.kcal_target,
+        protein_target_g=macros.protein_g,
+        carb_target_g=macros.carb_g,
+        fat_target_g=macros.fat_g,
+        water_target_ml=source.water_target_ml,
+    )
+
+
+async def read_member_profile(
+    session: AsyncSession, user_id: UUID, now: datetime, urls: UrlBuilder
+) -> MemberProfile:
+    result = await session.execute(
+        select(Profile, User.display_name, User.avatar_media_id).join(User).where(Profile.user_id == user_id)
+    )
+    stored_profile, display_name, avatar_media_id = result.first() or (None, "", None)
+    profile = _require_profile(stored_profile)
+    periods = await session.scalars(
+        select(TargetPeriod).where(TargetPeriod.user_id == user_id).order_by(TargetPeriod.effective_date)
+    )
+    current_year = get_local_date(profile, now).year
+    stored_values = {name: getattr(profile, name) for name in PROFILE_FIELD_NAMES}
+    return MemberProfile(
+        **(stored_values | _build_targets(profile).model_dump()),
+        display_name=display_name,
+        avatar_media_id=avatar_media_id,
+        avatar_url=build_avatar_url(urls, avatar_media_id),
+        recommended_kcal_target=rules.calculate_recommended_kcal(profile, current_year),
+        min_kcal_target=rules.calculate_min_kcal_target(profile, current_year),
+        is_fasting_offered=rules.is_restriction_safe(profile),
+        target_history=[
+            DatedTargets(effective_date=period.effective_date, **_build_targets(period).model_dump())
+            for period in periods
+        ],
+    )
