@@ -14,6 +14,8 @@ def run_worker_threads(celery: Celery) -> Iterator[None]:
     """Run the worker and beat in this process, where they share the API's adjustable clock."""
     # The thread pool acknowledges lazily, so a prefetch limit would delay a burst of sign-in emails.
     celery.conf.update(worker_prefetch_multiplier=0, beat_scheduler="celery.beat:Scheduler")
+    # Pool threads look their tasks up in the default application.
+    celery.set_default()
     worker = celery.WorkController(
         pool_cls="threads", concurrency=2, without_heartbeat=True, without_mingle=True, without_gossip=True
     )
