@@ -108,8 +108,8 @@ class FoodIndex:
         following_stems = self._stems[bisect_left(self._stems, query_stem) :]
         completions = takewhile(lambda stem: stem.startswith(query_stem), following_stems)
         scores = {stem: EXACT_SCORE if stem == query_stem else PREFIX_SCORE for stem in completions}
-        # A known word is not a typo: "beer" must not also match "beef".
-        if query_stem in scores:
+        # A known word is not a typo ("beer" is not "beef"), nor is the start of one ("cof" is not "cod").
+        if query_stem in scores or (scores and len(query_stem) <= 3):
             return scores
         typos = process.extract(
             query_stem, self._stems, scorer=OSA.distance, score_cutoff=get_typo_limit(query_stem), limit=None
