@@ -41,6 +41,8 @@ class FoodDefinition(BaseModel):
     usda_source: Literal["fndds", "sr28"]
     usda_code: str
     usda_description: str
+    # The name of the food's CSV file, such as "vegetables".
+    source_file: str = ""
 
     @field_validator("aliases", mode="before")
     @classmethod
@@ -63,7 +65,7 @@ def load_foods(directory: Path = FOODS_DIRECTORY) -> dict[str, FoodDefinition]:
     for path in sorted(directory.glob("*.csv")):
         with path.open(encoding="utf-8", newline="") as file:
             for row in csv.DictReader(file):
-                food = FoodDefinition.model_validate(row)
+                food = FoodDefinition.model_validate({**row, "source_file": path.stem})
                 if food.slug in foods:
                     raise ValueError(f"slug must be unique, got {food.slug!r} again in {path.name}")
                 foods[food.slug] = food

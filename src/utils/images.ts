@@ -1,0 +1,34 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+const JPEG_QUALITY = 0.8;
+
+export interface LocalImage {
+  uri: string;
+  width: number;
+  height: number;
+}
+
+/** Opens the system photo picker, which needs no permission. Resolves to null when she cancels. */
+export async function pickImage(): Promise<LocalImage | null> {
+  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
+  return assets?.[0] ?? null;
+}
+
+/** Writes an upright JPEG of at most `maxSidePx` on its longer side, without metadata, to a temporary file. */
+export async function resizeImage(uri: string, maxSidePx: number): Promise<LocalImage> {
+  const context = ImageManipulator.manipulate(uri);
+  try {
+    // The decoded size is used because a picker or camera may report it before EXIF rotation, or as 0.
+    const { width, height } = await context.renderAsync();
+    if (Math.max(width, height) > maxSidePx) {
+      context.resize(width > height ? { width: maxSidePx } : { height: maxSidePx });
+    }
+    const image = await context.renderAsync();
+    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    image.release();
+    return result;
+  } finally {
+    context.release();
+  }
+}
