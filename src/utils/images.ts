@@ -18,17 +18,14 @@ export async function pickImage(): Promise<LocalImage | null> {
 /** Writes an upright JPEG of at most `maxSidePx` on its longer side, without metadata, to a temporary file. */
 export async function resizeImage(uri: string, maxSidePx: number): Promise<LocalImage> {
   const context = ImageManipulator.manipulate(uri);
-  try {
-    // The decoded size is used because a picker or camera may report it before EXIF rotation, or as 0.
-    const { width, height } = await context.renderAsync();
-    if (Math.max(width, height) > maxSidePx) {
-      context.resize(width > height ? { width: maxSidePx } : { height: maxSidePx });
-    }
-    const image = await context.renderAsync();
-    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    image.release();
-    return result;
-  } finally {
-    context.release();
+  // The decoded size is used because a picker may report the size before EXIF rotation, or as 0.
+  const original = await context.renderAsync();
+  if (Math.max(original.width, original.height) > maxSidePx) {
+    context.resize(original.width > original.height ? { width: maxSidePx } : { height: maxSidePx });
   }
+  const resized = await context.renderAsync();
+  const result = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Frees the native bitmaps now, instead of at the next garbage collection.
+  [context, original, resized].forEach((sharedObject) => sharedObject.release());
+  return result;
 }

@@ -86,7 +86,14 @@ async def test_deleted_entry_stays_deleted_after_older_push(member):
 
 @pytest.mark.parametrize(
     "overrides",
-    [{"name": "  "}, {"name": "a" * 201}, {"kcal": -1}, {"meal": "brunch"}, {"aiConfidence": 1.1}, {"fatG": None}],
+    [
+        {"name": "  "},
+        {"name": "a" * 201},
+        {"kcal": -1},
+        {"meal": "brunch"},
+        {"aiConfidence": 1.1},
+        {"fatG": None},
+    ],
 )
 async def test_invalid_entry_is_named_by_index(member, overrides):
     response = await push_records(member, build_entry(), build_entry(**overrides))

@@ -13,7 +13,9 @@ from bluebell.foods.search import FoodIndex
 HELD_OUT_QUERIES_PATH = Path(__file__).with_name("held_out_queries.csv")
 
 
-def evaluate_search(queries_path: Annotated[Path, typer.Argument(exists=True)] = HELD_OUT_QUERIES_PATH) -> None:
+def evaluate_search(
+    queries_path: Annotated[Path, typer.Argument(exists=True)] = HELD_OUT_QUERIES_PATH,
+) -> None:
     """Print each query whose `expected_slug` is not the first result, then top-1 and top-5 counts."""
     index = FoodIndex(load_foods().values())
     with queries_path.open(encoding="utf-8", newline="") as file:

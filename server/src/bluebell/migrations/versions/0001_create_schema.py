@@ -100,6 +100,66 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
     )
     op.create_table(
+        "food_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column(
+            "meal",
+            sa.Enum("breakfast", "lunch", "dinner", "snack", name="meal", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum("photo", "manual", "recipe", name="foodsource", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("ai_confidence", sa.Double(), nullable=True),
+        sa.Column("food_id", sa.Text(), nullable=True),
+        sa.Column(
+            "food_group",
+            sa.Enum(
+                "bakery",
+                "dairy_and_eggs",
+                "dishes",
+                "drinks",
+                "fruit_and_nuts",
+                "grains_and_pulses",
+                "meat_and_fish",
+                "snacks_and_sweets",
+                "store_cupboard",
+                "vegetables",
+                "other",
+                name="foodgroup",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("recipe_id", sa.Uuid(), nullable=True),
+        sa.Column("portion_label", sa.Text(), nullable=True),
+        sa.Column("portion_count", sa.Double(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("grams", sa.Integer(), nullable=True),
+        sa.Column("kcal", sa.Integer(), nullable=True),
+        sa.Column("protein_g", sa.Double(), nullable=True),
+        sa.Column("carb_g", sa.Double(), nullable=True),
+        sa.Column("fat_g", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_food_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_food_entries")),
+    )
+    op.create_index(op.f("ix_food_entries_media_id"), "food_entries", ["media_id"], unique=False)
+    op.create_index(
+        op.f("ix_food_entries_user_id_version"), "food_entries", ["user_id", "version"], unique=False
+    )
+    op.create_table(
         "identities",
         sa.Column(
             "provider",
@@ -132,6 +192,25 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
+    op.create_table(
+        "my_foods",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("grams", sa.Integer(), nullable=True),
+        sa.Column("kcal", sa.Integer(), nullable=True),
+        sa.Column("protein_g", sa.Double(), nullable=True),
+        sa.Column("carb_g", sa.Double(), nullable=True),
+        sa.Column("fat_g", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_my_foods_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_my_foods")),
+    )
+    op.create_index(op.f("ix_my_foods_user_id_version"), "my_foods", ["user_id", "version"], unique=False)
     op.create_table(
         "points_ledger",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -269,8 +348,10 @@ def downgrade() -> None:
     op.drop_table("sync_counters")
     op.drop_table("profiles")
     op.drop_table("points_ledger")
+    op.drop_table("my_foods")
     op.drop_table("media")
     op.drop_table("identities")
+    op.drop_table("food_entries")
     op.drop_table("entitlements")
     op.drop_table("apple_tokens")
     op.drop_table("active_dates")
