@@ -1,0 +1,7 @@
+import type { BackgroundScheduler } from '@/services/BackgroundScheduler';
+
+import type { DevContext } from '../DevContext';
+
+export function createBackgroundSchedulerStandIn(_context: DevContext): BackgroundScheduler {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Pedometer } from '@/services/Pedometer';
+
+import type { DevContext } from '../DevContext';
+
+export function createPedometerStandIn(_context: DevContext): Pedometer {
+  return {};
+}

@@ -1,0 +1,38 @@
+import { appendFile, mkdir } from 'node:fs/promises';
+
+import AxeBuilder from '@axe-core/playwright';
+import { expect } from '@playwright/test';
+
+import type { Preview } from './Preview';
+
+export const SCREENSHOT_DIRECTORY = 'artifacts/screenshots';
+export const CAPTURED_ROUTES_PATH = `${SCREENSHOT_DIRECTORY}/routes.txt`;
+
+const PHONES = [
+  { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
+  { width: 430, height: 932, insets: { top: 54, bottom: 34 } },
+];
+const LAYOUT_DELAY_MS = 400;
+const ACCESSIBILITY_RULES = [
+  'aria-command-name', 'aria-input-field-name', 'aria-progressbar-name', 'aria-toggle-field-name',
+  'button-name', 'color-contrast', 'image-alt', 'label', 'link-name', 'role-img-alt',
+];
+
+/** Saves the current screen at both phone sizes, and checks its labels and contrast. */
+export async function captureScreen({ page }: Preview, name: string): Promise<void> {
+  await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
+  const devtools = await page.context().newCDPSession(page);
+  for (const { width, height, insets } of PHONES) {
+    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize({ width, height });
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.waitForFunction(() => [...document.images].every((image) => image.complete || image.loading === 'lazy'));
+    await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}-${width}.png` });
+  }
+
+  const routeName = await page.evaluate(() => bluebellDev.navigationRef.getCurrentRoute()?.name);
+  await appendFile(CAPTURED_ROUTES_PATH, `${routeName}\n`);
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES).analyze();
+  const problems = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`));
+  expect.soft(problems, `accessibility of ${name}`).toEqual([]);
+}

@@ -1,0 +1,24 @@
+import type { ApiRequest } from './baseApi';
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/** The `infiniteQueryOptions` of every `{ items, nextCursor }` list. */
+export const cursorPaging = {
+  initialPageParam: null as string | null,
+  getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
+};
+
+/** Returns the `query` function of an infinite query over `url`. */
+export function createPageRequest(url: string) {
+  return ({ queryArg, pageParam }: { queryArg: object | void; pageParam: string | null }): ApiRequest => ({
+    url,
+    params: { ...queryArg, cursor: pageParam },
+  });
+}
+
+export function flattenPages<Item>(data: { pages: Page<Item>[] } | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

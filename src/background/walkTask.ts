@@ -1,0 +1,3 @@
+import type { Services } from '@/services/Services';
+
+export function registerWalkTask(_services: Services): void {}

@@ -1,0 +1,19 @@
+import { useBillingEffects } from '@/screens/Billing/hooks/useBillingEffects';
+import { useCommunityEffects } from '@/screens/Community/hooks/useCommunityEffects';
+import { useFoodEffects } from '@/screens/Food/hooks/useFoodEffects';
+import { useLibraryEffects } from '@/screens/Library/hooks/useLibraryEffects';
+import { useTrackerEffects } from '@/screens/Trackers/hooks/useTrackerEffects';
+import { useWalkEffects } from '@/screens/Walk/hooks/useWalkEffects';
+import { useTimeZoneSync } from '@/session/useTimeZoneSync';
+
+/** Runs each area's subscriptions for as long as an onboarded member is signed in. */
+export function MemberEffects(): null {
+  useTimeZoneSync();
+  useBillingEffects();
+  useCommunityEffects();
+  useFoodEffects();
+  useLibraryEffects();
+  useTrackerEffects();
+  useWalkEffects();
+  return null;
+}

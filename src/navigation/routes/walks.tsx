@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+export type WalksParamList = { LiveWalk: undefined };
+
+export const walksRoutes: ReactNode = null;
+

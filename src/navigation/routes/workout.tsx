@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+
+export type WorkoutParamList = { Workout: { videoId: string; planDayId?: string } };
+
+export const workoutRoutes: ReactNode = null;
+

@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function DownloadButton(_props: { videoId: string }): ReactNode {
+  return null;
+}

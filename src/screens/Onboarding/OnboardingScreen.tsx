@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function OnboardingScreen(_props: { onFinish: () => void }): ReactNode {
+  return null;
+}

@@ -1,0 +1,24 @@
+export interface DownloadOptions {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+}
+
+/**
+ * Files in document storage, addressed by relative path. Store paths, not URIs: the absolute
+ * location changes when iOS updates the app.
+ */
+export interface FileStorage {
+  readText(path: string): Promise<string | null>;
+  /** Replaces the file; an interrupted write never leaves partial text at `path`. */
+  writeText(path: string, text: string): Promise<void>;
+  /** Copies a temporary file, such as a camera capture, to `path`. */
+  importFile(sourceUri: string, path: string): Promise<void>;
+  /** Creates `path` only when the download is complete. */
+  download(url: string, path: string, options?: DownloadOptions): Promise<{ sizeBytes: number }>;
+  /** Returns a URI for an image, a video or a share sheet, or null when the file is missing. */
+  getUri(path: string): Promise<string | null>;
+  /** Removes a file or a directory. A missing `path` is not an error. */
+  remove(path: string): Promise<void>;
+  /** Returns the value that `FormData.append` needs to upload the file at `uri`. */
+  createFormPart(uri: string, fileName: string, contentType: string): Promise<Blob>;
+}

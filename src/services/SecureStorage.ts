@@ -1,0 +1,6 @@
+/** The keychain on iOS and the keystore on Android. */
+export interface SecureStorage {
+  read(key: string): Promise<string | null>;
+  write(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}

@@ -1,0 +1,5 @@
+import type { BackgroundScheduler } from '../BackgroundScheduler';
+
+export function createBackgroundScheduler(): BackgroundScheduler {
+  return {};
+}

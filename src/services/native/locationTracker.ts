@@ -1,0 +1,5 @@
+import type { LocationTracker } from '../LocationTracker';
+
+export function createLocationTracker(): LocationTracker {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapView } from '../MapView';
+
+export function createMapView(): MapView {
+  return () => null;
+}

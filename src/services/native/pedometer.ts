@@ -1,0 +1,5 @@
+import type { Pedometer } from '../Pedometer';
+
+export function createPedometer(): Pedometer {
+  return {};
+}

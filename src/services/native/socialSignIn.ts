@@ -1,0 +1,5 @@
+import type { SocialSignIn } from '../SocialSignIn';
+
+export function createSocialSignIn(): SocialSignIn {
+  return {};
+}

@@ -1,0 +1,30 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+
+import { baseApi, type ThunkExtra } from '@/api/baseApi';
+
+import { outboxSlice } from './outboxSlice';
+import { recordsSlice } from './recordsSlice';
+import { storedValuesSlice } from './storedValuesSlice';
+
+const reducer = combineReducers({
+  api: baseApi.reducer,
+  outbox: outboxSlice.reducer,
+  records: recordsSlice.reducer,
+  storedValues: storedValuesSlice.reducer,
+});
+
+/** Each session has its own store, so nothing cached for one member can reach another. */
+export function createStore(extraArgument: ThunkExtra) {
+  return configureStore({
+    reducer,
+    middleware: (getDefaultMiddleware) =>
+      // Both checks walk the whole state on every action, which is too slow for years of records.
+      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
+        baseApi.middleware,
+      ),
+  });
+}
+
+export type AppStore = ReturnType<typeof createStore>;
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = AppStore['dispatch'];

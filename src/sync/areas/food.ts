@@ -1,0 +1,3 @@
+import type { SyncArea } from '../SyncArea';
+
+export const foodArea: SyncArea = {};
