@@ -19,7 +19,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     permissions: ['camera'],
-    launchOptions: { executablePath, args: ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'] },
+    launchOptions: {
+      executablePath,
+      args: ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
+    },
   },
   projects: [
     {
@@ -28,6 +31,12 @@ export default defineConfig({
       testMatch: '*.spec.ts',
       testIgnore: process.env.MEAL_PHOTO_DIRECTORY ? [] : 'realAnalyser.spec.ts',
     },
-    { name: 'screenshots', testDir: './e2e/screenshots', testMatch: '*.ts', timeout: 600_000, use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testDir: './e2e/screenshots',
+      testMatch: '*.ts',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
+    },
   ],
 });

@@ -20,7 +20,9 @@ export class DevSettings {
   async load(): Promise<void> {
     const keys = await this.storage.listKeys(KEY_PREFIX);
     const values = await this.storage.read(keys);
-    this.values$.next(Object.fromEntries(keys.map((key, index) => [key.slice(KEY_PREFIX.length), values[index]])));
+    this.values$.next(
+      Object.fromEntries(keys.map((key, index) => [key.slice(KEY_PREFIX.length), values[index]])),
+    );
   }
 
   get<Value>({ key, defaultValue }: Pick<DevSetting<Value>, 'key' | 'defaultValue'>): Value {

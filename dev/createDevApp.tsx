@@ -34,7 +34,9 @@ export async function createDevApp(): Promise<ComponentType> {
     calls: [],
   };
 
-  const { createServices } = await (Platform.OS === 'web' ? import('./browserServices') : import('./phoneServices'));
+  const { createServices } = await (Platform.OS === 'web'
+    ? import('./browserServices')
+    : import('./phoneServices'));
   const services = createServices(apiUrl, context);
   registerBackgroundTasks(services);
 

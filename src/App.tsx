@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ModalQueueProvider } from '@/components/ModalQueueProvider';
 import { ToastProvider } from '@/components/ToastProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { ErrorBoundary } from '@/screens/Status/ErrorBoundary';
@@ -24,9 +25,11 @@ export function App({ services }: AppProps): ReactNode {
         <ServicesContext value={services}>
           <ErrorBoundary crashReporter={services.crashReporter}>
             <SessionProvider>
-              <ToastProvider>
-                <RootNavigator />
-              </ToastProvider>
+              <ModalQueueProvider>
+                <ToastProvider>
+                  <RootNavigator />
+                </ToastProvider>
+              </ModalQueueProvider>
             </SessionProvider>
           </ErrorBoundary>
         </ServicesContext>

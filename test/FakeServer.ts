@@ -23,7 +23,8 @@ export class FakeError {
 type Responder = (request: FakeRequest) => unknown;
 type VersionedRecord = { record: SyncRecord; version: number };
 
-const rankRecord = (record: SyncRecord) => `${record.updatedAt} ${record.isDeleted ? 1 : 0} ${JSON.stringify(record)}`;
+const rankRecord = (record: SyncRecord) =>
+  `${record.updatedAt} ${record.isDeleted ? 1 : 0} ${JSON.stringify(record)}`;
 
 /** An in-memory API: the sync routes, and whatever a test sets with `respond`. Other routes answer 404. */
 export class FakeServer {
@@ -61,7 +62,11 @@ export class FakeServer {
     const data = await (responder ? responder(request) : this.handleSync(request));
     const response = { data, status: 200, statusText: '', headers: {}, config };
     if (!(data instanceof FakeError)) return response;
-    const errorResponse = { ...response, status: data.status, data: { code: data.code, message: data.code, ...data.details } };
+    const errorResponse = {
+      ...response,
+      status: data.status,
+      data: { code: data.code, message: data.code, ...data.details },
+    };
     throw new AxiosError(data.code, AxiosError.ERR_BAD_RESPONSE, config, undefined, errorResponse);
   };
 
@@ -72,7 +77,9 @@ export class FakeServer {
     const table = this.getTable(token, typeName);
     if (method === 'PUT') return { records: this.upsert(table, (body as { records: SyncRecord[] }).records) };
 
-    const changes = [...table.values()].filter(({ version }) => version > Number(params.cursor ?? 0)).sort((a, b) => a.version - b.version);
+    const changes = [...table.values()]
+      .filter(({ version }) => version > Number(params.cursor ?? 0))
+      .sort((a, b) => a.version - b.version);
     const page = changes.slice(0, 100);
     return {
       items: page.map(({ record }) => record),
@@ -92,7 +99,12 @@ export class FakeServer {
 
   private getCursors(token: string) {
     const tables = [...this.tables].filter(([key, table]) => key.startsWith(`${token}/`) && table.size > 0);
-    return Object.fromEntries(tables.map(([key, table]) => [key.split('/')[1], String(Math.max(...[...table.values()].map(({ version }) => version)))]));
+    return Object.fromEntries(
+      tables.map(([key, table]) => [
+        key.split('/')[1],
+        String(Math.max(...[...table.values()].map(({ version }) => version))),
+      ]),
+    );
   }
 
   private getTable(token: string, typeName: string) {

@@ -80,7 +80,10 @@ export class TestPhone {
   private createServices(): Services {
     openPhones.add(this);
     const { calls, files, server, settings, storage } = this;
-    const clock = { now: () => this.now, getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone };
+    const clock = {
+      now: () => this.now,
+      getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+    };
     return {
       ...createStandIns({ calls, clock, settings, storage, http: axios.create({ adapter: server.adapter }) }),
       apiUrl: 'http://api.test',

@@ -1,10 +1,13 @@
 import type { FileStorage } from '@/services/FileStorage';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 
-export function createMemoryStorage(textByKey = new Map<string, string>()): KeyValueStorage & { textByKey: Map<string, string> } {
+export function createMemoryStorage(
+  textByKey = new Map<string, string>(),
+): KeyValueStorage & { textByKey: Map<string, string> } {
   return {
     textByKey,
-    read: async (keys) => keys.map((key) => (textByKey.has(key) ? JSON.parse(textByKey.get(key)!) : undefined)),
+    read: async (keys) =>
+      keys.map((key) => (textByKey.has(key) ? JSON.parse(textByKey.get(key)!) : undefined)),
     write: async (entries) => entries.forEach(([key, value]) => textByKey.set(key, JSON.stringify(value))),
     remove: async (keys) => keys.forEach((key) => textByKey.delete(key)),
     listKeys: async (prefix) => [...textByKey.keys()].filter((key) => key.startsWith(prefix)),
@@ -25,7 +28,8 @@ export function createMemoryFiles(): FileStorage & { textByPath: Map<string, str
     },
     getUri: async (path) => (textByPath.has(path) ? `file:///${path}` : null),
     async remove(path) {
-      for (const key of textByPath.keys()) if (key === path || key.startsWith(`${path}/`)) textByPath.delete(key);
+      for (const key of textByPath.keys())
+        if (key === path || key.startsWith(`${path}/`)) textByPath.delete(key);
     },
     createFormPart: async (uri) => new Blob([uri]),
   };

@@ -24,7 +24,10 @@ function SyncTriggers() {
  * Renders one screen or card for a signed-in member whose profile is loaded.
  * `navigationActions` collects its attempts to open other routes.
  */
-export async function renderScreen<Props>(Screen: ComponentType<Props>, { phone = new TestPhone(), params }: { phone?: TestPhone; params?: object } = {}) {
+export async function renderScreen<Props>(
+  Screen: ComponentType<Props>,
+  { phone = new TestPhone(), params }: { phone?: TestPhone; params?: object } = {},
+) {
   const member = phone.sessions.member ?? (await phone.signIn());
   await member.store.dispatch(api.endpoints.getProfile.initiate());
   const navigationActions: { type: string; payload?: object }[] = [];

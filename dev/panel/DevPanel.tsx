@@ -18,7 +18,11 @@ import { WalksSection } from './WalksSection';
 
 export type TestLogin = 'free' | 'premium' | 'coach';
 
-const LOGIN_LABELS: [TestLogin, string][] = [['free', 'Free member'], ['premium', 'Premium member'], ['coach', 'Coach']];
+const LOGIN_LABELS: [TestLogin, string][] = [
+  ['free', 'Free member'],
+  ['premium', 'Premium member'],
+  ['coach', 'Coach'],
+];
 
 interface DevPanelProps {
   context: DevContext;
@@ -31,16 +35,26 @@ export function DevPanel({ context, onSignIn }: DevPanelProps): ReactNode {
   const { settings, http } = context;
   return (
     <SafeAreaProvider style={styles.overlay}>
-      <Pressable role="button" aria-label="Dev panel" hitSlop={12} style={styles.handle} onPress={() => setIsOpen(true)}>
+      <Pressable
+        role="button"
+        aria-label="Dev panel"
+        hitSlop={12}
+        style={styles.handle}
+        onPress={() => setIsOpen(true)}
+      >
         <Wrench size={12} color={colors.card} />
       </Pressable>
-      <BottomSheet isVisible={isOpen} title="Dev panel" onClose={close}>
+      <BottomSheet visible={isOpen} title="Dev panel" onClose={close}>
         <PanelGroup title="Test login">
           {LOGIN_LABELS.map(([login, label]) => (
             <Chip key={login} label={label} onPress={() => void onSignIn(login).then(close)} />
           ))}
         </PanelGroup>
-        <SettingChips settings={settings} setting={clockOffsetSetting} onChange={(offsetMs) => void http.put('/dev/clock', { offsetMs })} />
+        <SettingChips
+          settings={settings}
+          setting={clockOffsetSetting}
+          onChange={(offsetMs) => void http.put('/dev/clock', { offsetMs })}
+        />
         <SettingChips settings={settings} setting={networkSetting} />
         <SettingChips settings={settings} setting={permissionSetting} />
         <BillingSection context={context} />
@@ -61,6 +75,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 2,
     borderTopRightRadius: 8,
     borderBottomRightRadius: 8,
-    backgroundColor: colors.textSecondary,
+    backgroundColor: colors.secondary,
   },
 });

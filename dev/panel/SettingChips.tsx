@@ -21,7 +21,12 @@ export function SettingChips<Value>({ settings, setting, onChange }: SettingChip
   return (
     <PanelGroup title={setting.title}>
       {setting.options.map(({ label, value }) => (
-        <Chip key={label} label={label} isSelected={value === settings.get(setting)} onPress={() => select(value)} />
+        <Chip
+          key={label}
+          label={label}
+          selected={value === settings.get(setting)}
+          onPress={() => select(value)}
+        />
       ))}
     </PanelGroup>
   );

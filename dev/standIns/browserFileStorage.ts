@@ -23,6 +23,7 @@ export const browserFileStorage: FileStorage = {
     const blob = await get<Blob>(path);
     return blob ? URL.createObjectURL(blob) : null;
   },
-  remove: async (path) => delMany((await keys<string>()).filter((key) => key === path || key.startsWith(`${path}/`))),
+  remove: async (path) =>
+    delMany((await keys<string>()).filter((key) => key === path || key.startsWith(`${path}/`))),
   createFormPart: async (uri, fileName, type) => new File([await fetchBlob(uri)], fileName, { type }),
 };

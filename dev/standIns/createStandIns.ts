@@ -32,7 +32,12 @@ export function createStandIns(context: DevContext): Omit<Services, 'apiUrl' | '
     },
     locationTracker: createLocationTrackerStandIn(context),
     MapView: createMapViewStandIn(context),
-    network: { isOnline$: settings.values$.pipe(map(() => settings.get(networkSetting)), distinctUntilChanged()) },
+    network: {
+      isOnline$: settings.values$.pipe(
+        map(() => settings.get(networkSetting)),
+        distinctUntilChanged(),
+      ),
+    },
     pedometer: createPedometerStandIn(context),
     push: createPushStandIn(context),
     secureStorage: {

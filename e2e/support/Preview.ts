@@ -14,7 +14,8 @@ export class Preview {
   constructor(readonly page: Page) {
     page.on('pageerror', (error) => this.consoleProblems.push(error.stack ?? error.message));
     page.on('console', (message) => {
-      const isProblem = ['error', 'warning'].includes(message.type()) && !FAILED_REQUEST_PATTERN.test(message.text());
+      const isProblem =
+        ['error', 'warning'].includes(message.type()) && !FAILED_REQUEST_PATTERN.test(message.text());
       if (isProblem) this.consoleProblems.push(message.text());
     });
   }
@@ -24,7 +25,10 @@ export class Preview {
     const devSettings = Object.entries({ apiUrl: process.env.E2E_API_URL, isPanelHidden: true, ...settings });
     const entries: [string, unknown][] = devSettings.map(([key, value]) => [`dev/${key}`, value]);
     if (account) {
-      entries.push(['standIn/secure/session', JSON.stringify({ userId: account.id, token: account.token, issuedAtMs: Date.now() })]);
+      entries.push([
+        'standIn/secure/session',
+        JSON.stringify({ userId: account.id, token: account.token, issuedAtMs: Date.now() }),
+      ]);
     }
     await this.page.addInitScript((initialEntries) => {
       if (location.protocol === 'about:' || localStorage.length > 0) return;
@@ -40,7 +44,10 @@ export class Preview {
   }
 
   async setDevSetting(key: string, value: unknown): Promise<void> {
-    await this.page.evaluate((setting) => bluebellDev.settings.set(setting.key, setting.value), { key, value });
+    await this.page.evaluate((setting) => bluebellDev.settings.set(setting.key, setting.value), {
+      key,
+      value,
+    });
   }
 
   /** Airplane mode also holds across `restart`, and blocks images, video and new sockets. */
@@ -54,7 +61,8 @@ export class Preview {
   /** Returns the arguments of the stand-in calls named `name` since the last launch. */
   listCalls<Argument>(name: string): Promise<Argument[]> {
     return this.page.evaluate(
-      (callName) => bluebellDev.calls.filter((call) => call.name === callName).map((call) => call.argument as Argument),
+      (callName) =>
+        bluebellDev.calls.filter((call) => call.name === callName).map((call) => call.argument as Argument),
       name,
     );
   }
@@ -64,12 +72,18 @@ export class Preview {
   }
 
   /** Opens a route directly, for set-up and screenshots. Journeys tap their way there. */
-  async navigate<Name extends keyof RootStackParamList>(name: Name, params?: RootStackParamList[Name]): Promise<void> {
-    await this.page.waitForFunction((routeName) => bluebellDev.navigationRef.getRootState()?.routeNames.includes(routeName), name as string);
-    await this.page.evaluate(
-      (payload) => bluebellDev.navigationRef.dispatch({ type: 'NAVIGATE', payload }),
-      { name: name as string, params: params as object | undefined },
+  async navigate<Name extends keyof RootStackParamList>(
+    name: Name,
+    params?: RootStackParamList[Name],
+  ): Promise<void> {
+    await this.page.waitForFunction(
+      (routeName) => bluebellDev.navigationRef.getRootState()?.routeNames.includes(routeName),
+      name as string,
     );
+    await this.page.evaluate((payload) => bluebellDev.navigationRef.dispatch({ type: 'NAVIGATE', payload }), {
+      name: name as string,
+      params: params as object | undefined,
+    });
   }
 
   async pressButton(name: string | RegExp): Promise<void> {

@@ -11,7 +11,11 @@ export interface Account {
 }
 
 export function createApi(token?: string): AxiosInstance {
-  return axios.create({ baseURL: process.env.E2E_API_URL, proxy: false, headers: token ? { Authorization: `Bearer ${token}` } : {} });
+  return axios.create({
+    baseURL: process.env.E2E_API_URL,
+    proxy: false,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+  });
 }
 
 export function createEmail(): string {
@@ -19,7 +23,10 @@ export function createEmail(): string {
 }
 
 /** Creates a new account, so that tests share no data. */
-export async function createAccount(kind: 'free' | 'premium' | 'coach' = 'free', { onboard = true } = {}): Promise<Account> {
+export async function createAccount(
+  kind: 'free' | 'premium' | 'coach' = 'free',
+  { onboard = true } = {},
+): Promise<Account> {
   const email = createEmail();
   const { data } = await createApi().post('/dev/login', { kind, email, onboard });
   return { id: data.user.id, email, token: data.token, api: createApi(data.token) };

@@ -14,8 +14,16 @@ const PHONES = [
 ];
 const LAYOUT_DELAY_MS = 400;
 const ACCESSIBILITY_RULES = [
-  'aria-command-name', 'aria-input-field-name', 'aria-progressbar-name', 'aria-toggle-field-name',
-  'button-name', 'color-contrast', 'image-alt', 'label', 'link-name', 'role-img-alt',
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-progressbar-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'image-alt',
+  'label',
+  'link-name',
+  'role-img-alt',
 ];
 
 /** Saves the current screen at both phone sizes, and checks its labels and contrast. */
@@ -26,13 +34,20 @@ export async function captureScreen({ page }: Preview, name: string): Promise<vo
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
-    await page.waitForFunction(() => [...document.images].every((image) => image.complete || image.loading === 'lazy'));
+    await page.waitForFunction(() =>
+      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+    );
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}-${width}.png` });
   }
 
   const routeName = await page.evaluate(() => bluebellDev.navigationRef.getCurrentRoute()?.name);
   await appendFile(CAPTURED_ROUTES_PATH, `${routeName}\n`);
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().withRules(ACCESSIBILITY_RULES).analyze();
-  const problems = violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`));
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withRules(ACCESSIBILITY_RULES)
+    .analyze();
+  const problems = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 300)}`),
+  );
   expect.soft(problems, `accessibility of ${name}`).toEqual([]);
 }

@@ -16,10 +16,14 @@ const POLL_INTERVAL_MS = 250;
 /** Exports the dev entry in development mode, so that React's warnings reach the console. */
 async function exportPreview(): Promise<void> {
   if (process.env.E2E_REUSE_PREVIEW) return;
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--dev', '--output-dir', PREVIEW_DIRECTORY], {
-    cwd: 'dev',
-    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-  });
+  await promisify(execFile)(
+    'npx',
+    ['expo', 'export', '--platform', 'web', '--dev', '--output-dir', PREVIEW_DIRECTORY],
+    {
+      cwd: 'dev',
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
 }
 
 async function waitUntilReady(apiProcess: ChildProcess, apiUrl: string): Promise<void> {

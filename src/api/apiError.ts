@@ -14,12 +14,19 @@ export interface ApiError {
 }
 
 export function isApiError(error: unknown): error is ApiError {
-  return typeof error === 'object' && error !== null && 'status' in error && 'code' in error && !isAxiosError(error);
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'status' in error &&
+    'code' in error &&
+    !isAxiosError(error)
+  );
 }
 
 export function toApiError(error: unknown): ApiError {
   if (isApiError(error)) return error;
-  if (!isAxiosError<Partial<ApiError>>(error)) return { status: null, code: 'unknown', message: String(error) };
+  if (!isAxiosError<Partial<ApiError>>(error))
+    return { status: null, code: 'unknown', message: String(error) };
   if (!error.response) {
     const isTimeout = error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT';
     return { status: null, code: isTimeout ? 'timeout' : 'offline', message: error.message };

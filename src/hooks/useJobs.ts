@@ -6,5 +6,8 @@ import type { JobType } from '@/sync/JobType';
 
 /** Returns the queued and the rejected jobs of `type`, oldest first. */
 export function useJobs<Payload>(type: JobType<Payload>): Job<Payload>[] {
-  return useAppSelector((state) => state.outbox.jobs.filter((job) => job.kind === type.kind), shallowEqual) as Job<Payload>[];
+  return useAppSelector(
+    (state) => state.outbox.jobs.filter((job) => job.kind === type.kind),
+    shallowEqual,
+  ) as Job<Payload>[];
 }

@@ -46,6 +46,8 @@ export function useRecords<Content extends SyncRecord, FileField extends string>
 /** Returns whether the record with `id` still waits to be sent. */
 export function useIsRecordPending(type: AnyRecordType, id: string): boolean {
   return useAppSelector((state) =>
-    selectUnsyncedRecords(state, type.name).some(({ record, status }) => record.id === id && status === 'pending'),
+    selectUnsyncedRecords(state, type.name).some(
+      ({ record, status }) => record.id === id && status === 'pending',
+    ),
   );
 }

@@ -13,7 +13,9 @@ export function useRefresh(...refetches: (() => unknown)[]): Refresh {
   const [isRefreshing, setIsRefreshing] = useState(false);
   const refresh = (): void => {
     setIsRefreshing(true);
-    void Promise.all([outbox.flush(), ...refetches.map((refetch) => refetch())]).finally(() => setIsRefreshing(false));
+    void Promise.all([outbox.flush(), ...refetches.map((refetch) => refetch())]).finally(() =>
+      setIsRefreshing(false),
+    );
   };
   return { isRefreshing, refresh };
 }

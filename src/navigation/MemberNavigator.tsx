@@ -22,7 +22,9 @@ import { Stack } from './Stack';
 
 export function MemberNavigator(): ReactNode {
   useSyncTriggers();
-  const { isAdmin } = useGetMeQuery(undefined, { selectFromResult: ({ data }) => ({ isAdmin: data?.role === 'admin' }) });
+  const { isAdmin } = useGetMeQuery(undefined, {
+    selectFromResult: ({ data }) => ({ isAdmin: data?.role === 'admin' }),
+  });
   const { hasProfile, isProfileMissing } = useGetProfileQuery(undefined, {
     selectFromResult: ({ data, error }) => ({
       hasProfile: data !== undefined,

@@ -10,7 +10,10 @@ import { legalRoutes, signedOutRoutes } from './routes/account';
 import { Stack } from './Stack';
 import type { RootStackParamList } from './types';
 
-const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.screen, primary: colors.primary } };
+const theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.screen, primary: colors.primary },
+};
 
 const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['bluebell://'],
@@ -28,7 +31,12 @@ const linking: LinkingOptions<RootStackParamList> = {
 export function RootNavigator(): ReactNode {
   const isSignedIn = use(MemberContext) !== null;
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} linking={linking} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
       {isSignedIn ? (
         <MemberNavigator />
       ) : (

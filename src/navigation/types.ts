@@ -27,7 +27,19 @@ export type RootStackParamList = {
   Launch: undefined;
   Onboarding: undefined;
   SyncIssues: undefined;
-} & AccountParamList & AdminParamList & BillingParamList & CommunityParamList & FoodParamList & LibraryParamList & RecipesParamList & TrackersParamList & WalksParamList & WorkoutParamList;
+} & AccountParamList &
+  AdminParamList &
+  BillingParamList &
+  CommunityParamList &
+  FoodParamList &
+  LibraryParamList &
+  RecipesParamList &
+  TrackersParamList &
+  WalksParamList &
+  WorkoutParamList;
 
-export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<RootStackParamList, Name>;
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -43,7 +43,11 @@ export class Member {
   ) {
     this.storage = scopeKeyValueStorage(services.storage, userId);
     this.files = scopeFileStorage(services.files, userId);
-    this.http = createHttpClient(services, { getToken: () => this.token, signal: this.abortController.signal, onUnauthorized });
+    this.http = createHttpClient(services, {
+      getToken: () => this.token,
+      signal: this.abortController.signal,
+      onUnauthorized,
+    });
     this.store = createStore({ http: this.http });
     this.values = new StoredValues(this.storage, this.store);
     this.queryCache = new QueryCache(this.storage, this.store);
@@ -55,7 +59,12 @@ export class Member {
 
   /** Reads what the first screen needs from disk. Sends no request. */
   async open(): Promise<void> {
-    await Promise.all([this.values.load(), this.queryCache.load(), this.jobs.load(), this.partitions.loadUnsynced()]);
+    await Promise.all([
+      this.values.load(),
+      this.queryCache.load(),
+      this.jobs.load(),
+      this.partitions.loadUnsynced(),
+    ]);
     this.subscriptions.add(
       new Observable<void>((subscriber) => this.store.subscribe(() => subscriber.next()))
         .pipe(

@@ -58,7 +58,9 @@ export class SessionManager {
   async signOut(): Promise<void> {
     const { member } = this;
     if (!member) return;
-    await member.http.post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS }).catch(() => undefined);
+    await member.http
+      .post('/auth/sign-out', undefined, { timeout: SIGN_OUT_TIMEOUT_MS })
+      .catch(() => undefined);
     await this.endSession(member);
   }
 

@@ -18,7 +18,10 @@ export function SessionProvider({ children }: SessionProviderProps): ReactNode {
   const session = useSessionState();
   const [restoreError, setRestoreError] = useState<unknown>();
   const member = session.status === 'signedIn' ? session.member : null;
-  const store = useMemo(() => member?.store ?? createStore({ http: createHttpClient(services) }), [member, services]);
+  const store = useMemo(
+    () => member?.store ?? createStore({ http: createHttpClient(services) }),
+    [member, services],
+  );
 
   useEffect(() => {
     sessions.restore().catch(setRestoreError);

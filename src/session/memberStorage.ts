@@ -10,7 +10,8 @@ export function scopeKeyValueStorage(storage: KeyValueStorage, userId: string): 
     read: (keys) => storage.read(keys.map((key) => scope + key)),
     write: (entries) => storage.write(entries.map(([key, value]) => [scope + key, value])),
     remove: (keys) => storage.remove(keys.map((key) => scope + key)),
-    listKeys: async (prefix) => (await storage.listKeys(scope + prefix)).map((key) => key.slice(scope.length)),
+    listKeys: async (prefix) =>
+      (await storage.listKeys(scope + prefix)).map((key) => key.slice(scope.length)),
   };
 }
 

@@ -21,7 +21,8 @@ function isSearch({ originalArgs }: CachedQuery): boolean {
 /** Returns the entry as a settled query, with only the first page of a paged list. */
 function toSnapshot(entry: CachedQuery): unknown {
   const { pages, pageParams } = (entry.data ?? {}) as { pages?: unknown[]; pageParams?: unknown[] };
-  const data = pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : entry.data;
+  const data =
+    pages && pageParams ? { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) } : entry.data;
   return { ...entry, data, status: QueryStatus.fulfilled, error: undefined, direction: undefined };
 }
 
@@ -64,7 +65,8 @@ export class QueryCache {
     for (const [key, entry] of Object.entries<CachedQuery | undefined>(this.store.getState().api.queries)) {
       if (entry?.data === undefined || isSearch(entry)) continue;
       const savedEntry = this.savedEntries.get(key);
-      if (savedEntry?.data === entry.data && savedEntry.fulfilledTimeStamp === entry.fulfilledTimeStamp) continue;
+      if (savedEntry?.data === entry.data && savedEntry.fulfilledTimeStamp === entry.fulfilledTimeStamp)
+        continue;
       this.savedEntries.set(key, entry);
       const snapshot = toSnapshot(entry);
       const { length } = JSON.stringify(snapshot);

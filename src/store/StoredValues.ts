@@ -28,7 +28,9 @@ export class StoredValues {
   async load(): Promise<void> {
     const [names = []] = await this.storage.read<string[]>([INDEX_KEY]);
     const values = await this.storage.read(names.map((name) => `${INDEX_KEY}/${name}`));
-    this.store.dispatch(storedValuesChanged(Object.fromEntries(names.map((name, index) => [name, values[index]]))));
+    this.store.dispatch(
+      storedValuesChanged(Object.fromEntries(names.map((name, index) => [name, values[index]]))),
+    );
   }
 
   get<Value>(definition: StoredValue<Value>): Value {

@@ -19,9 +19,11 @@ export function createStore(extraArgument: ThunkExtra) {
     reducer,
     middleware: (getDefaultMiddleware) =>
       // Both checks walk the whole state on every action, which is too slow for years of records.
-      getDefaultMiddleware({ thunk: { extraArgument }, immutableCheck: false, serializableCheck: false }).concat(
-        baseApi.middleware,
-      ),
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
   });
 }
 

@@ -6,7 +6,10 @@ export const storedValuesSlice = createSlice({
   name: 'storedValues',
   initialState,
   reducers: {
-    storedValuesChanged: (state, action: PayloadAction<Record<string, unknown>>) => ({ ...state, ...action.payload }),
+    storedValuesChanged: (state, action: PayloadAction<Record<string, unknown>>) => ({
+      ...state,
+      ...action.payload,
+    }),
   },
 });
 

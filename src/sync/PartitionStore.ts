@@ -1,12 +1,19 @@
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
 import type { AppStore } from '@/store/createStore';
-import { listUnsynced, type Partition, partitionsChanged, type StoredRecord, typeLoaded } from '@/store/recordsSlice';
+import {
+  listUnsynced,
+  type Partition,
+  partitionsChanged,
+  type StoredRecord,
+  typeLoaded,
+} from '@/store/recordsSlice';
 
 import { type AnyRecordType, getPartitionName } from './RecordType';
 
 const UNSYNCED_INDEX_KEY = 'outbox/partitions';
 
-const toStorageKey = (typeName: string, partitionName: string): string => `records/${typeName}/${partitionName}`;
+const toStorageKey = (typeName: string, partitionName: string): string =>
+  `records/${typeName}/${partitionName}`;
 
 /** `stored: null` removes the record from this phone. */
 export interface RecordChange {
@@ -36,7 +43,9 @@ export class PartitionStore {
     const loadedPartitions = this.getLoaded(typeName);
     const missingNames = [...new Set(names)].filter((name) => !loadedPartitions[name]);
     if (missingNames.length === 0) return;
-    const values = await this.storage.read<Partition>(missingNames.map((name) => toStorageKey(typeName, name)));
+    const values = await this.storage.read<Partition>(
+      missingNames.map((name) => toStorageKey(typeName, name)),
+    );
     this.publish(
       typeName,
       missingNames.map((name, index) => [name, values[index] ?? {}]),
@@ -76,7 +85,8 @@ export class PartitionStore {
     for (const { id, stored } of changes) {
       const source = this.partitionNameByRecord.get(`${type.name}/${id}`);
       // A tombstone has no date, so it stays in the partition of the record that it replaces.
-      const destination = stored && (stored.record.isDeleted ? source : getPartitionName(type, stored.record));
+      const destination =
+        stored && (stored.record.isDeleted ? source : getPartitionName(type, stored.record));
       if (stored && destination) editPartition(destination)[id] = stored;
       if (source && source !== destination) delete editPartition(source)[id];
     }
@@ -85,15 +95,22 @@ export class PartitionStore {
     // The index goes first: after an interrupted write it may list too much, but never too little.
     await this.storage.write([
       [UNSYNCED_INDEX_KEY, this.buildUnsyncedIndex(type.name, partitions)],
-      ...partitions.map(([name, partition]): [string, Partition] => [toStorageKey(type.name, name), partition]),
+      ...partitions.map(([name, partition]): [string, Partition] => [
+        toStorageKey(type.name, name),
+        partition,
+      ]),
     ]);
     this.publish(type.name, partitions);
   }
 
   private buildUnsyncedIndex(typeName: string, partitions: [string, Partition][]): Record<string, string[]> {
     const { unsynced } = this.store.getState().records;
-    const index = Object.fromEntries(Object.entries(unsynced).map(([name, byPartition]) => [name, Object.keys(byPartition)]));
-    const addedNames = partitions.filter(([, partition]) => listUnsynced(partition).length > 0).map(([name]) => name);
+    const index = Object.fromEntries(
+      Object.entries(unsynced).map(([name, byPartition]) => [name, Object.keys(byPartition)]),
+    );
+    const addedNames = partitions
+      .filter(([, partition]) => listUnsynced(partition).length > 0)
+      .map(([name]) => name);
     return { ...index, [typeName]: [...new Set([...(index[typeName] ?? []), ...addedNames])] };
   }
 

@@ -9,7 +9,13 @@ import type { DateRange } from '@/utils/dates';
 
 import type { PartitionStore, RecordChange } from './PartitionStore';
 import { listLiveRecords } from './recordSelectors';
-import { type AnyRecordType, getPartitionName, listPartitionNames, type RecordInput, type RecordType } from './RecordType';
+import {
+  type AnyRecordType,
+  getPartitionName,
+  listPartitionNames,
+  type RecordInput,
+  type RecordType,
+} from './RecordType';
 
 const toFilePath = (type: AnyRecordType, id: string): string => `records/${type.name}/${id}.json`;
 
@@ -28,7 +34,9 @@ export class RecordRepository {
   /** Loads the records dated within `range`, or all of them, into the store. */
   load(type: AnyRecordType, range?: DateRange): Promise<void> {
     return this.mutex.runExclusive(() =>
-      range ? this.partitions.load(type.name, listPartitionNames(type, range)) : this.partitions.loadAll(type.name),
+      range
+        ? this.partitions.load(type.name, listPartitionNames(type, range))
+        : this.partitions.loadAll(type.name),
     );
   }
 
@@ -38,28 +46,46 @@ export class RecordRepository {
   ): Promise<Omit<Content, FileField>[]> {
     await this.load(type, range);
     const loaded = this.partitions.getLoaded(type.name);
-    return listLiveRecords(range ? listPartitionNames(type, range).map((name) => loaded[name]) : Object.values(loaded), range);
+    return listLiveRecords(
+      range ? listPartitionNames(type, range).map((name) => loaded[name]) : Object.values(loaded),
+      range,
+    );
   }
 
   /** Returns the whole record, its file field included. */
-  get<Content extends SyncRecord>(type: RecordType<Content, string>, id: string): Promise<Content | undefined> {
+  get<Content extends SyncRecord>(
+    type: RecordType<Content, string>,
+    id: string,
+  ): Promise<Content | undefined> {
     return this.mutex.runExclusive(async () => {
       const stored = await this.findAnywhere(type, id);
-      return stored && !stored.record.isDeleted ? ((await this.readWhole(type, stored.record)) as Content) : undefined;
+      return stored && !stored.record.isDeleted
+        ? ((await this.readWhole(type, stored.record)) as Content)
+        : undefined;
     });
   }
 
   /** Creates or replaces records. Saving a removed record again undoes its removal. */
-  save<Content extends SyncRecord>(type: RecordType<Content, string>, ...inputs: RecordInput<NoInfer<Content>>[]): Promise<void> {
+  save<Content extends SyncRecord>(
+    type: RecordType<Content, string>,
+    ...inputs: RecordInput<NoInfer<Content>>[]
+  ): Promise<void> {
     const contents = inputs as unknown as SyncRecord[];
     return this.mutex.runExclusive(async () => {
       await this.loadDestinations(type, contents);
-      await this.commitEdits(type, contents.map((content) => ({ ...content, isDeleted: false })));
+      await this.commitEdits(
+        type,
+        contents.map((content) => ({ ...content, isDeleted: false })),
+      );
     });
   }
 
   /** Changes fields of an existing record. Does nothing when the record was removed. */
-  update<Content extends SyncRecord>(type: RecordType<Content, string>, id: string, changes: Partial<RecordInput<NoInfer<Content>>>): Promise<void> {
+  update<Content extends SyncRecord>(
+    type: RecordType<Content, string>,
+    id: string,
+    changes: Partial<RecordInput<NoInfer<Content>>>,
+  ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const stored = await this.findAnywhere(type, id);
       if (!stored || stored.record.isDeleted) return;
@@ -89,7 +115,10 @@ export class RecordRepository {
       await this.loadDestinations(type, winners);
       const winnerById = new Map(winners.map((winner) => [winner.id, winner]));
       const records = pushedRecords.filter((record) => this.isCurrent(type, record));
-      await this.commit(type, records.map((record) => ({ record: winnerById.get(record.id) ?? record, status: 'synced' })));
+      await this.commit(
+        type,
+        records.map((record) => ({ record: winnerById.get(record.id) ?? record, status: 'synced' })),
+      );
     });
   }
 
@@ -105,12 +134,20 @@ export class RecordRepository {
     return this.mutex.runExclusive(async () => {
       await this.loadDestinations(type, remoteRecords);
       // A deleted or re-dated record can be in any partition.
-      if (remoteRecords.some(({ id }) => !this.partitions.find(type.name, id))) await this.partitions.loadAll(type.name);
+      if (remoteRecords.some(({ id }) => !this.partitions.find(type.name, id)))
+        await this.partitions.loadAll(type.name);
       const records = remoteRecords.filter((remote) => {
         const local = this.partitions.find(type.name, remote.id);
-        return !local || local.status === 'synced' || Date.parse(remote.updatedAt) > Date.parse(local.record.updatedAt);
+        return (
+          !local ||
+          local.status === 'synced' ||
+          Date.parse(remote.updatedAt) > Date.parse(local.record.updatedAt)
+        );
       });
-      await this.commit(type, records.map((record) => ({ record, status: 'synced' })));
+      await this.commit(
+        type,
+        records.map((record) => ({ record, status: 'synced' })),
+      );
     });
   }
 
@@ -118,8 +155,13 @@ export class RecordRepository {
   markAllPending(type: AnyRecordType): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.partitions.loadAll(type.name);
-      const storedRecords = Object.values(this.partitions.getLoaded(type.name)).flatMap((partition) => Object.values(partition));
-      await this.partitions.commit(type, storedRecords.map(({ record }) => ({ id: record.id, stored: { record, status: 'pending' } })));
+      const storedRecords = Object.values(this.partitions.getLoaded(type.name)).flatMap((partition) =>
+        Object.values(partition),
+      );
+      await this.partitions.commit(
+        type,
+        storedRecords.map(({ record }) => ({ id: record.id, stored: { record, status: 'pending' } })),
+      );
     });
   }
 
@@ -142,7 +184,10 @@ export class RecordRepository {
 
   private loadDestinations(type: AnyRecordType, records: SyncRecord[]): Promise<void> {
     const liveRecords = records.filter((record) => !record.isDeleted);
-    return this.partitions.load(type.name, liveRecords.map((record) => getPartitionName(type, record)));
+    return this.partitions.load(
+      type.name,
+      liveRecords.map((record) => getPartitionName(type, record)),
+    );
   }
 
   private async commitEdits(type: AnyRecordType, edits: Omit<SyncRecord, 'updatedAt'>[]): Promise<void> {
@@ -163,7 +208,10 @@ export class RecordRepository {
   private async commit(type: AnyRecordType, storedRecords: StoredRecord[]): Promise<void> {
     const changes: RecordChange[] = [];
     for (const stored of storedRecords) {
-      changes.push({ id: stored.record.id, stored: { ...stored, record: await this.detachFileField(type, stored.record) } });
+      changes.push({
+        id: stored.record.id,
+        stored: { ...stored, record: await this.detachFileField(type, stored.record) },
+      });
     }
     await this.partitions.commit(type, changes);
     if (!type.fileField) return;

@@ -29,6 +29,7 @@ export function getPartitionName(type: AnyRecordType, record: { id: string; date
 }
 
 export function listPartitionNames(type: AnyRecordType, range: DateRange): string[] {
-  if (type.partitionBy === 'id') throw new Error(`${type.name} records have no date, so range must be omitted`);
+  if (type.partitionBy === 'id')
+    throw new Error(`${type.name} records have no date, so range must be omitted`);
   return [...new Set(listLocalDates(range).map((date) => getPartitionName(type, { id: '', date })))];
 }

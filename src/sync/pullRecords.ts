@@ -17,11 +17,17 @@ interface RecordPage {
   hasMore: boolean;
 }
 
-const syncPosition: StoredValue<SyncPosition> = { name: 'syncPosition', defaultValue: { epoch: null, cursors: {} } };
+const syncPosition: StoredValue<SyncPosition> = {
+  name: 'syncPosition',
+  defaultValue: { epoch: null, cursors: {} },
+};
 
 /** With `cursor` undefined, the next pull of `type` starts from its first record. */
 export function saveCursor(member: Member, type: AnyRecordType, cursor: string | undefined): Promise<void> {
-  return member.values.update(syncPosition, ({ epoch, cursors }) => ({ epoch, cursors: { ...cursors, [type.name]: cursor } }));
+  return member.values.update(syncPosition, ({ epoch, cursors }) => ({
+    epoch,
+    cursors: { ...cursors, [type.name]: cursor },
+  }));
 }
 
 async function pullType(member: Member, type: AnyRecordType): Promise<void> {
@@ -46,7 +52,8 @@ export async function pullRecords(member: Member, types: AnyRecordType[]): Promi
   }
   for (const type of types) {
     const serverCursor = serverPosition.cursors[type.name];
-    const hasChanges = serverCursor !== undefined && serverCursor !== member.values.get(syncPosition).cursors[type.name];
+    const hasChanges =
+      serverCursor !== undefined && serverCursor !== member.values.get(syncPosition).cursors[type.name];
     if (hasChanges) await pullType(member, type);
   }
 }

@@ -12,7 +12,9 @@ const MAX_BATCH_LENGTH = 1_000_000;
 const PUSH_TIMEOUT_MS = 60_000;
 
 async function readBatch({ records, store }: Member, type: AnyRecordType): Promise<SyncRecord[]> {
-  const pendingRecords = selectUnsyncedRecords(store.getState(), type.name).filter(({ status }) => status === 'pending');
+  const pendingRecords = selectUnsyncedRecords(store.getState(), type.name).filter(
+    ({ status }) => status === 'pending',
+  );
   const batch: SyncRecord[] = [];
   let batchLength = 0;
   for (const stored of pendingRecords.slice(0, MAX_BATCH_COUNT)) {

@@ -3,7 +3,10 @@ import type { Partition, StoredRecord, SyncRecord } from '@/store/recordsSlice';
 import type { DateRange } from '@/utils/dates';
 
 /** Returns the records of `partitions` that are not deleted and, with `range`, are dated within it. */
-export function listLiveRecords<Content>(partitions: (Partition | undefined)[], range?: DateRange): Content[] {
+export function listLiveRecords<Content>(
+  partitions: (Partition | undefined)[],
+  range?: DateRange,
+): Content[] {
   const isInRange = ({ date = '' }: SyncRecord & { date?: string }): boolean =>
     !range || (date >= range.from && date <= range.to);
   return partitions
@@ -18,7 +21,9 @@ export function selectUnsyncedRecords(state: AppState, typeName: string): Stored
 
 /** Counts the records and jobs that wait to be sent, or that the server refused. */
 export function selectUnsyncedCount(state: AppState, status: 'pending' | 'rejected'): number {
-  const records = Object.keys(state.records.unsynced).flatMap((typeName) => selectUnsyncedRecords(state, typeName));
+  const records = Object.keys(state.records.unsynced).flatMap((typeName) =>
+    selectUnsyncedRecords(state, typeName),
+  );
   const jobs = state.outbox.jobs.filter((job) => (job.rejection ? 'rejected' : 'pending') === status);
   return records.filter((stored) => stored.status === status).length + jobs.length;
 }

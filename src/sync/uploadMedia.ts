@@ -10,12 +10,18 @@ export interface MediaUpload {
   path: string;
 }
 
-export async function uploadMedia({ files, http }: Member, { id, purpose, path }: MediaUpload): Promise<void> {
+export async function uploadMedia(
+  { files, http }: Member,
+  { id, purpose, path }: MediaUpload,
+): Promise<void> {
   const uri = await files.getUri(path);
   if (!uri) throw new Error(`The queued ${purpose} image is missing from document storage`);
   const form = new FormData();
   form.append('id', id);
   form.append('purpose', purpose);
   form.append('file', await files.createFormPart(uri, `${id}.jpg`, 'image/jpeg'));
-  await http.post('/media', form, { timeout: UPLOAD_TIMEOUT_MS, headers: { 'Content-Type': 'multipart/form-data' } });
+  await http.post('/media', form, {
+    timeout: UPLOAD_TIMEOUT_MS,
+    headers: { 'Content-Type': 'multipart/form-data' },
+  });
 }

@@ -4,7 +4,12 @@ import { WelcomeScreen } from '@/screens/Auth/WelcomeScreen';
 
 import { Stack } from '../Stack';
 
-export type AccountParamList = { Welcome: undefined; Terms: undefined; Privacy: undefined; Settings: undefined };
+export type AccountParamList = {
+  Welcome: undefined;
+  Terms: undefined;
+  Privacy: undefined;
+  Settings: undefined;
+};
 
 export const accountRoutes: ReactNode = null;
 

@@ -3,4 +3,3 @@ import type { ReactNode } from 'react';
 export type WalksParamList = { LiveWalk: undefined };
 
 export const walksRoutes: ReactNode = null;
-

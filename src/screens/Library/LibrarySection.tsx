@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Screen } from '@/components/Screen';
+import { PlanTabHeader } from '@/screens/Plan/components/PlanTabHeader';
+
 export function LibrarySection(): ReactNode {
-  return null;
+  return <Screen header={<PlanTabHeader section="library" />}>{null}</Screen>;
 }

@@ -30,7 +30,8 @@ export const fileStorage: FileStorage = {
       File.downloadFileAsync(url, file, {
         idempotent: true,
         signal,
-        onProgress: ({ bytesWritten, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+        onProgress: ({ bytesWritten, totalBytes }) =>
+          onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
       }),
     );
     return { sizeBytes: getFile(path).size };
