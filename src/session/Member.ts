@@ -2,7 +2,6 @@ import type { AxiosInstance } from 'axios';
 import { auditTime, distinctUntilChanged, map, Observable, Subscription } from 'rxjs';
 
 import type { ApiError } from '@/api/apiError';
-import { baseApi } from '@/api/baseApi';
 import { createHttpClient } from '@/api/createHttpClient';
 import type { FileStorage } from '@/services/FileStorage';
 import type { KeyValueStorage } from '@/services/KeyValueStorage';
@@ -83,6 +82,5 @@ export class Member {
     this.subscriptions.unsubscribe();
     await this.outbox.stop();
     await this.queryCache.save().catch(this.services.crashReporter.reportError);
-    this.store.dispatch(baseApi.util.resetApiState());
   }
 }
