@@ -2,6 +2,8 @@ import { isAxiosError } from 'axios';
 
 import { i18next } from '@/locales';
 
+import type { FieldError } from './generated';
+
 /** A failed request, as plain data that the store can hold. */
 export interface ApiError {
   /** Null when no response arrived. */
@@ -9,7 +11,7 @@ export interface ApiError {
   /** The server's stable code, or `offline`, `timeout`, `payload_too_large` or `unknown`. */
   code: string;
   message: string;
-  fields?: { path: string; message: string }[] | null;
+  fields?: FieldError[] | null;
   recordIndex?: number | null;
 }
 

@@ -1,6 +1,6 @@
-import { api, type GetMeApiResponse } from '@/api/generated';
+import { type Account, api } from '@/api/generated';
 
 /** Returns her account as the navigator last loaded it. */
-export function useUser(): GetMeApiResponse | undefined {
-  return api.endpoints.getMe.useQueryState().data;
+export function useUser(): Account | undefined {
+  return api.endpoints.getAccount.useQueryState().data;
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { toApiError } from '@/api/apiError';
-import { useGetMeQuery, useGetProfileQuery } from '@/api/generated';
+import { useGetAccountQuery, useGetProfileQuery } from '@/api/generated';
 import { OnboardingScreen } from '@/screens/Onboarding/OnboardingScreen';
 import { LaunchScreen } from '@/screens/Status/LaunchScreen';
 import { SyncIssuesScreen } from '@/screens/Status/SyncIssuesScreen';
@@ -22,7 +22,7 @@ import { Stack } from './Stack';
 
 export function MemberNavigator(): ReactNode {
   useSyncTriggers();
-  const { isAdmin } = useGetMeQuery(undefined, {
+  const { isAdmin } = useGetAccountQuery(undefined, {
     selectFromResult: ({ data }) => ({ isAdmin: data?.role === 'admin' }),
   });
   const { hasProfile, isProfileMissing } = useGetProfileQuery(undefined, {

@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 import { BehaviorSubject } from 'rxjs';
 
 import type { ApiError } from '@/api/apiError';
-import type { RenewSessionApiResponse } from '@/api/generated';
+import type { AuthSession } from '@/api/generated';
 import type { Services } from '@/services/Services';
 
 import { Member } from './Member';
@@ -73,7 +73,7 @@ export class SessionManager {
   async renewToken(): Promise<void> {
     const { member } = this;
     if (!member || this.services.clock.now().getTime() - this.issuedAtMs < RENEWAL_INTERVAL_MS) return;
-    const response = await member.http.post<RenewSessionApiResponse>('/auth/renew').catch(() => null);
+    const response = await member.http.post<AuthSession>('/auth/renew').catch(() => null);
     await this.mutex.runExclusive(async () => {
       if (!response || this.member !== member) return;
       member.token = response.data.token;

@@ -1,4 +1,4 @@
-import { api, type GetSyncStateApiResponse } from '@/api/generated';
+import { api, type SyncState } from '@/api/generated';
 import type { Member } from '@/session/Member';
 import type { SyncRecord } from '@/store/recordsSlice';
 import type { StoredValue } from '@/store/StoredValues';
@@ -44,7 +44,7 @@ async function pullType(member: Member, type: AnyRecordType): Promise<void> {
 
 /** Pulls the types that changed on the server. After a server restore, it first queues every record again. */
 export async function pullRecords(member: Member, types: AnyRecordType[]): Promise<void> {
-  const { data: serverPosition } = await member.http.get<GetSyncStateApiResponse>('/sync');
+  const { data: serverPosition } = await member.http.get<SyncState>('/sync');
   const { epoch } = member.values.get(syncPosition);
   if (epoch !== serverPosition.epoch) {
     if (epoch !== null) for (const type of types) await member.records.markAllPending(type);

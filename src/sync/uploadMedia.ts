@@ -1,3 +1,4 @@
+import type { UploadMediaApiArg } from '@/api/generated';
 import type { Member } from '@/session/Member';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
@@ -5,7 +6,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 export interface MediaUpload {
   /** The media id. Uploading the same id again is harmless. */
   id: string;
-  purpose: 'meal' | 'post' | 'share' | 'avatar';
+  purpose: UploadMediaApiArg['body']['purpose'];
   /** The image's path in `member.files`. */
   path: string;
 }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { api, type GetProfileApiResponse, type PatchProfileApiArg } from '@/api/generated';
+import { api, type MemberProfile, type ProfilePatch } from '@/api/generated';
 import { i18next } from '@/locales';
 import type { Member } from '@/session/Member';
 import type { AppState } from '@/store/createStore';
@@ -8,15 +8,13 @@ import type { AppState } from '@/store/createStore';
 import type { JobType } from '../JobType';
 import type { SyncArea } from '../SyncArea';
 
-export type Profile = GetProfileApiResponse;
-export type ProfileChange = PatchProfileApiArg['profilePatch'];
 
-const profileJob: JobType<ProfileChange> = {
+const profileJob: JobType<ProfilePatch> = {
   kind: 'profile',
   async send(change, { http, store }) {
-    const { data: profile } = await http.patch<Profile>('/me/profile', change);
+    const { data: profile } = await http.patch<MemberProfile>('/me/profile', change);
     store.dispatch(api.util.updateQueryData('getProfile', undefined, () => profile));
-    store.dispatch(api.util.invalidateTags(['plans']));
+    store.dispatch(api.util.invalidateTags(['profile']));
   },
   describe: () => i18next.t('sync.profileChange'),
 };
@@ -24,7 +22,7 @@ const profileJob: JobType<ProfileChange> = {
 export const profileArea: SyncArea = { jobTypes: [profileJob] };
 
 /** Applies `change` on this phone at once, and sends it when the server can be reached. */
-export async function queueProfileChange(member: Member, change: ProfileChange): Promise<void> {
+export async function queueProfileChange(member: Member, change: ProfilePatch): Promise<void> {
   // One job per field, so that a later change of a field replaces an earlier one that is still queued.
   for (const [field, value] of Object.entries(change)) {
     await member.jobs.enqueue(profileJob, `profile/${field}`, { [field]: value });
@@ -36,7 +34,7 @@ const selectProfileQuery = api.endpoints.getProfile.select();
 /** Returns the last profile from the server with the queued changes applied. */
 export const selectProfile = createSelector(
   [(state: AppState) => selectProfileQuery(state as never).data, (state: AppState) => state.outbox.jobs],
-  (profile, jobs): Profile | undefined => {
+  (profile, jobs): MemberProfile | undefined => {
     const changes = jobs.filter((job) => job.kind === profileJob.kind && !job.rejection).map((job) => job.payload);
     return profile && changes.length > 0 ? Object.assign({}, profile, ...changes) : profile;
   },

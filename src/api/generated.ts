@@ -1,0 +1,512 @@
+import { baseApi as api } from "./baseApi";
+export const addTagTypes = [
+  "sync",
+  "profile",
+  "billing",
+  "points",
+  "media",
+  "auth",
+  "health",
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: (build) => ({
+      getSyncState: build.query<GetSyncStateApiResponse, GetSyncStateApiArg>({
+        query: () => ({ url: `/sync` }),
+        providesTags: ["sync"],
+      }),
+      pushWaterRecords: build.mutation<
+        PushWaterRecordsApiResponse,
+        PushWaterRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/water`,
+          method: "PUT",
+          body: queryArg.waterRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullWaterRecords: build.query<
+        PullWaterRecordsApiResponse,
+        PullWaterRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/water`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
+      getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
+        query: () => ({ url: `/me/profile` }),
+        providesTags: ["profile"],
+      }),
+      saveProfile: build.mutation<SaveProfileApiResponse, SaveProfileApiArg>({
+        query: (queryArg) => ({
+          url: `/me/profile`,
+          method: "PUT",
+          body: queryArg.profileInput,
+        }),
+        invalidatesTags: ["profile"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/profile`,
+          method: "PATCH",
+          body: queryArg.profilePatch,
+        }),
+        invalidatesTags: ["profile"],
+      }),
+      getEntitlement: build.query<
+        GetEntitlementApiResponse,
+        GetEntitlementApiArg
+      >({
+        query: () => ({ url: `/me/entitlement` }),
+        providesTags: ["billing"],
+      }),
+      getPoints: build.query<GetPointsApiResponse, GetPointsApiArg>({
+        query: () => ({ url: `/points` }),
+        providesTags: ["points"],
+      }),
+      listLedgerEntries: build.query<
+        ListLedgerEntriesApiResponse,
+        ListLedgerEntriesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/points/ledger`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["points"],
+      }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["media"],
+      }),
+      getMedia: build.query<GetMediaApiResponse, GetMediaApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.mediaId))}`,
+        }),
+        providesTags: ["media"],
+      }),
+      getMediaFile: build.query<GetMediaFileApiResponse, GetMediaFileApiArg>({
+        query: (queryArg) => ({
+          url: `/media/${encodeURIComponent(String(queryArg.mediaId))}/file`,
+          params: {
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: ["media"],
+      }),
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/code`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: (queryArg) => ({
+          url: `/auth/verify`,
+          method: "POST",
+          body: queryArg.codeVerification,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signInWithProvider: build.mutation<
+        SignInWithProviderApiResponse,
+        SignInWithProviderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/social`,
+          method: "POST",
+          body: queryArg.socialSignIn,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      renewSession: build.mutation<RenewSessionApiResponse, RenewSessionApiArg>(
+        {
+          query: () => ({ url: `/auth/renew`, method: "POST" }),
+          invalidatesTags: ["auth"],
+        },
+      ),
+      signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+        query: () => ({ url: `/auth/sign-out`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["auth"],
+      }),
+      requestEmailChange: build.mutation<
+        RequestEmailChangeApiResponse,
+        RequestEmailChangeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/email/code`,
+          method: "POST",
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      changeEmail: build.mutation<ChangeEmailApiResponse, ChangeEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/me/email`,
+          method: "PUT",
+          body: queryArg.codeVerification,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ["health"],
+      }),
+      getReadiness: build.query<GetReadinessApiResponse, GetReadinessApiArg>({
+        query: () => ({ url: `/ready` }),
+        providesTags: ["health"],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type GetSyncStateApiResponse =
+  /** status 200 Successful Response */ SyncState;
+export type GetSyncStateApiArg = void;
+export type PushWaterRecordsApiResponse =
+  /** status 200 Successful Response */ WaterRecordBatch;
+export type PushWaterRecordsApiArg = {
+  waterRecordBatch: WaterRecordBatch;
+};
+export type PullWaterRecordsApiResponse =
+  /** status 200 Successful Response */ WaterRecordPage;
+export type PullWaterRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetProfileApiResponse =
+  /** status 200 Successful Response */ MemberProfile;
+export type GetProfileApiArg = void;
+export type SaveProfileApiResponse =
+  /** status 200 Successful Response */ MemberProfile;
+export type SaveProfileApiArg = {
+  profileInput: ProfileInput;
+};
+export type UpdateProfileApiResponse =
+  /** status 200 Successful Response */ MemberProfile;
+export type UpdateProfileApiArg = {
+  profilePatch: ProfilePatch;
+};
+export type GetEntitlementApiResponse =
+  /** status 200 Successful Response */ Entitlement;
+export type GetEntitlementApiArg = void;
+export type GetPointsApiResponse =
+  /** status 200 Successful Response */ PointsSummary;
+export type GetPointsApiArg = void;
+export type ListLedgerEntriesApiResponse =
+  /** status 200 Successful Response */ PointsLedgerPage;
+export type ListLedgerEntriesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type UploadMediaApiResponse =
+  /** status 200 Successful Response */ MediaLink;
+export type UploadMediaApiArg = {
+  body: {
+    id: string;
+    purpose: "meal" | "post" | "share" | "avatar" | "recipe";
+    file: Blob;
+  };
+};
+export type GetMediaApiResponse =
+  /** status 200 Successful Response */ MediaLink;
+export type GetMediaApiArg = {
+  mediaId: string;
+};
+export type GetMediaFileApiResponse = unknown;
+export type GetMediaFileApiArg = {
+  mediaId: string;
+  expires?: number;
+  signature?: string;
+};
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse =
+  /** status 200 Successful Response */ AuthSession;
+export type VerifyCodeApiArg = {
+  codeVerification: CodeVerification;
+};
+export type SignInWithProviderApiResponse =
+  /** status 200 Successful Response */ AuthSession;
+export type SignInWithProviderApiArg = {
+  socialSignIn: SocialSignIn;
+};
+export type RenewSessionApiResponse =
+  /** status 200 Successful Response */ AuthSession;
+export type RenewSessionApiArg = void;
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ Account;
+export type GetAccountApiArg = void;
+export type RequestEmailChangeApiResponse = unknown;
+export type RequestEmailChangeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type ChangeEmailApiResponse =
+  /** status 200 Successful Response */ Account;
+export type ChangeEmailApiArg = {
+  codeVerification: CodeVerification;
+};
+export type GetHealthApiResponse = /** status 200 Successful Response */ Health;
+export type GetHealthApiArg = void;
+export type GetReadinessApiResponse =
+  /** status 200 Successful Response */ Readiness;
+export type GetReadinessApiArg = void;
+export type SyncState = {
+  epoch: string;
+  cursors: {
+    [key: string]: string;
+  };
+};
+export type FieldError = {
+  path: string;
+  message: string;
+  minimum?: number | null;
+};
+export type ErrorResponse = {
+  code: string;
+  message: string;
+  fields?: FieldError[] | null;
+  recordIndex?: number | null;
+};
+export type WaterRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  at: string;
+  date: string;
+  ml: number;
+};
+export type Tombstone = {
+  id: string;
+  updatedAt: string;
+  isDeleted: true;
+};
+export type WaterRecordBatch = {
+  records: (WaterRecord | Tombstone)[];
+};
+export type WaterRecordPage = {
+  items: (WaterRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type Goal = "fat_burn" | "core" | "full_body" | "mobility";
+export type Level = "beginner" | "intermediate" | "advanced";
+export type UnitSystem = "metric" | "imperial";
+export type DatedTargets = {
+  kcalTarget: number;
+  proteinTargetG: number;
+  carbTargetG: number;
+  fatTargetG: number;
+  waterTargetMl: number;
+  effectiveDate: string;
+};
+export type MemberProfile = {
+  kcalTarget: number;
+  proteinTargetG: number;
+  carbTargetG: number;
+  fatTargetG: number;
+  waterTargetMl: number;
+  displayName: string;
+  timeZone: string;
+  goal: Goal;
+  level: Level;
+  heightCm: number;
+  weightKg: number;
+  targetWeightKg: number;
+  birthYear: number;
+  kcalOverride: number | null;
+  unitSystem: UnitSystem;
+  lowImpact: boolean;
+  isPregnantOrBreastfeeding: boolean;
+  reminderIntervalMin: number;
+  waterRemindersEnabled: boolean;
+  healthSync: boolean;
+  acceptedGuidelines: boolean;
+  acceptedFastingNotice: boolean;
+  avatarMediaId: string | null;
+  avatarUrl: string | null;
+  recommendedKcalTarget: number;
+  minKcalTarget: number;
+  isFastingOffered: boolean;
+  targetHistory: DatedTargets[];
+};
+export type ProfileInput = {
+  displayName: string;
+  timeZone: string;
+  goal: Goal;
+  level: Level;
+  heightCm: number;
+  weightKg: number;
+  targetWeightKg: number;
+  birthYear: number;
+  waterTargetMl: number;
+  kcalOverride?: number | null;
+  unitSystem?: UnitSystem;
+  lowImpact?: boolean;
+  isPregnantOrBreastfeeding?: boolean;
+  reminderIntervalMin?: number;
+  waterRemindersEnabled?: boolean;
+  healthSync?: boolean;
+  acceptedGuidelines?: boolean;
+  acceptedFastingNotice?: boolean;
+  avatarMediaId?: string | null;
+};
+export type ProfilePatch = {
+  displayName?: string;
+  timeZone?: string;
+  goal?: Goal;
+  level?: Level;
+  heightCm?: number;
+  weightKg?: number;
+  targetWeightKg?: number;
+  birthYear?: number;
+  waterTargetMl?: number;
+  kcalOverride?: number | null;
+  unitSystem?: UnitSystem;
+  lowImpact?: boolean;
+  isPregnantOrBreastfeeding?: boolean;
+  reminderIntervalMin?: number;
+  waterRemindersEnabled?: boolean;
+  healthSync?: boolean;
+  acceptedGuidelines?: boolean;
+  acceptedFastingNotice?: boolean;
+  avatarMediaId?: string | null;
+};
+export type Entitlement = {
+  premiumActive: boolean;
+  expiresAt: string | null;
+  ownedPackageIds: string[];
+};
+export type EarningRules = {
+  workoutPoints: number;
+  walkPoints: number;
+  minWalkDistanceM: number;
+  streakPoints: number;
+  streakLengthDays: number;
+  maxActivityPointsPerDate: number;
+};
+export type PointsSummary = {
+  balance: number;
+  streakDays: number;
+  isActiveToday: boolean;
+  rules: EarningRules;
+};
+export type LedgerReason =
+  "workout" | "walk" | "streak" | "purchase" | "redeem" | "refund";
+export type PointsLedgerEntry = {
+  id: string;
+  delta: number;
+  reason: LedgerReason;
+  refId: string | null;
+  date: string | null;
+  createdAt: string;
+};
+export type PointsLedgerPage = {
+  items: PointsLedgerEntry[];
+  nextCursor: string | null;
+};
+export type MediaLink = {
+  id: string;
+  url: string;
+};
+export type CodeRequest = {
+  email: string;
+};
+export type Role = "member" | "admin";
+export type Account = {
+  id: string;
+  email: string;
+  role: Role;
+  displayName: string;
+  avatarUrl: string | null;
+  createdAt: string;
+};
+export type AuthSession = {
+  token: string;
+  user: Account;
+  hasProfile: boolean;
+};
+export type CodeVerification = {
+  email: string;
+  code: string;
+};
+export type Provider = "apple" | "google";
+export type SocialSignIn = {
+  provider: Provider;
+  identityToken: string;
+  /** Required for Apple: the value whose SHA-256, in hex, was sent to Apple. */
+  nonce?: string | null;
+  /** Apple's code, exchanged for the token that account deletion revokes. */
+  authorizationCode?: string | null;
+  displayName?: string | null;
+};
+export type Health = {
+  isAlive: boolean;
+};
+export type Readiness = {
+  isRedisAvailable: boolean;
+};
+export const {
+  useGetSyncStateQuery,
+  useLazyGetSyncStateQuery,
+  usePushWaterRecordsMutation,
+  usePullWaterRecordsQuery,
+  useLazyPullWaterRecordsQuery,
+  useGetProfileQuery,
+  useLazyGetProfileQuery,
+  useSaveProfileMutation,
+  useUpdateProfileMutation,
+  useGetEntitlementQuery,
+  useLazyGetEntitlementQuery,
+  useGetPointsQuery,
+  useLazyGetPointsQuery,
+  useListLedgerEntriesQuery,
+  useLazyListLedgerEntriesQuery,
+  useUploadMediaMutation,
+  useGetMediaQuery,
+  useLazyGetMediaQuery,
+  useGetMediaFileQuery,
+  useLazyGetMediaFileQuery,
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useSignInWithProviderMutation,
+  useRenewSessionMutation,
+  useSignOutMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useRequestEmailChangeMutation,
+  useChangeEmailMutation,
+  useGetHealthQuery,
+  useLazyGetHealthQuery,
+  useGetReadinessQuery,
+  useLazyGetReadinessQuery,
+} = injectedRtkApi;
