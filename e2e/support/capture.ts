@@ -35,7 +35,7 @@ export async function captureScreen({ page }: Preview, name: string): Promise<vo
     await page.setViewportSize({ width, height });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.waitForFunction(() =>
-      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+      Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
     );
     await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}-${width}.png` });
   }

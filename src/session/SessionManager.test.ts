@@ -53,7 +53,9 @@ it('sends the records kept after a 401 when she signs in again', async () => {
 it("shows the next account none of the previous account's data", async () => {
   await receiveUnauthorized('session_expired');
   const otherMember = await phone.signIn(OTHER_MEMBER_ID);
-  expect([await otherMember.records.list(waterRecords), selectProfile(otherMember.store.getState())]).toEqual([[], undefined]);
+  expect([await otherMember.records.list(waterRecords), selectProfile(otherMember.store.getState())]).toEqual(
+    [[], undefined],
+  );
 });
 
 it("uploads none of the previous account's records for the next account", async () => {

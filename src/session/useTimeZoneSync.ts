@@ -14,6 +14,7 @@ export function useTimeZoneSync(): void {
   const timeZone = useClockValue(getTimeZone, CHECK_INTERVAL_MS);
 
   useEffect(() => {
-    if (selectProfile(member.store.getState())?.timeZone !== timeZone) void queueProfileChange(member, { timeZone });
+    if (selectProfile(member.store.getState())?.timeZone !== timeZone)
+      void queueProfileChange(member, { timeZone });
   }, [member, timeZone]);
 }

@@ -24,6 +24,8 @@ export function createStore(extraArgument: ThunkExtra) {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(baseApi.middleware),
+    // The default waits for an animation frame, which never comes while the app is in the background.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
 

@@ -10,7 +10,8 @@ import { selectUnsyncedCount } from './recordSelectors';
 let phone: TestPhone;
 
 const listServerWater = () => phone.server.listRecords(MEMBER_ID, 'water');
-const countUnsynced = (status: 'pending' | 'rejected') => selectUnsyncedCount(phone.member.store.getState(), status);
+const countUnsynced = (status: 'pending' | 'rejected') =>
+  selectUnsyncedCount(phone.member.store.getState(), status);
 
 async function signInSecondPhone() {
   const secondPhone = new TestPhone(phone.server);
@@ -20,7 +21,9 @@ async function signInSecondPhone() {
 
 function refuseEmptyWater(request: FakeRequest) {
   const recordIndex = (request.body as { records: { ml: number }[] }).records.findIndex(({ ml }) => ml === 0);
-  return recordIndex < 0 ? phone.server.handleSync(request) : new FakeError(422, 'invalid_request', { recordIndex });
+  return recordIndex < 0
+    ? phone.server.handleSync(request)
+    : new FakeError(422, 'invalid_request', { recordIndex });
 }
 
 beforeEach(async () => {
@@ -50,7 +53,8 @@ describe('records', () => {
     const water = buildWater();
     await phone.member.records.save(waterRecords, water);
     phone.server.respond('PUT /sync/water', async (request) => {
-      if (listServerWater().length === 0) await phone.member.records.update(waterRecords, water.id, { ml: 500 });
+      if (listServerWater().length === 0)
+        await phone.member.records.update(waterRecords, water.id, { ml: 500 });
       return phone.server.handleSync(request);
     });
     await phone.member.outbox.flush();
@@ -59,9 +63,14 @@ describe('records', () => {
 
   it('sets an invalid record aside and stores the other 49', async () => {
     phone.server.respond('PUT /sync/water', refuseEmptyWater);
-    await phone.member.records.save(waterRecords, ...Array.from({ length: 50 }, (_, index) => buildWater({ ml: index === 20 ? 0 : 250 })));
+    await phone.member.records.save(
+      waterRecords,
+      ...Array.from({ length: 50 }, (_, index) => buildWater({ ml: index === 20 ? 0 : 250 })),
+    );
     await phone.member.outbox.flush();
-    expect([listServerWater().length, countUnsynced('rejected'), countUnsynced('pending')]).toEqual([49, 1, 0]);
+    expect([listServerWater().length, countUnsynced('rejected'), countUnsynced('pending')]).toEqual([
+      49, 1, 0,
+    ]);
   });
 
   it("shows the server's revision again when she discards a refused edit", async () => {
@@ -86,7 +95,10 @@ describe('records', () => {
   it('keeps a record deleted when a phone with a fast clock retries after a lost response', async () => {
     const water = buildWater();
     phone.now = new Date(phone.now.getTime() + 600_000);
-    phone.server.respond('PUT /sync/water', (request) => phone.server.handleSync(request) && new FakeError(502, 'unknown'));
+    phone.server.respond(
+      'PUT /sync/water',
+      (request) => phone.server.handleSync(request) && new FakeError(502, 'unknown'),
+    );
     await phone.member.records.save(waterRecords, water);
     await phone.member.outbox.flush();
     phone.server.respond('PUT /sync/water', (request) => phone.server.handleSync(request));

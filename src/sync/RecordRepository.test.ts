@@ -33,7 +33,9 @@ it('stamps an edit after the previous revision when the clock has gone back', as
   await phone.member.records.save(waterRecords, water);
   phone.now = new Date('2027-01-11T09:00:00Z');
   await phone.member.records.update(waterRecords, water.id, { ml: 500 });
-  expect(await phone.member.records.get(waterRecords, water.id)).toMatchObject({ updatedAt: '2027-01-11T10:00:00.001Z' });
+  expect(await phone.member.records.get(waterRecords, water.id)).toMatchObject({
+    updatedAt: '2027-01-11T10:00:00.001Z',
+  });
 });
 
 it('restores a removed record that is saved again', async () => {

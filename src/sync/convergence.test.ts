@@ -19,7 +19,8 @@ const step = fc.record({
 });
 type Step = typeof step extends fc.Arbitrary<infer Value> ? Value : never;
 
-const sortById = <Item extends { id: string }>(items: Item[]) => [...items].sort((a, b) => a.id.localeCompare(b.id));
+const sortById = <Item extends { id: string }>(items: Item[]) =>
+  [...items].sort((a, b) => a.id.localeCompare(b.id));
 
 /** Runs `steps` on two phones, syncs both, and returns every revision that either phone made. */
 async function runSteps(phones: TestPhone[], steps: Step[]) {
@@ -63,7 +64,9 @@ it('converges two phones on the newest revision of every record', async () => {
 
       const serverRecords = server.listRecords(MEMBER_ID, 'water');
       for (const revision of revisions) {
-        expect(serverRecords.find(({ id }) => id === revision.id)!.updatedAt >= revision.updatedAt).toBe(true);
+        expect(serverRecords.find(({ id }) => id === revision.id)!.updatedAt >= revision.updatedAt).toBe(
+          true,
+        );
       }
       const expectedRecords = sortById(serverRecords.filter(({ isDeleted }) => !isDeleted));
       for (const phone of phones) {

@@ -9,7 +9,11 @@ it('uses the local date late in the evening west of UTC', () => {
 
 it('lists each date once across a daylight saving change', () => {
   setTimeZone('Europe/Berlin');
-  expect(listLocalDates({ from: '2027-03-27', to: '2027-03-29' })).toEqual(['2027-03-27', '2027-03-28', '2027-03-29']);
+  expect(listLocalDates({ from: '2027-03-27', to: '2027-03-29' })).toEqual([
+    '2027-03-27',
+    '2027-03-28',
+    '2027-03-29',
+  ]);
 });
 
 it.each([
@@ -21,6 +25,10 @@ it.each([
   expect(formatDayLabel(date, '2027-01-11')).toBe(expectedLabel);
 });
 
-it.each([[0, '0:00'], [65.9, '1:05'], [3725, '1:02:05']])('formats %d seconds as %s', (seconds, expectedText) => {
+it.each([
+  [0, '0:00'],
+  [65.9, '1:05'],
+  [3725, '1:02:05'],
+])('formats %d seconds as %s', (seconds, expectedText) => {
   expect(formatTimer(seconds)).toBe(expectedText);
 });

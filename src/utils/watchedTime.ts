@@ -6,7 +6,10 @@ export const COMPLETION_RATIO = 0.8;
 /** Returns `spans` with `added` merged in: sorted, with no overlap. */
 export function addSpan(spans: TimeSpan[], added: TimeSpan): TimeSpan[] {
   const touching = spans.filter(([start, end]) => end >= added[0] && start <= added[1]);
-  const merged: TimeSpan = [Math.min(added[0], ...touching.map(([start]) => start)), Math.max(added[1], ...touching.map(([, end]) => end))];
+  const merged: TimeSpan = [
+    Math.min(added[0], ...touching.map(([start]) => start)),
+    Math.max(added[1], ...touching.map(([, end]) => end)),
+  ];
   return [...spans.filter((span) => !touching.includes(span)), merged].sort((a, b) => a[0] - b[0]);
 }
 

@@ -8,7 +8,6 @@ import type { AppState } from '@/store/createStore';
 import type { JobType } from '../JobType';
 import type { SyncArea } from '../SyncArea';
 
-
 const profileJob: JobType<ProfilePatch> = {
   kind: 'profile',
   async send(change, { http, store }) {
@@ -35,7 +34,9 @@ const selectProfileQuery = api.endpoints.getProfile.select();
 export const selectProfile = createSelector(
   [(state: AppState) => selectProfileQuery(state as never).data, (state: AppState) => state.outbox.jobs],
   (profile, jobs): MemberProfile | undefined => {
-    const changes = jobs.filter((job) => job.kind === profileJob.kind && !job.rejection).map((job) => job.payload);
+    const changes = jobs
+      .filter((job) => job.kind === profileJob.kind && !job.rejection)
+      .map((job) => job.payload);
     return profile && changes.length > 0 ? Object.assign({}, profile, ...changes) : profile;
   },
 );
