@@ -12,8 +12,6 @@ import { colors } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
 import { useClockValue, useToday } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
-import { useResolveUrl } from '@/hooks/useResolveUrl';
-import { useUser } from '@/hooks/useUser';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { formatLocalDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/numbers';
@@ -28,9 +26,7 @@ export function TodayHeader(): ReactNode {
   const navigation = useRootNavigation();
   const today = useToday();
   const partOfDay = useClockValue(getPartOfDay, 60_000);
-  const { displayName } = useProfile();
-  const avatarUrl = useUser()?.avatarUrl;
-  const resolveUrl = useResolveUrl();
+  const { avatarUrl, displayName } = useProfile();
   const balance = useGetPointsQuery().data?.balance;
 
   return (
@@ -58,11 +54,7 @@ export function TodayHeader(): ReactNode {
             onPress={() => navigation.navigate('Settings')}
             style={styles.target}
           >
-            <Avatar
-              name={displayName}
-              imageUrl={avatarUrl ? resolveUrl(avatarUrl) : undefined}
-              tone="primary"
-            />
+            <Avatar name={displayName} imageUrl={avatarUrl} tone="primary" />
           </Touchable>
         </View>
       }
