@@ -2,6 +2,7 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "sync",
   "profile",
+  "foods",
   "billing",
   "points",
   "media",
@@ -16,6 +17,54 @@ const injectedRtkApi = api
     endpoints: (build) => ({
       getSyncState: build.query<GetSyncStateApiResponse, GetSyncStateApiArg>({
         query: () => ({ url: `/sync` }),
+        providesTags: ["sync"],
+      }),
+      pushFoodRecords: build.mutation<
+        PushFoodRecordsApiResponse,
+        PushFoodRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/food`,
+          method: "PUT",
+          body: queryArg.foodRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullFoodRecords: build.query<
+        PullFoodRecordsApiResponse,
+        PullFoodRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/food`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
+      pushMyFoodRecords: build.mutation<
+        PushMyFoodRecordsApiResponse,
+        PushMyFoodRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/my_food`,
+          method: "PUT",
+          body: queryArg.myFoodRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullMyFoodRecords: build.query<
+        PullMyFoodRecordsApiResponse,
+        PullMyFoodRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/my_food`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
         providesTags: ["sync"],
       }),
       pushWaterRecords: build.mutation<
@@ -64,6 +113,17 @@ const injectedRtkApi = api
           body: queryArg.profilePatch,
         }),
         invalidatesTags: ["profile"],
+      }),
+      searchFoods: build.query<SearchFoodsApiResponse, SearchFoodsApiArg>({
+        query: (queryArg) => ({
+          url: `/foods`,
+          params: {
+            query: queryArg.query,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["foods"],
       }),
       getEntitlement: build.query<
         GetEntitlementApiResponse,
@@ -188,6 +248,28 @@ export { injectedRtkApi as api };
 export type GetSyncStateApiResponse =
   /** status 200 Successful Response */ SyncState;
 export type GetSyncStateApiArg = void;
+export type PushFoodRecordsApiResponse =
+  /** status 200 Successful Response */ FoodRecordBatch;
+export type PushFoodRecordsApiArg = {
+  foodRecordBatch: FoodRecordBatch;
+};
+export type PullFoodRecordsApiResponse =
+  /** status 200 Successful Response */ FoodRecordPage;
+export type PullFoodRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type PushMyFoodRecordsApiResponse =
+  /** status 200 Successful Response */ MyFoodRecordBatch;
+export type PushMyFoodRecordsApiArg = {
+  myFoodRecordBatch: MyFoodRecordBatch;
+};
+export type PullMyFoodRecordsApiResponse =
+  /** status 200 Successful Response */ MyFoodRecordPage;
+export type PullMyFoodRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
 export type PushWaterRecordsApiResponse =
   /** status 200 Successful Response */ WaterRecordBatch;
 export type PushWaterRecordsApiArg = {
@@ -211,6 +293,13 @@ export type UpdateProfileApiResponse =
   /** status 200 Successful Response */ MemberProfile;
 export type UpdateProfileApiArg = {
   profilePatch: ProfilePatch;
+};
+export type SearchFoodsApiResponse =
+  /** status 200 Successful Response */ FoodPage;
+export type SearchFoodsApiArg = {
+  query?: string;
+  limit?: number;
+  cursor?: string;
 };
 export type GetEntitlementApiResponse =
   /** status 200 Successful Response */ Entitlement;
@@ -297,6 +386,74 @@ export type ErrorResponse = {
   fields?: FieldError[] | null;
   recordIndex?: number | null;
 };
+export type Meal = "breakfast" | "lunch" | "dinner" | "snack";
+export type FoodSource = "photo" | "manual" | "recipe";
+export type FoodGroup =
+  | "bakery"
+  | "dairy_and_eggs"
+  | "dishes"
+  | "drinks"
+  | "fruit_and_nuts"
+  | "grains_and_pulses"
+  | "meat_and_fish"
+  | "snacks_and_sweets"
+  | "store_cupboard"
+  | "vegetables"
+  | "other";
+export type FoodRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  name: string;
+  grams: number | null;
+  kcal: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+  date: string;
+  meal: Meal;
+  source: FoodSource;
+  at: string | null;
+  mediaId: string | null;
+  aiConfidence: number | null;
+  foodId: string | null;
+  foodGroup: FoodGroup | null;
+  recipeId: string | null;
+  portionLabel: string | null;
+  portionCount: number | null;
+};
+export type Tombstone = {
+  id: string;
+  updatedAt: string;
+  isDeleted: true;
+};
+export type FoodRecordBatch = {
+  records: (FoodRecord | Tombstone)[];
+};
+export type FoodRecordPage = {
+  items: (FoodRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type MyFoodRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  name: string;
+  grams: number | null;
+  kcal: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+};
+export type MyFoodRecordBatch = {
+  records: (MyFoodRecord | Tombstone)[];
+};
+export type MyFoodRecordPage = {
+  items: (MyFoodRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
 export type WaterRecord = {
   id: string;
   updatedAt: string;
@@ -304,11 +461,6 @@ export type WaterRecord = {
   at: string;
   date: string;
   ml: number;
-};
-export type Tombstone = {
-  id: string;
-  updatedAt: string;
-  isDeleted: true;
 };
 export type WaterRecordBatch = {
   records: (WaterRecord | Tombstone)[];
@@ -401,6 +553,24 @@ export type ProfilePatch = {
   acceptedFastingNotice?: boolean;
   avatarMediaId?: string | null;
 };
+export type Portion = {
+  label: string;
+  grams: number;
+};
+export type Food = {
+  id: string;
+  name: string;
+  group: FoodGroup;
+  kcal: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+  portions: Portion[];
+};
+export type FoodPage = {
+  items: Food[];
+  nextCursor: string | null;
+};
 export type Entitlement = {
   premiumActive: boolean;
   expiresAt: string | null;
@@ -478,6 +648,12 @@ export type Readiness = {
 export const {
   useGetSyncStateQuery,
   useLazyGetSyncStateQuery,
+  usePushFoodRecordsMutation,
+  usePullFoodRecordsQuery,
+  useLazyPullFoodRecordsQuery,
+  usePushMyFoodRecordsMutation,
+  usePullMyFoodRecordsQuery,
+  useLazyPullMyFoodRecordsQuery,
   usePushWaterRecordsMutation,
   usePullWaterRecordsQuery,
   useLazyPullWaterRecordsQuery,
@@ -485,6 +661,8 @@ export const {
   useLazyGetProfileQuery,
   useSaveProfileMutation,
   useUpdateProfileMutation,
+  useSearchFoodsQuery,
+  useLazySearchFoodsQuery,
   useGetEntitlementQuery,
   useLazyGetEntitlementQuery,
   useGetPointsQuery,
