@@ -1,0 +1,1 @@
+"""Recognition of the foods in a meal photo. See docs/meal-analyser.md."""

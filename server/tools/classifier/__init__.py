@@ -1,0 +1,1 @@
+"""Training and evaluation of the meal analyser's heads. See docs/meal-analyser.md."""
