@@ -2,6 +2,7 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "sync",
   "profile",
+  "analyser",
   "foods",
   "billing",
   "points",
@@ -113,6 +114,14 @@ const injectedRtkApi = api
           body: queryArg.profilePatch,
         }),
         invalidatesTags: ["profile"],
+      }),
+      analyseMeal: build.mutation<AnalyseMealApiResponse, AnalyseMealApiArg>({
+        query: (queryArg) => ({
+          url: `/food/analyse`,
+          method: "POST",
+          body: queryArg.mealAnalysisRequest,
+        }),
+        invalidatesTags: ["analyser"],
       }),
       searchFoods: build.query<SearchFoodsApiResponse, SearchFoodsApiArg>({
         query: (queryArg) => ({
@@ -293,6 +302,11 @@ export type UpdateProfileApiResponse =
   /** status 200 Successful Response */ MemberProfile;
 export type UpdateProfileApiArg = {
   profilePatch: ProfilePatch;
+};
+export type AnalyseMealApiResponse =
+  /** status 200 Successful Response */ MealAnalysis;
+export type AnalyseMealApiArg = {
+  mealAnalysisRequest: MealAnalysisRequest;
 };
 export type SearchFoodsApiResponse =
   /** status 200 Successful Response */ FoodPage;
@@ -553,6 +567,44 @@ export type ProfilePatch = {
   acceptedFastingNotice?: boolean;
   avatarMediaId?: string | null;
 };
+export type EstimatedNutrients = {
+  kcal: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+};
+export type FoodEstimate = {
+  kcal: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+  label: string;
+  foodId: string;
+  name: string;
+  grams: number;
+  confidence: number;
+  per100g: EstimatedNutrients;
+};
+export type AnalysedItem = {
+  kcal: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+  label: string;
+  foodId: string;
+  name: string;
+  grams: number;
+  confidence: number;
+  per100g: EstimatedNutrients;
+  alternatives: FoodEstimate[];
+};
+export type MealAnalysis = {
+  items: AnalysedItem[];
+  suggestions: FoodEstimate[];
+};
+export type MealAnalysisRequest = {
+  mediaId: string;
+};
 export type Portion = {
   label: string;
   grams: number;
@@ -661,6 +713,7 @@ export const {
   useLazyGetProfileQuery,
   useSaveProfileMutation,
   useUpdateProfileMutation,
+  useAnalyseMealMutation,
   useSearchFoodsQuery,
   useLazySearchFoodsQuery,
   useGetEntitlementQuery,

@@ -33,7 +33,9 @@ def initialise_head(samples: Sequence[Features], random: np.random.Generator) ->
     contexts = np.vstack([features.pooled[:CONTEXT_SIZE] for features in samples])
 
     def draw_weights(input_size: int, output_size: int) -> FloatArray:
-        return random.standard_normal((input_size, output_size), dtype=np.float32) * 0.3 / math.sqrt(input_size)
+        return (
+            random.standard_normal((input_size, output_size), dtype=np.float32) * 0.3 / math.sqrt(input_size)
+        )
 
     return CellHead(
         labels=np.array(CELL_LABELS),
@@ -104,7 +106,9 @@ def train_cell_head(photos: Sequence[SegmentedPhoto], cache: FeatureCache) -> Ce
     random = np.random.default_rng(0)
     sample_indexes = random.permutation(len(photos))[:STATISTICS_PHOTO_COUNT]
     head = initialise_head([cache.read_features(photos[index].path) for index in sample_indexes], random)
-    cells, contexts = map(np.array, zip(*(head.standardise(cache.read_features(photo.path)) for photo in photos), strict=True))
+    cells, contexts = map(
+        np.array, zip(*(head.standardise(cache.read_features(photo.path)) for photo in photos), strict=True)
+    )
     targets = np.array([photo.read_cell_targets() for photo in photos])
 
     batch_count = math.ceil(len(photos) / BATCH_PHOTO_COUNT)
@@ -113,6 +117,10 @@ def train_cell_head(photos: Sequence[SegmentedPhoto], cache: FeatureCache) -> Ce
         for photo_indexes in np.array_split(random.permutation(len(photos)), batch_count):
             batch = np.ix_(photo_indexes, random.permutation(cells.shape[1])[:SAMPLED_CELL_COUNT])
             batch_cells = apply_channel_dropout(cells[batch], CELL_DROPOUT, random)
-            batch_contexts = apply_channel_dropout(contexts[photo_indexes, np.newaxis], CONTEXT_DROPOUT, random)
-            optimiser.apply_gradients(calculate_gradients(head, batch_cells, batch_contexts[:, 0], targets[batch]))
+            batch_contexts = apply_channel_dropout(
+                contexts[photo_indexes, np.newaxis], CONTEXT_DROPOUT, random
+            )
+            optimiser.apply_gradients(
+                calculate_gradients(head, batch_cells, batch_contexts[:, 0], targets[batch])
+            )
     return head

@@ -66,9 +66,13 @@ def calculate_scale(pooled: FloatArray) -> FloatArray:
     return scale
 
 
-def fit_calibration(known_inputs: FloatArray, is_right: NDArray[np.bool_], unknown_inputs: FloatArray) -> LogisticRegression:
+def fit_calibration(
+    known_inputs: FloatArray, is_right: NDArray[np.bool_], unknown_inputs: FloatArray
+) -> LogisticRegression:
     """Fit the probability that the top class is right. For an unknown dish it never is."""
-    weights = np.repeat([1 - UNKNOWN_DISH_FRACTION, UNKNOWN_DISH_FRACTION], [len(is_right), len(unknown_inputs)])
+    weights = np.repeat(
+        [1 - UNKNOWN_DISH_FRACTION, UNKNOWN_DISH_FRACTION], [len(is_right), len(unknown_inputs)]
+    )
     outcomes = np.concatenate([is_right, np.zeros(len(unknown_inputs), dtype=bool)])
     return LogisticRegression(C=100).fit(np.vstack([known_inputs, unknown_inputs]), outcomes, weights)
 
@@ -100,11 +104,14 @@ def train_dish_head(photos: Sequence[LabelledPhoto], pooled: FloatArray) -> Dish
 
     def print_metrics(title: str, photo_scores: FloatArray, true_labels: NDArray[np.str_]) -> None:
         photo_rankings, inputs = classify_scores(photo_scores)
-        print(f"{title}: {format_dish_metrics(true_labels, photo_rankings, calibration.predict_proba(inputs)[:, 1])}")
+        confidences = calibration.predict_proba(inputs)[:, 1]
+        print(f"{title}: {format_dish_metrics(true_labels, photo_rankings, confidences)}")
 
     print_metrics("Cross-validation", scores, photo_labels)
     is_unknown_accepted = calibration.predict_proba(unknown_inputs)[:, 1] >= MIN_CONFIDENCE
-    print(f"Unknown dishes accepted: {(is_unknown_accepted & (unknown_rankings[:, 0] != NOT_FOOD)).mean():.1%}")
+    print(
+        f"Unknown dishes accepted: {(is_unknown_accepted & (unknown_rankings[:, 0] != NOT_FOOD)).mean():.1%}"
+    )
     sources = np.array([photo.source for photo in photos])
     for source in np.unique(sources):
         is_source = sources == source

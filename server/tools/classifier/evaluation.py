@@ -35,7 +35,9 @@ def evaluate_dishes(photos: Sequence[LabelledPhoto], cache: FeatureCache) -> Non
         print(f"{title}: {format_dish_metrics(true_labels[subset], rankings[subset], confidences[subset])}")
 
     item_counts = np.array([len(labels) for labels in returned_labels])
-    has_label = np.array([photo.label in labels for photo, labels in zip(photos, returned_labels, strict=True)])
+    has_label = np.array(
+        [photo.label in labels for photo, labels in zip(photos, returned_labels, strict=True)]
+    )
     is_food = true_labels != NOT_FOOD
     print(
         f"API: food photos with items {format_ratio((item_counts[is_food] > 0).sum(), is_food.sum())}, "

@@ -8,7 +8,7 @@ from functools import cache
 from pathlib import Path
 
 import numpy as np
-from threadpoolctl import threadpool_limits
+from threadpoolctl import threadpool_limits  # type: ignore[import-untyped]
 
 from bluebell.meals.analyser.backbone import Backbone, Features, FloatArray, read_input_image
 
@@ -32,7 +32,9 @@ class FeatureCache:
         features = get_process_backbone(self.backbone_path).extract_features(read_input_image(photo_path))
         entry_path = self.get_entry_path(photo_path)
         partial_path = entry_path.with_suffix(".partial.npz")
-        np.savez(partial_path, pooled=features.pooled.astype(np.float16), cells=features.cells.astype(np.float16))
+        np.savez(
+            partial_path, pooled=features.pooled.astype(np.float16), cells=features.cells.astype(np.float16)
+        )
         partial_path.replace(entry_path)
 
     def extract_missing(self, photo_paths: Iterable[Path]) -> None:

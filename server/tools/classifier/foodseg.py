@@ -33,7 +33,7 @@ def get_label_indexes(mask: Image.Image) -> NDArray[np.uint8]:
     label_indexes = np.full(256, CELL_LABELS.index(OTHER_FOOD), dtype=np.uint8)
     for label_index, category_ids in enumerate(CATEGORY_IDS.values()):
         label_indexes[list(category_ids)] = label_index
-    return label_indexes[np.asarray(mask)]
+    return label_indexes[np.asarray(mask, dtype=np.uint8)]
 
 
 @dataclass(frozen=True)
@@ -54,7 +54,7 @@ class SegmentedPhoto:
         cell_size = INPUT_SIZE[0] // GRID_SIZE
         blocks = self.read_input_mask().reshape(GRID_SIZE, cell_size, GRID_SIZE, cell_size).swapaxes(1, 2)
         counts = [np.bincount(cell, minlength=len(CELL_LABELS)) for cell in blocks.reshape(GRID_SIZE**2, -1)]
-        return np.array(counts, dtype=np.float32) / cell_size**2
+        return (np.array(counts) / cell_size**2).astype(np.float32)
 
     def read_food_shares(self) -> dict[str, float]:
         """Return each named food's fraction of the food area of the backbone's input."""

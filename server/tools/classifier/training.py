@@ -16,7 +16,9 @@ NOT_FOOD_STRIDE = 4
 Photo = TypeVar("Photo", LabelledPhoto, SegmentedPhoto)
 
 
-def remove_held_out(photos: Sequence[Photo], held_out_paths: Sequence[Path], cache: FeatureCache) -> list[Photo]:
+def remove_held_out(
+    photos: Sequence[Photo], held_out_paths: Sequence[Path], cache: FeatureCache
+) -> list[Photo]:
     """Return the photos that are not near-duplicates of a held-out photo."""
     is_duplicate = find_near_duplicates(
         cache.read_pooled((photo.path for photo in photos), CONTEXT_SIZE),

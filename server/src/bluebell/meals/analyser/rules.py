@@ -22,7 +22,9 @@ MEAT_LABELS = ("chicken", "pork", "steak", "lamb", "schnitzel")
 
 def rank_labels(probabilities: Mapping[str, FloatArray], is_item_cell: NDArray[np.bool_]) -> list[Candidate]:
     """Return the labels by their mean probability over an item's cells, highest first."""
-    candidates = [Candidate(label, float(cells[is_item_cell].mean())) for label, cells in probabilities.items()]
+    candidates = [
+        Candidate(label, float(cells[is_item_cell].mean())) for label, cells in probabilities.items()
+    ]
     return sorted(candidates, key=lambda candidate: -candidate.confidence)
 
 

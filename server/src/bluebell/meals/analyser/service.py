@@ -66,7 +66,9 @@ async def recognise_meal(context: Context, user_id: UUID, media_id: UUID) -> Rec
         async with asyncio.timeout(ANALYSIS_TIMEOUT_SEC):
             return await context.get_resource(ANALYSER).recognise_media(context, media)
     except TimeoutError as error:
-        raise UnavailableError("analysis_timeout", f"The analysis exceeded {ANALYSIS_TIMEOUT_SEC} s") from error
+        raise UnavailableError(
+            "analysis_timeout", f"The analysis exceeded {ANALYSIS_TIMEOUT_SEC} s"
+        ) from error
     except BackboneFileError as error:
         logger.error("meal_backbone_unavailable", reason=str(error))
         raise UnavailableError(
