@@ -4,8 +4,9 @@ import type { RootStackParamList } from '@/navigation/types';
 
 import type { Account } from './accounts';
 
-// The console line that Chromium itself prints for a failed request; the app handles those.
-const FAILED_REQUEST_PATTERN = /^Failed to load resource|^WebSocket connection to/;
+// Chromium's own line for a failed request, and Reanimated's note that the tests ask for reduced motion.
+const EXPECTED_MESSAGE_PATTERN =
+  /^Failed to load resource|^WebSocket connection to|^\[Reanimated] Reduced motion/;
 
 /** The app running in one browser context, which plays the part of one phone. */
 export class Preview {
@@ -15,7 +16,7 @@ export class Preview {
     page.on('pageerror', (error) => this.consoleProblems.push(error.stack ?? error.message));
     page.on('console', (message) => {
       const isProblem =
-        ['error', 'warning'].includes(message.type()) && !FAILED_REQUEST_PATTERN.test(message.text());
+        ['error', 'warning'].includes(message.type()) && !EXPECTED_MESSAGE_PATTERN.test(message.text());
       if (isProblem) this.consoleProblems.push(message.text());
     });
   }

@@ -18,7 +18,7 @@ async function exportPreview(): Promise<void> {
   if (process.env.E2E_REUSE_PREVIEW) return;
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--dev', '--output-dir', PREVIEW_DIRECTORY],
+    ['expo', 'export', '--platform', 'web', '--dev', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
     {
       cwd: 'dev',
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
