@@ -8,10 +8,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from bluebell.accounts.onboarding import save_profile_and_plan
 from bluebell.auth.models import Role, User
 from bluebell.auth.service import get_or_create_user
-from bluebell.billing.models import MemberEntitlement
+from bluebell.billing.products import SUBSCRIPTION_PRODUCT_ID
+from bluebell.billing.purchases import apply_event
 from bluebell.context import Context
 from bluebell.profiles.models import Goal, Level
 from bluebell.profiles.schemas import ProfileInput
+from dev.store import create_purchase_claims
 
 # A test account starts in the past, because activity from before an account existed earns no points.
 ACCOUNT_AGE = timedelta(days=60)
@@ -55,7 +57,9 @@ async def prepare_account(
     if kind is LoginKind.COACH:
         user.role = Role.ADMIN
     if kind is LoginKind.PREMIUM:
-        await session.merge(MemberEntitlement(user_id=user.id, premium_expires_at=now + timedelta(days=30)))
+        await apply_event(
+            session, create_purchase_claims(user.id, SUBSCRIPTION_PRODUCT_ID, now), user.id, now
+        )
     if onboard and not user.has_profile:
         await save_profile_and_plan(
             session, user.id, create_profile_input(display_name or DISPLAY_NAMES[kind]), now

@@ -10,6 +10,7 @@ from bluebell.auth.models import Provider
 from bluebell.auth.schemas import AuthSession, EmailAddress
 from bluebell.auth.service import build_auth_session
 from bluebell.auth.sessions import create_session
+from bluebell.billing.event_tokens import EventClaims
 from bluebell.dependencies import ContextDependency, SessionDependency
 from bluebell.errors import NotFoundError
 from bluebell.schemas import RequestSchema
@@ -18,6 +19,7 @@ from dev.clock import OffsetClock
 from dev.identity_provider import FakeIdentityProvider
 from dev.logins import LoginKind, prepare_account
 from dev.mail_sink import MailSink
+from dev.store import sign_event
 
 MAX_CLOCK_OFFSET_MS = 10 * 365 * 24 * 60 * 60 * 1000
 
@@ -70,5 +72,9 @@ def create_dev_router(
                 body.provider, body.email, clock.now(), body.nonce
             )
         }
+
+    @router.post("/store/sign")
+    async def sign_purchase_event(claims: EventClaims) -> dict[str, str]:
+        return {"token": sign_event(claims)}
 
     return router

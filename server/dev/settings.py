@@ -5,6 +5,7 @@ from pydantic import SecretStr
 from bluebell.settings import Settings
 from dev.identity_provider import CLIENT_ID
 from dev.infrastructure import get_redis_url
+from dev.store import PUBLIC_KEY_PEM
 
 DATA_DIRECTORY = Path(__file__).resolve().parent.parent / ".data"
 
@@ -27,6 +28,7 @@ def create_dev_settings(
         smtp_password=None,
         smtp_sender="Bluebell <hello@bluebell.example>",
         codes_per_client_per_hour=1000,
+        purchase_public_key=PUBLIC_KEY_PEM,
         apple_client_ids=[CLIENT_ID],
         google_client_ids=[CLIENT_ID],
     )

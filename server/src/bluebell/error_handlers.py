@@ -12,6 +12,7 @@ from fastapi.responses import JSONResponse
 from starlette.exceptions import HTTPException
 from starlette.requests import ClientDisconnect
 
+from bluebell.body_limit import create_body_limit_response
 from bluebell.errors import ApiError, ErrorResponse, FieldError
 from bluebell.records import RECORD_UNION_TAGS
 
@@ -58,8 +59,10 @@ async def handle_validation_error(_request: Request, error: RequestValidationErr
     return _create_response(422, response)
 
 
-async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-    code = "body_too_large" if error.status_code == 413 else HTTPStatus(error.status_code).name.lower()
+async def handle_http_error(request: Request, error: HTTPException) -> JSONResponse:
+    if error.status_code == 413:
+        return create_body_limit_response(request.scope)
+    code = HTTPStatus(error.status_code).name.lower()
     return _create_response(error.status_code, ErrorResponse(code=code, message=error.detail), error.headers)
 
 

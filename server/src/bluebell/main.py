@@ -7,6 +7,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from bluebell import health
+from bluebell.body_limit import BodyLimitMiddleware
 from bluebell.clock import Clock, SystemClock
 from bluebell.context import Context, StandIns
 from bluebell.database import create_engine
@@ -18,7 +19,6 @@ from bluebell.registry import DOMAINS
 from bluebell.request_logging import RequestLoggingMiddleware, configure_logging
 from bluebell.settings import Settings
 
-MAX_JSON_BODY_BYTES = 5 * 1024 * 1024
 POOL_TIMEOUT_SEC = 10
 
 
@@ -40,12 +40,12 @@ def create_api() -> FastAPI:
         title="Bluebell",
         version=version("bluebell"),
         lifespan=_open_resources,
-        max_body_size=MAX_JSON_BODY_BYTES,
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         docs=None,
     )
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(RequestLoggingMiddleware)
     add_error_handlers(app)
     for domain in DOMAINS:

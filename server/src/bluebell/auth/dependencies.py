@@ -18,6 +18,12 @@ async def get_current_user(
     return await authenticate_token(session, await get_context(request), credentials.credentials)
 
 
+async def get_optional_user(
+    request: Request, credentials: Credentials, session: SessionDependency
+) -> AuthenticatedUser | None:
+    return await get_current_user(request, credentials, session) if credentials else None
+
+
 async def get_user_without_transaction(request: Request, credentials: Credentials) -> AuthenticatedUser:
     context = await get_context(request)
     async with context.begin() as session:
@@ -25,6 +31,8 @@ async def get_user_without_transaction(request: Request, credentials: Credential
 
 
 CurrentUser = Annotated[AuthenticatedUser, Depends(get_current_user)]
+# None without an Authorization header. An invalid token is still a 401.
+OptionalUser = Annotated[AuthenticatedUser | None, Depends(get_optional_user)]
 # For uploads and CPU-bound routes, which must not hold a connection while they wait. Such a route
 # takes no `SessionDependency` and opens short transactions with `context.begin()`.
 UserWithoutTransaction = Annotated[AuthenticatedUser, Depends(get_user_without_transaction)]

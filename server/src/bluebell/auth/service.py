@@ -37,6 +37,11 @@ async def get_user(session: AsyncSession, user_id: UUID) -> User:
     return await session.get_one(User, user_id)
 
 
+async def is_account_active(session: AsyncSession, user_id: UUID) -> bool:
+    user = await session.get(User, user_id)
+    return user is not None and user.deleted_at is None
+
+
 async def _lock_and_find_user(session: AsyncSession, email: str) -> User | None:
     """Lock `email`, so that no other transaction claims it between this read and the commit."""
     await acquire_lock(session, f"email:{email}")

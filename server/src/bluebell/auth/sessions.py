@@ -37,6 +37,10 @@ def hash_user_id(user_id: UUID) -> str:
     return sha256(user_id.bytes).hexdigest()
 
 
+async def is_account_deleted(session: AsyncSession, user_id: UUID) -> bool:
+    return await session.get(DeletedAccount, hash_user_id(user_id)) is not None
+
+
 def _get_token_key(context: Context) -> jwt.Key:
     return jwt.Key.from_secret(context.settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
 
@@ -89,6 +93,6 @@ async def authenticate_token(session: AsyncSession, context: Context, token: str
                 is_suspended=row.suspended_at is not None,
             )
 
-    if await session.get(DeletedAccount, hash_user_id(user_id)):
+    if await is_account_deleted(session, user_id):
         raise UnauthorizedError("account_deleted", "The account has been deleted")
     raise UnauthorizedError("session_invalid", "The session has expired or been revoked")

@@ -1,6 +1,9 @@
+from typing import Annotated
 from uuid import UUID
 
-from bluebell.schemas import Instant, Schema
+from pydantic import Field
+
+from bluebell.schemas import Instant, RequestSchema, Schema, Text
 
 
 class Entitlement(Schema):
@@ -8,3 +11,24 @@ class Entitlement(Schema):
     # The end of the latest subscription period. It is null for an admin, whose access does not expire.
     expires_at: Instant | None
     owned_package_ids: list[UUID]
+
+
+class PointsPack(Schema):
+    product_id: str
+    points: int
+
+
+class ProductCatalogue(Schema):
+    subscription_product_id: str
+    points_packs: list[PointsPack]
+
+
+class SignedPurchaseEvent(RequestSchema):
+    token: Annotated[Text, Field(max_length=8192)]
+
+
+class Reservation(Schema):
+    # The discounted store product that the reservation unlocks.
+    product_id: str
+    points: int
+    expires_at: Instant

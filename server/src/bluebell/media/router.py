@@ -7,6 +7,7 @@ from pydantic import ValidationError
 from starlette.datastructures import FormData
 
 from bluebell.auth.dependencies import CurrentUser, UserWithoutTransaction, require_admin
+from bluebell.body_limit import MEGABYTE
 from bluebell.dependencies import ContextDependency, SessionDependency
 from bluebell.errors import TooLargeError
 from bluebell.media import service
@@ -15,7 +16,7 @@ from bluebell.media.schemas import MediaLink, MediaUpload
 from bluebell.media.storage import get_image_path
 from bluebell.signing import DEFAULT_URL_LIFETIME_SEC, UrlBuilderDependency, verify_signed_url
 
-MAX_IMAGE_BYTES = 20 * 1024 * 1024
+MAX_IMAGE_BYTES = 20 * MEGABYTE
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 # The handler parses the form itself, because FastAPI would spool a declared file before authentication.
@@ -39,7 +40,7 @@ def _parse_upload(form: FormData) -> MediaUpload:
         failures = [{**failure, "loc": ("body", *failure["loc"])} for failure in error.errors()]
         raise RequestValidationError(failures) from error
     if (upload.file.size or 0) > MAX_IMAGE_BYTES:
-        raise TooLargeError("body_too_large", f"An image has at most {MAX_IMAGE_BYTES} bytes")
+        raise TooLargeError("body_too_large", f"An image has at most {MAX_IMAGE_BYTES // MEGABYTE} MB")
     return upload
 
 
