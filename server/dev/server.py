@@ -15,11 +15,10 @@ from bluebell.migrations import upgrade_database
 from bluebell.registry import seed_content
 from bluebell.settings import Settings
 from bluebell.worker import create_worker
-from dev import infrastructure
+from dev import infrastructure, meal_analyser
 from dev.clock import OffsetClock
 from dev.identity_provider import FakeIdentityProvider
 from dev.mail_sink import MailSink
-from dev.meal_analyser import prepare_meal_analyser
 from dev.routes import create_dev_router
 from dev.sample_community import seed_sample_community
 from dev.settings import DATA_DIRECTORY, create_dev_settings
@@ -46,9 +45,12 @@ def _prepare_settings(stack: ExitStack, smtp_port: int, *, is_scratch: bool) -> 
 def _create_dev_app(settings: Settings, clock: OffsetClock, mail_sink: MailSink) -> FastAPI:
     identity_provider = FakeIdentityProvider()
     app = create_app(
-        settings, clock=clock, stand_ins={IDENTITY_KEYS: identity_provider, **prepare_meal_analyser(settings)}
+        settings,
+        clock=clock,
+        stand_ins={IDENTITY_KEYS: identity_provider, **meal_analyser.prepare_meal_analyser(settings)},
     )
     app.include_router(create_dev_router(clock, mail_sink, identity_provider))
+    app.include_router(meal_analyser.router)
     return app
 
 
@@ -84,6 +86,8 @@ def run_dev_server(host: str, port: int, *, is_scratch: bool) -> None:
     with ExitStack() as stack:
         settings = _prepare_settings(stack, mail_sink.port, is_scratch=is_scratch)
         upgrade_database(settings.database_url)
+        if not is_scratch:
+            meal_analyser.ensure_backbone(settings)
         app = _create_dev_app(settings, clock, mail_sink)
         stack.enter_context(run_worker_threads(create_worker(settings, clock=clock)))
         # A second signal must not interrupt the clean-up.

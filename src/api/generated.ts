@@ -141,6 +141,44 @@ const injectedRtkApi = api
         query: () => ({ url: `/me/entitlement` }),
         providesTags: ["billing"],
       }),
+      getProductCatalogue: build.query<
+        GetProductCatalogueApiResponse,
+        GetProductCatalogueApiArg
+      >({
+        query: () => ({ url: `/billing/products` }),
+        providesTags: ["billing"],
+      }),
+      submitPurchaseEvent: build.mutation<
+        SubmitPurchaseEventApiResponse,
+        SubmitPurchaseEventApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/billing/events`,
+          method: "POST",
+          body: queryArg.signedPurchaseEvent,
+        }),
+        invalidatesTags: ["billing"],
+      }),
+      reservePoints: build.mutation<
+        ReservePointsApiResponse,
+        ReservePointsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/packages/${encodeURIComponent(String(queryArg.packageId))}/reservation`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["billing"],
+      }),
+      releasePoints: build.mutation<
+        ReleasePointsApiResponse,
+        ReleasePointsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/packages/${encodeURIComponent(String(queryArg.packageId))}/reservation`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["billing"],
+      }),
       getPoints: build.query<GetPointsApiResponse, GetPointsApiArg>({
         query: () => ({ url: `/points` }),
         providesTags: ["points"],
@@ -318,6 +356,22 @@ export type SearchFoodsApiArg = {
 export type GetEntitlementApiResponse =
   /** status 200 Successful Response */ Entitlement;
 export type GetEntitlementApiArg = void;
+export type GetProductCatalogueApiResponse =
+  /** status 200 Successful Response */ ProductCatalogue;
+export type GetProductCatalogueApiArg = void;
+export type SubmitPurchaseEventApiResponse = unknown;
+export type SubmitPurchaseEventApiArg = {
+  signedPurchaseEvent: SignedPurchaseEvent;
+};
+export type ReservePointsApiResponse =
+  /** status 200 Successful Response */ Reservation;
+export type ReservePointsApiArg = {
+  packageId: string;
+};
+export type ReleasePointsApiResponse = unknown;
+export type ReleasePointsApiArg = {
+  packageId: string;
+};
 export type GetPointsApiResponse =
   /** status 200 Successful Response */ PointsSummary;
 export type GetPointsApiArg = void;
@@ -628,6 +682,22 @@ export type Entitlement = {
   expiresAt: string | null;
   ownedPackageIds: string[];
 };
+export type PointsPack = {
+  productId: string;
+  points: number;
+};
+export type ProductCatalogue = {
+  subscriptionProductId: string;
+  pointsPacks: PointsPack[];
+};
+export type SignedPurchaseEvent = {
+  token: string;
+};
+export type Reservation = {
+  productId: string;
+  points: number;
+  expiresAt: string;
+};
 export type EarningRules = {
   workoutPoints: number;
   walkPoints: number;
@@ -718,6 +788,11 @@ export const {
   useLazySearchFoodsQuery,
   useGetEntitlementQuery,
   useLazyGetEntitlementQuery,
+  useGetProductCatalogueQuery,
+  useLazyGetProductCatalogueQuery,
+  useSubmitPurchaseEventMutation,
+  useReservePointsMutation,
+  useReleasePointsMutation,
   useGetPointsQuery,
   useLazyGetPointsQuery,
   useListLedgerEntriesQuery,

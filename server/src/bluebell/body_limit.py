@@ -9,7 +9,9 @@ MAX_JSON_BODY_BYTES = 5 * MEGABYTE
 
 def create_body_limit_response(scope: Scope) -> JSONResponse:
     limit_mb = scope[MAX_BODY_SIZE_SCOPE_KEY] // MEGABYTE
-    return JSONResponse({"code": "body_too_large", "message": f"The request body has at most {limit_mb} MB"}, 413)
+    return JSONResponse(
+        {"code": "body_too_large", "message": f"The request body has at most {limit_mb} MB"}, 413
+    )
 
 
 class BodyLimitMiddleware:
@@ -26,7 +28,9 @@ class BodyLimitMiddleware:
 
         async def send_with_json_refusal(message: Message) -> None:
             nonlocal is_replaced
-            if message.get("status") == 413 and Headers(raw=message["headers"])["content-type"].startswith("text/plain"):
+            if message.get("status") == 413 and Headers(raw=message["headers"])["content-type"].startswith(
+                "text/plain"
+            ):
                 is_replaced = True
                 await create_body_limit_response(scope)(scope, receive, send)
             elif not is_replaced:

@@ -28,8 +28,40 @@ def upgrade() -> None:
         "packages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
         sa.Column("video_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "price_tier",
+            sa.Enum("small", "medium", "large", name="pricetier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("previous_price_tiers", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("points_cost", sa.Integer(), nullable=False),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), server_default=sa.text("now()"), nullable=False),
+        sa.CheckConstraint("points_cost > 0", name=op.f("ck_packages_points_cost_positive")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_packages")),
+    )
+    op.create_table(
+        "purchase_events",
+        sa.Column("transaction_id", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "purchase", "renewal", "expiry", "refund", name="eventtype", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("original_transaction_id", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("transaction_id", "type", name=op.f("pk_purchase_events")),
+    )
+    op.create_index(
+        op.f("ix_purchase_events_original_transaction_id"),
+        "purchase_events",
+        ["original_transaction_id"],
+        unique=False,
     )
     op.create_table(
         "rate_limit_hits",
@@ -253,6 +285,20 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "points_reservations",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("package_id", sa.Uuid(), nullable=False),
+        sa.Column("points", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["package_id"], ["packages.id"], name=op.f("fk_points_reservations_package_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_points_reservations_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "package_id", name=op.f("pk_points_reservations")),
+    )
+    op.create_table(
         "profiles",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
@@ -291,6 +337,22 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_profiles")),
     )
+    op.create_table(
+        "purchases",
+        sa.Column("original_transaction_id", sa.Text(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Text(), nullable=False),
+        sa.Column("package_id", sa.Uuid(), nullable=True),
+        sa.Column("is_granted", sa.Boolean(), nullable=False),
+        sa.Column("points_delta", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(["package_id"], ["packages.id"], name=op.f("fk_purchases_package_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_purchases_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("original_transaction_id", name=op.f("pk_purchases")),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
         "sync_counters",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -346,7 +408,9 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("target_periods")
     op.drop_table("sync_counters")
+    op.drop_table("purchases")
     op.drop_table("profiles")
+    op.drop_table("points_reservations")
     op.drop_table("points_ledger")
     op.drop_table("my_foods")
     op.drop_table("media")
@@ -358,6 +422,7 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("sync_epochs")
     op.drop_table("rate_limit_hits")
+    op.drop_table("purchase_events")
     op.drop_table("packages")
     op.drop_table("email_codes")
     op.drop_table("deleted_accounts")
