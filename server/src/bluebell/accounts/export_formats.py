@@ -1,0 +1,57 @@
+"""The CSV and GPX files of an export."""
+
+import csv
+import io
+import json
+from collections.abc import Iterable, Mapping, Sequence
+from datetime import UTC, datetime
+from typing import Any
+
+from gpxpy.gpx import GPX, GPXRoute, GPXRoutePoint, GPXTrack, GPXTrackPoint, GPXTrackSegment
+
+FORMULA_PREFIXES = ("=", "+", "-", "@")
+
+StoredPoint = Mapping[str, Any]
+
+
+def _format_cell(value: object) -> object:
+    if isinstance(value, datetime):
+        return value.isoformat()
+    if isinstance(value, list | dict):
+        return json.dumps(value, ensure_ascii=False, default=str)
+    if isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES):
+        # A leading apostrophe stops a spreadsheet from evaluating the text as a formula.
+        return f"'{value}"
+    return value
+
+
+def encode_csv(column_names: Sequence[str], rows: Iterable[Iterable[object]]) -> bytes:
+    """Return UTF-8 with a byte order mark, without which Excel misreads non-Latin text."""
+    text = io.StringIO()
+    # Quoting all text keeps a semicolon inside one cell in locales where it is the list separator.
+    writer = csv.writer(text, quoting=csv.QUOTE_NONNUMERIC)
+    writer.writerow(column_names)
+    writer.writerows([_format_cell(value) for value in row] for row in rows)
+    return text.getvalue().encode("utf-8-sig")
+
+
+def encode_walk_gpx(track: Sequence[StoredPoint]) -> bytes:
+    points = [
+        GPXTrackPoint(
+            point["lat"], point["lng"], point.get("ele"), datetime.fromtimestamp(point["t"] / 1000, UTC)
+        )
+        for point in track
+    ]
+    gpx_track = GPXTrack()
+    gpx_track.segments.append(GPXTrackSegment(points))
+    gpx = GPX()
+    gpx.tracks.append(gpx_track)
+    return gpx.to_xml().encode()
+
+
+def encode_route_gpx(points: Sequence[StoredPoint]) -> bytes:
+    route = GPXRoute()
+    route.points = [GPXRoutePoint(point["lat"], point["lng"], point.get("ele")) for point in points]
+    gpx = GPX()
+    gpx.routes.append(route)
+    return gpx.to_xml().encode()

@@ -1,0 +1,5 @@
+from bluebell.schemas import Schema
+
+
+class ExportLink(Schema):
+    url: str
