@@ -2,12 +2,13 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "sync",
   "profile",
+  "auth",
+  "accounts",
   "analyser",
   "foods",
   "billing",
   "points",
   "media",
-  "auth",
   "health",
 ] as const;
 const injectedRtkApi = api
@@ -114,6 +115,37 @@ const injectedRtkApi = api
           body: queryArg.profilePatch,
         }),
         invalidatesTags: ["profile"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ["auth"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["accounts"],
+      }),
+      createExportLink: build.mutation<
+        CreateExportLinkApiResponse,
+        CreateExportLinkApiArg
+      >({
+        query: () => ({ url: `/me/export`, method: "POST" }),
+        invalidatesTags: ["accounts"],
+      }),
+      downloadExport: build.query<
+        DownloadExportApiResponse,
+        DownloadExportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exports/${encodeURIComponent(String(queryArg.sessionId))}`,
+          params: {
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: ["accounts"],
       }),
       analyseMeal: build.mutation<AnalyseMealApiResponse, AnalyseMealApiArg>({
         query: (queryArg) => ({
@@ -257,10 +289,6 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["auth"],
       }),
-      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
-        query: () => ({ url: `/me` }),
-        providesTags: ["auth"],
-      }),
       requestEmailChange: build.mutation<
         RequestEmailChangeApiResponse,
         RequestEmailChangeApiArg
@@ -341,6 +369,20 @@ export type UpdateProfileApiResponse =
 export type UpdateProfileApiArg = {
   profilePatch: ProfilePatch;
 };
+export type GetAccountApiResponse =
+  /** status 200 Successful Response */ Account;
+export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type CreateExportLinkApiResponse =
+  /** status 200 Successful Response */ ExportLink;
+export type CreateExportLinkApiArg = void;
+export type DownloadExportApiResponse = unknown;
+export type DownloadExportApiArg = {
+  sessionId: string;
+  expires?: number;
+  signature?: string;
+};
 export type AnalyseMealApiResponse =
   /** status 200 Successful Response */ MealAnalysis;
 export type AnalyseMealApiArg = {
@@ -420,9 +462,6 @@ export type RenewSessionApiResponse =
 export type RenewSessionApiArg = void;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
-export type GetAccountApiResponse =
-  /** status 200 Successful Response */ Account;
-export type GetAccountApiArg = void;
 export type RequestEmailChangeApiResponse = unknown;
 export type RequestEmailChangeApiArg = {
   codeRequest: CodeRequest;
@@ -621,6 +660,18 @@ export type ProfilePatch = {
   acceptedFastingNotice?: boolean;
   avatarMediaId?: string | null;
 };
+export type Role = "member" | "admin";
+export type Account = {
+  id: string;
+  email: string;
+  role: Role;
+  displayName: string;
+  avatarUrl: string | null;
+  createdAt: string;
+};
+export type ExportLink = {
+  url: string;
+};
 export type EstimatedNutrients = {
   kcal: number;
   proteinG: number;
@@ -733,15 +784,6 @@ export type MediaLink = {
 export type CodeRequest = {
   email: string;
 };
-export type Role = "member" | "admin";
-export type Account = {
-  id: string;
-  email: string;
-  role: Role;
-  displayName: string;
-  avatarUrl: string | null;
-  createdAt: string;
-};
 export type AuthSession = {
   token: string;
   user: Account;
@@ -783,6 +825,12 @@ export const {
   useLazyGetProfileQuery,
   useSaveProfileMutation,
   useUpdateProfileMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useDeleteAccountMutation,
+  useCreateExportLinkMutation,
+  useDownloadExportQuery,
+  useLazyDownloadExportQuery,
   useAnalyseMealMutation,
   useSearchFoodsQuery,
   useLazySearchFoodsQuery,
@@ -807,8 +855,6 @@ export const {
   useSignInWithProviderMutation,
   useRenewSessionMutation,
   useSignOutMutation,
-  useGetAccountQuery,
-  useLazyGetAccountQuery,
   useRequestEmailChangeMutation,
   useChangeEmailMutation,
   useGetHealthQuery,

@@ -7,6 +7,7 @@ export interface FeetAndInches {
   inches: number;
 }
 
+export const ML_PER_FLUID_OUNCE = 29.5735295625;
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
 const ML_PER_LITRE = 1000;
@@ -19,7 +20,7 @@ const UNIT_LABELS = {
 /** The size of one display unit in the stored unit (kg, m or ml). */
 const UNIT_SIZES = {
   metric: { weight: 1, distance: 1000, length: 1, volume: 1 },
-  imperial: { weight: 0.45359237, distance: 1609.344, length: 0.3048, volume: 29.5735295625 },
+  imperial: { weight: 0.45359237, distance: 1609.344, length: 0.3048, volume: ML_PER_FLUID_OUNCE },
 } as const;
 
 export function getUnitLabels(units: UnitSystem): (typeof UNIT_LABELS)[UnitSystem] {

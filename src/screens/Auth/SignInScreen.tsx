@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRequestCodeMutation } from '@/api/generated';
+import type { ScreenProps } from '@/navigation/types';
+
+import { EmailStep } from './components/EmailStep';
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation();
+  const [requestCode] = useRequestCodeMutation();
+
+  async function sendCode(email: string) {
+    await requestCode({ codeRequest: { email } }).unwrap();
+    navigation.navigate('SignInCode', { email });
+  }
+
+  return <EmailStep title={t('auth.email.title')} subtitle={t('auth.email.subtitle')} onSubmit={sendCode} />;
+}

@@ -1,0 +1,77 @@
+import { format } from 'date-fns/format';
+import Camera from 'lucide-react-native/icons/camera';
+import Image from 'lucide-react-native/icons/image';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { ActionSheet } from '@/components/ActionSheet';
+import { AppText } from '@/components/AppText';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { Touchable } from '@/components/Touchable';
+import { colors, shadows } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
+import { useProfile } from '@/hooks/useProfile';
+import { useUser } from '@/hooks/useUser';
+
+import { useAvatar } from '../hooks/useAvatar';
+
+export function ProfileCard() {
+  const { t } = useTranslation();
+  const { displayName, avatarUrl } = useProfile();
+  const user = useUser();
+  const { choosePhoto, removePhoto, isSaving } = useAvatar();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <Card style={styles.card}>
+      <Touchable
+        aria-label={t('settings.photo.change')}
+        aria-busy={isSaving}
+        disabled={isSaving}
+        onPress={avatarUrl ? () => setIsSheetOpen(true) : choosePhoto}
+      >
+        <Avatar name={displayName} imageUrl={avatarUrl} size={68} tone="primary" />
+        <View aria-hidden style={styles.cameraBadge}>
+          {isSaving ? <ActivityIndicator color={colors.primary} /> : <Camera size={15} color={colors.body} />}
+        </View>
+      </Touchable>
+      <View style={styles.text}>
+        <AppText variant="title">{displayName}</AppText>
+        {user && (
+          <AppText variant="small">
+            {t('settings.memberSince', { month: format(user.createdAt, 'MMMM yyyy') })}
+          </AppText>
+        )}
+      </View>
+      <ActionSheet
+        visible={isSheetOpen}
+        title={t('settings.photo.title')}
+        onClose={() => setIsSheetOpen(false)}
+        actions={[
+          { label: t('settings.photo.choose'), icon: Image, onPress: choosePhoto },
+          { label: t('settings.photo.remove'), icon: Trash, destructive: true, onPress: removePhoto },
+        ]}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  cameraBadge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  text: { flex: 1 },
+});

@@ -1,5 +1,0 @@
-import type { SocialSignIn } from '../SocialSignIn';
-
-export function createSocialSignIn(): SocialSignIn {
-  return {};
-}
