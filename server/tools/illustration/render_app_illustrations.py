@@ -6,8 +6,8 @@ from pathlib import Path
 import typer
 from PIL import Image
 
-from tools.illustration.coach.animations.controls import position_front_foot, rest_front_hands_on_hips
-from tools.illustration.coach.animations.poses import FRONT_STAND, create_hold
+from tools.illustration.coach.animations.controls import position_front_foot
+from tools.illustration.coach.animations.poses import FRONT_STAND, create_hold, rest_front_hands_on_hips
 from tools.illustration.coach.drawing.confetti import draw_confetti
 from tools.illustration.coach.drawing.scene import Scene
 from tools.illustration.coach.drawing.theme import THEMES
@@ -28,15 +28,17 @@ CARD_SLUGS = {
     "goal-mobility": "cat_cow",
 }
 
-WAVE = replace(
-    FRONT_STAND,
-    x=-2,
-    y=90.6,
-    torso_angle=88,
-    head_angle=94,
-    arms=(rest_front_hands_on_hips(88)[0], Rotation(-8, bend=84, end_bend=-8)),
-    legs=(position_front_foot(22), position_front_foot(13)),
+RELAXED_STANCE = rest_front_hands_on_hips(
+    replace(
+        FRONT_STAND,
+        x=-2,
+        y=90.6,
+        torso_angle=88,
+        head_angle=94,
+        legs=(position_front_foot(22), position_front_foot(13)),
+    )
 )
+WAVE = replace(RELAXED_STANCE, arms=(RELAXED_STANCE.arms[0], Rotation(-28, bend=106, end_bend=-8)))
 CHEER = replace(
     FRONT_STAND,
     y=88.8,

@@ -14,9 +14,9 @@ CLIP_WIDTH, CLIP_HEIGHT = 960, 720
 CONTAINER_OPTIONS = {"movflags": "+faststart", "video_track_timescale": "30000"}
 # `stitchable=1` keeps the SPS and PPS identical across clips, which stream copy requires.
 ENCODER_OPTIONS = {
-    "preset": "fast",
+    "preset": "medium",
     "tune": "animation",
-    "crf": "24",
+    "crf": "21",
     "profile": "high",
     "level": "3.1",
     "threads": "1",

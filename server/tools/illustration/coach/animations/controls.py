@@ -46,11 +46,3 @@ def plant_hands_on_wall(wall_x: float, *, y: float) -> ControlPair:
 
 def rest_hands_on_hips(torso_angle: float = 90) -> ControlPair:
     return to_pair(Rotation(torso_angle - 228, bend=102, end_bend=8, grip=0.45))
-
-
-def rest_front_hands_on_hips(torso_angle: float = 90) -> ControlPair:
-    lean = torso_angle - 90
-    return (
-        Rotation(-40 + lean, bend=-97, end_bend=-14, grip=0.7),
-        Rotation(-40 - lean, bend=-97, end_bend=-14, grip=0.7),
-    )

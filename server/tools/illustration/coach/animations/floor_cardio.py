@@ -37,10 +37,10 @@ from tools.illustration.coach.rig.pose import (
 )
 from tools.illustration.graphics.point import Point
 
-CROUCH_FOOT = plant_foot(0, heel_lift=24)
+CROUCH_FOOT = plant_foot(0, heel_lift=20)
 CROUCH = support_on_hands(
-    replace(STAND, flexion=24, head_angle=12, legs=to_pair(CROUCH_FOOT)),
-    hip=Point(-5, 52),
+    replace(STAND, flexion=38, head_angle=4, legs=to_pair(CROUCH_FOOT)),
+    hip=Point(-5, 56.5),
     hand_x=PLANK_HAND_X,
 )
 HALF_CROUCH = replace(
@@ -56,7 +56,7 @@ INCHWORM_START_PHASE, INCHWORM_STEP_PHASE = 0.16, 0.06
 def _animate_slow_mountain_climber() -> Animation:
     keyframes = {
         0.04: HIGH_PLANK,
-        0.26: replace(create_pike(25), legs=(position_ankle(-48, 24, angle=-95), PLANK_FOOT)),
+        0.26: replace(create_pike(27), legs=(position_ankle(-50, 25, angle=-95), PLANK_FOOT)),
         0.47: replace(create_pike(25), legs=(DRIVEN_FOOT, PLANK_FOOT)),
     }
     return Animation(create_alternation(build_round_trip(keyframes)), poster_phase=0.25)
@@ -64,8 +64,8 @@ def _animate_slow_mountain_climber() -> Animation:
 
 def _animate_mountain_climber() -> Animation:
     drive = replace(create_pike(24), legs=(DRIVEN_FOOT, PLANK_FOOT))
-    switch = replace(create_pike(28), legs=to_pair(position_ankle(-52, 26, angle=-98)))
-    motion = create_alternation({0: drive, 0.2: drive, 0.6: switch})
+    switch = replace(create_pike(31), legs=to_pair(position_ankle(-60, 25, angle=-85)))
+    motion = create_alternation({0: drive, 0.3: drive, 0.65: switch})
     return Animation(motion, repetition_count=2, poster_phase=0.05)
 
 
@@ -75,8 +75,10 @@ def _animate_step_back_burpee() -> Animation:
         0.02: STAND,
         0.11: HALF_CROUCH,
         0.19: CROUCH,
-        0.255: replace(create_pike(28), legs=(stepping_foot, CROUCH_FOOT)),
-        0.32: replace(create_pike(25), legs=(PLANK_FOOT, CROUCH_FOOT)),
+        0.255: replace(CROUCH, legs=(stepping_foot, CROUCH_FOOT)),
+        0.32: replace(
+            support_on_hands(CROUCH, hip=Point(-3, 53), hand_x=PLANK_HAND_X), legs=(PLANK_FOOT, CROUCH_FOOT)
+        ),
         0.39: replace(create_pike(27), legs=(PLANK_FOOT, stepping_foot)),
         0.46: HIGH_PLANK,
     }
@@ -106,7 +108,7 @@ def _animate_burpee() -> Animation:
         0.855: TAKEOFF,
         0.915: LANDING,
     }
-    return Animation(create_loop(keyframes), poster_phase=0.27)
+    return Animation(create_loop(keyframes), poster_phase=0.4)
 
 
 def _create_inchworm_pose(near_hand: Target, far_hand: Target) -> Pose:

@@ -20,6 +20,7 @@ from tools.illustration.coach.animations.poses import (
     create_kneeling_pose,
     create_straight_pose,
     interpolate,
+    rest_front_hands_on_hips,
     support_on_hands,
 )
 from tools.illustration.coach.rig.animation import Animation
@@ -74,9 +75,9 @@ def _animate_side_lying_leg_lift() -> Animation:
         torso_angle=146,
         flexion=40,
         head_angle=118,
-        arms=(Rotation(14, bend=-92, grip=0.6), SUPPORTING_FOREARM),
         legs=(Rotation(-6), lower_leg),
     )
+    start = replace(start, arms=(rest_front_hands_on_hips(start).arms[0], SUPPORTING_FOREARM))
     return Animation(create_repetition(start, replace(start, legs=(Rotation(30), lower_leg))))
 
 

@@ -31,14 +31,14 @@ from tools.illustration.coach.rig.pose import (
 TAKEOFF = replace(
     STAND,
     x=5,
-    y=96.5,
+    y=94,
     torso_angle=87,
     arms=to_pair(Rotation(5, bend=20)),
     legs=to_pair(plant_foot(0, heel_lift=38)),
 )
 APEX = replace(
     TAKEOFF,
-    y=114,
+    y=112,
     torso_angle=90,
     head_angle=94,
     arms=(Rotation(42, bend=14), Rotation(46, bend=14)),
@@ -73,14 +73,14 @@ def _animate_jumping_jack() -> Animation:
     wide = replace(FRONT_STAND, legs=to_pair(position_front_foot(36, swivel=66)))
     keyframes = {
         0: replace(closed, y=88),
-        0.09: replace(closed, y=91.5, arms=to_pair(Rotation(-68, bend=2))),
+        0.09: replace(closed, y=90.5, arms=to_pair(Rotation(-68, bend=2))),
         0.25: replace(
             wide,
-            y=97.5,
+            y=96,
             arms=to_pair(Rotation(-5, bend=14)),
             legs=to_pair(position_front_foot(22, 7, swivel=70)),
         ),
-        0.41: replace(wide, y=86.5, arms=to_pair(Rotation(52, bend=20))),
+        0.41: replace(wide, y=85.5, arms=to_pair(Rotation(52, bend=20))),
         0.5: replace(wide, y=82.5, arms=to_pair(Rotation(62, bend=26))),
     }
     return Animation(create_loop(build_round_trip(keyframes)), repetition_count=2, poster_phase=0.41)
@@ -95,10 +95,10 @@ def _animate_skipping() -> Animation:
     )
     keyframes = {
         0: start,
-        0.2: replace(start, y=91.6, arms=to_pair(Rotation(-77, bend=38, grip=1))),
+        0.2: replace(start, y=90.4, arms=to_pair(Rotation(-77, bend=38, grip=1))),
         0.5: replace(
             start,
-            y=98.5,
+            y=97.5,
             arms=to_pair(Rotation(-75, bend=26, end_bend=-18, grip=1)),
             legs=to_pair(position_front_foot(8, 7)),
         ),

@@ -15,13 +15,14 @@ from tools.illustration.coach.animations.controls import (
 )
 from tools.illustration.coach.rig.limbs import ARM, SIDE_LEG, Bones, solve_limb
 from tools.illustration.coach.rig.motion import Motion, create_oscillation
-from tools.illustration.coach.rig.pose import ControlPair, Pose, Rotation, Target, to_pair
-from tools.illustration.coach.rig.skeleton import SIDE_SHOULDER, solve_spine
+from tools.illustration.coach.rig.pose import ControlPair, Pose, Rotation, Target, swap_sides, to_pair
+from tools.illustration.coach.rig.skeleton import SIDE_SHOULDER, Spine, solve_spine
 from tools.illustration.graphics.point import ORIGIN, Point
 
 STRAIGHT_LEG_LENGTH = SIDE_LEG.length - 0.05
 STRAIGHT_ARM_LENGTH = ARM.length - 0.2
 
+FRONT_WRIST_ON_HIP = Point(18.4, 18.5)
 FLAT_FOOT = plant_foot(0)
 STAND = Pose(
     x=1, y=91.85, torso_angle=90, flexion=-4, head_angle=90, arms=RELAXED_ARMS, legs=to_pair(FLAT_FOOT)
@@ -87,6 +88,18 @@ def interpolate(start: float, end: float, ratio: float) -> float:
 def create_hold(pose: Pose) -> Motion:
     """Keep `pose`, with a slight movement of the head."""
     return create_oscillation(pose, replace(pose, head_angle=pose.head_angle - 3))
+
+
+def rest_front_hands_on_hips(pose: Pose) -> Pose:
+    def position_hand(spine: Spine) -> Target:
+        wrist = spine.map_point(FRONT_WRIST_ON_HIP)
+        return Target(
+            wrist.x, wrist.y, angle=spine.get_angle(FRONT_WRIST_ON_HIP.y) - 220, swivel=142, grip=0.5
+        )
+
+    return replace(
+        pose, arms=(position_hand(solve_spine(pose)), position_hand(solve_spine(swap_sides(pose))))
+    )
 
 
 def create_straight_pose(foot: Target, *, angle: float, arms: ControlPair) -> Pose:

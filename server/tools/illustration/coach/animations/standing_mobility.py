@@ -4,13 +4,13 @@ from dataclasses import replace
 
 from tools.illustration.coach.animations.controls import (
     position_front_foot,
-    rest_front_hands_on_hips,
     rest_hands_on_hips,
 )
 from tools.illustration.coach.animations.poses import (
     FLAT_FOOT,
     FRONT_STAND,
     STAND,
+    rest_front_hands_on_hips,
 )
 from tools.illustration.coach.rig.animation import Animation
 from tools.illustration.coach.rig.motion import (
@@ -25,10 +25,6 @@ from tools.illustration.coach.rig.pose import (
     Rotation,
     Target,
     to_pair,
-)
-
-HANDS_ON_HIPS = replace(
-    FRONT_STAND, y=91.2, arms=rest_front_hands_on_hips(), legs=to_pair(position_front_foot(16))
 )
 
 
@@ -53,10 +49,12 @@ def _animate_leg_swing() -> Animation:
 
 
 def _animate_side_bend() -> Animation:
-    upright = replace(HANDS_ON_HIPS, y=90.4, legs=to_pair(position_front_foot(20)))
+    upright = replace(
+        FRONT_STAND, y=90.4, arms=to_pair(Rotation(-76, bend=-5)), legs=to_pair(position_front_foot(20))
+    )
     keyframes = {
         0.02: upright,
-        0.2: replace(upright, arms=(upright.arms[0], Rotation(48, bend=16))),
+        0.22: replace(upright, arms=(upright.arms[0], Rotation(52, bend=16))),
         0.4: replace(
             upright,
             x=-3,
@@ -64,7 +62,7 @@ def _animate_side_bend() -> Animation:
             torso_angle=74,
             flexion=36,
             head_angle=56,
-            arms=(Rotation(-40, bend=-110, end_bend=-10, grip=0.7), Rotation(108, bend=28)),
+            arms=(Rotation(-86, bend=-8), Rotation(108, bend=28)),
         ),
     }
     return Animation(create_alternation(build_round_trip(keyframes)), poster_phase=0.25)
@@ -72,7 +70,7 @@ def _animate_side_bend() -> Animation:
 
 def _animate_neck_stretch() -> Animation:
     tilted = replace(FRONT_STAND, head_angle=58)
-    return Animation(create_alternation(build_round_trip({0: FRONT_STAND, 0.3: tilted})), poster_phase=0.25)
+    return Animation(create_alternation(build_round_trip({0: FRONT_STAND, 0.3: tilted})), poster_phase=0.75)
 
 
 def _animate_chest_opener() -> Animation:
@@ -118,22 +116,22 @@ def _animate_forward_fold() -> Animation:
 
 
 def _animate_rest() -> Animation:
-    swayed = replace(
-        HANDS_ON_HIPS,
+    pose = replace(
+        FRONT_STAND,
         x=2,
+        y=90.6,
         torso_angle=92,
         flexion=3,
         head_angle=88,
-        arms=rest_front_hands_on_hips(92),
-        y=90.8,
+        legs=to_pair(position_front_foot(16)),
     )
-    return Animation(create_alternation({0: swayed}), poster_phase=0)
+    return Animation(create_alternation({0: rest_front_hands_on_hips(pose)}), poster_phase=0)
 
 
 REST_ANIMATION = _animate_rest()
 ANIMATIONS = {
     "overhead_reach": _animate_overhead_reach(),
-    "arm_circle": Animation(_create_arm_circle_pose, poster_phase=0.35),
+    "arm_circle": Animation(_create_arm_circle_pose, poster_phase=0.28),
     "leg_swing": _animate_leg_swing(),
     "side_bend": _animate_side_bend(),
     "neck_stretch": _animate_neck_stretch(),

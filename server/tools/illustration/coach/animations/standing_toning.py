@@ -10,7 +10,6 @@ from tools.illustration.coach.animations.controls import (
     plant_foot,
     position_ankle,
     position_front_foot,
-    rest_front_hands_on_hips,
     rest_hands_on_hips,
 )
 from tools.illustration.coach.animations.poses import (
@@ -18,6 +17,7 @@ from tools.illustration.coach.animations.poses import (
     FRONT_STAND,
     SQUAT,
     STAND,
+    rest_front_hands_on_hips,
 )
 from tools.illustration.coach.rig.animation import Animation
 from tools.illustration.coach.rig.motion import (
@@ -45,10 +45,10 @@ LUNGE = replace(
 
 
 def _animate_sumo_squat() -> Animation:
-    start = replace(
-        FRONT_STAND, y=85.5, arms=rest_front_hands_on_hips(), legs=to_pair(position_front_foot(40, swivel=46))
+    start = replace(FRONT_STAND, y=85.5, legs=to_pair(position_front_foot(40, swivel=46)))
+    return Animation(
+        create_repetition(rest_front_hands_on_hips(start), rest_front_hands_on_hips(replace(start, y=58)))
     )
-    return Animation(create_repetition(start, replace(start, y=58)))
 
 
 def _animate_squat_pulse() -> Animation:
@@ -82,10 +82,9 @@ def _animate_split_squat() -> Animation:
 
 
 def _animate_side_lunge() -> Animation:
-    start = replace(
-        FRONT_STAND, y=83, arms=rest_front_hands_on_hips(), legs=to_pair(position_front_foot(46, swivel=80))
-    )
+    start = replace(FRONT_STAND, y=83, legs=to_pair(position_front_foot(46, swivel=80)))
     keyframes = {0.02: start, 0.24: replace(start, x=14, y=73.8), 0.45: replace(start, x=26, y=62.6)}
+    keyframes = {phase: rest_front_hands_on_hips(pose) for phase, pose in keyframes.items()}
     return Animation(create_alternation(build_round_trip(keyframes)), poster_phase=0.25)
 
 
@@ -115,7 +114,6 @@ def _animate_side_leg_lift() -> Animation:
         FRONT_STAND,
         x=-4,
         torso_angle=91,
-        arms=rest_front_hands_on_hips(91),
         legs=(Rotation(-80), standing_foot),
     )
     peak = replace(
@@ -124,10 +122,9 @@ def _animate_side_leg_lift() -> Animation:
         y=92.4,
         torso_angle=94,
         flexion=6,
-        arms=rest_front_hands_on_hips(93),
         legs=(Rotation(-50), standing_foot),
     )
-    return Animation(create_repetition(start, peak))
+    return Animation(create_repetition(rest_front_hands_on_hips(start), rest_front_hands_on_hips(peak)))
 
 
 def _animate_overhead_press() -> Animation:

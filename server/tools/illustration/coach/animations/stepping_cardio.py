@@ -79,18 +79,18 @@ def _animate_hamstring_curl() -> Animation:
 def _animate_step_jack() -> Animation:
     standing_foot = FRONT_STAND.legs[1]
     keyframes = {
-        0.02: replace(FRONT_STAND, y=90.5),
+        0.02: replace(FRONT_STAND, y=90),
         0.25: replace(
             FRONT_STAND,
             x=-4,
-            y=89,
+            y=87.5,
             arms=to_pair(Rotation(-6, bend=10)),
             legs=(position_front_foot(26, 7), standing_foot),
         ),
         0.5: replace(
             FRONT_STAND,
             x=-5,
-            y=84,
+            y=82.5,
             arms=to_pair(Rotation(62, bend=24)),
             legs=(position_front_foot(41), standing_foot),
         ),

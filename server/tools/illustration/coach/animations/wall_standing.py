@@ -65,8 +65,8 @@ def _animate_sit_heel_raise() -> Animation:
 
 
 def _animate_slide() -> Animation:
-    start = replace(BACK_ON_WALL, y=87.3, legs=to_pair(plant_foot(-4)))
-    peak = replace(start, y=71, arms=FORWARD_ARMS)
+    start = replace(BACK_ON_WALL, y=85, legs=to_pair(plant_foot(2)))
+    peak = replace(start, y=69, arms=FORWARD_ARMS)
     return Animation(create_repetition(start, peak), wall_x=BACK_WALL_X)
 
 

@@ -60,7 +60,11 @@ def _animate_hundred() -> Animation:
 
 
 def _animate_legs_up() -> Animation:
-    pose = replace(SUPINE, legs=to_pair(position_ankle(9.2, 94.3, angle=150)))
+    pose = replace(
+        SUPINE,
+        arms=to_pair(Rotation(-8, bend=50, end_bend=-34)),
+        legs=to_pair(position_ankle(9.2, 94.3, angle=150)),
+    )
     return Animation(create_hold(pose), wall_x=18)
 
 

@@ -67,7 +67,8 @@ ABDOMEN_LINE = parse_path("M0,23.6 V19.4")
 SIDE_SHADOW = parse_path("M-13,38 C-11.4,33 -7.4,26 -8.4,14 H-16")
 WAISTBAND_SEAM = parse_path("M-13,13.6 C-5,11.4 5,11.4 13,13.6")
 HIP_CONTOUR = to_points((10.3, 18.4), (12.2, 13), (14.7, 6.6))
-PELVIS = to_points((3, -7.4), (-0.6, -5.6), (-0.6, 17.2), (5, 17.5))
+PELVIS_BASE = Point(-0.2, -6.6)
+WAISTLINE = to_points((-0.6, 17.2), (5, 17.5))
 ARMPIT = to_points((12.2, 32), (13, 37.4))
 
 
@@ -83,7 +84,9 @@ def _build_leg(spine: Spine, leg: Limb, side: int) -> list[Polygon]:
         leg.root, leg.joint, {0.08 + 0.16 * lift: 8.5, 0.22 + 0.1 * lift: 8.6, 0.4: 8}, side=side
     )
     contour = sample_spline(_map_side_points(spine, HIP_CONTOUR, side) + thigh_contour)
-    pelvis = [*contour, leg.root, *_map_side_points(spine, PELVIS, side)]
+    inner_thigh = map_bone_points(leg.root, leg.joint, {0.38: -7.2, 0.19: -8.1}, side=side)
+    inner_contour = sample_spline(inner_thigh + _map_side_points(spine, [PELVIS_BASE], side))
+    pelvis = contour + inner_contour + _map_side_points(spine, WAISTLINE, side)
     return [*build_limb(leg, THIGH, SHIN, side=side), pelvis]
 
 

@@ -62,8 +62,8 @@ THEMES: dict[StillTheme, Theme] = {
         mat="#e9a79b",
     ),
     "sage": Theme(
-        skin="#f9d3bd",
-        skin_shadow="#d99680",
+        skin="#f5c7ad",
+        skin_shadow="#d28c74",
         lips="#dd6f75",
         hair="#a85c2b",
         hair_highlight="#d48c50",

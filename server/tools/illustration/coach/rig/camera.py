@@ -1,5 +1,6 @@
 """Frame the coach as closely as her whole movement allows."""
 
+import math
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -18,6 +19,7 @@ HEAD_CENTER = Point(0, 4)
 HEAD_RADIUS = 13.0
 # The share of the spare height that goes below the floor line.
 SPARE_FLOOR_RATIO = 0.36
+SPARE_ROOM_BIAS = 0.16
 
 
 @dataclass(frozen=True)
@@ -51,9 +53,14 @@ def fit_camera(frames: Sequence[Frame], *, wall_x: float | None) -> Camera:
     right = max(center.x + radius for center, radius in circles) + SIDE_MARGIN
     content_height = max(center.y + radius for center, radius in circles) + TOP_MARGIN + FLOOR_MARGIN
     height = max(MIN_HEIGHT, content_height, (right - left) / ASPECT_RATIO)
+    width = height * ASPECT_RATIO
+    center_x = (left + right) / 2
+    if wall_x is not None:
+        # Give the spare width to the room in preference to the blank wall.
+        center_x -= math.copysign((width - (right - left)) * SPARE_ROOM_BIAS, wall_x)
     return Camera(
-        center_x=(left + right) / 2,
+        center_x=center_x,
         bottom=-FLOOR_MARGIN - (height - content_height) * SPARE_FLOOR_RATIO,
-        width=height * ASPECT_RATIO,
+        width=width,
         height=height,
     )

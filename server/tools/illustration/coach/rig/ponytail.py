@@ -45,6 +45,8 @@ FRONT_STYLE = Hairstyle(Point(-3, 12))
 SUPINE_STYLE = Hairstyle(Point(-2.5, 13.6), angle_offset=-55)
 WALL_STYLE = Hairstyle(Point(-7.6, 6.5), angle_offset=50)
 
+# The rest angle when her head hangs, so that the hair falls past her crown.
+INVERTED_ANGLE = 118
 SEGMENT_LENGTH = 5.0
 GRAVITY = Point(0, -980)
 INERTIA = 0.6
@@ -67,13 +69,15 @@ def _calculate_goal(segment: Segment, skeleton: Skeleton, style: Hairstyle, grav
     goal = gravity.interpolate(
         Point.from_angle(rotation + segment.angle + style.angle_offset), segment.stiffness
     )
-    if style is not HIGH_STYLE:
+    if style in (FRONT_STYLE, SUPINE_STYLE):
         return goal
     prone_goal = gravity.interpolate(
         Point.from_angle(rotation + segment.prone_angle), segment.prone_stiffness
     )
-    prone_ratio = clamp_unit((65 - skeleton.head_angle) / 35) * clamp_unit((skeleton.head_angle + 35) / 25)
-    return goal.interpolate(prone_goal, prone_ratio)
+    inverted_goal = gravity.interpolate(Point.from_angle(rotation + INVERTED_ANGLE), segment.stiffness**2)
+    prone_ratio = clamp_unit((65 - skeleton.head_angle) / 35)
+    inverted_ratio = clamp_unit((-10 - skeleton.head_angle) / 30)
+    return goal.interpolate(prone_goal, prone_ratio).interpolate(inverted_goal, inverted_ratio)
 
 
 def _calculate_next_point(start: Point, direction: Point, skeleton: Skeleton, wall_x: float | None) -> Point:
