@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { FoodRecord } from '@/api/generated';
+import { ListRow } from '@/components/ListRow';
+import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { describeAmount, formatKcal } from '@/utils/food/foodItem';
+import { formatNumber } from '@/utils/numbers';
+
+import { getFoodIcon } from './foodIcons';
+import { useMealPhotoSource } from '../hooks/useMealPhoto';
+
+interface EntryRowProps {
+  entry: FoodRecord;
+  onPress: () => void;
+  onDelete: () => void;
+}
+
+export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactNode {
+  const { t } = useTranslation();
+  const photo = useMealPhotoSource(entry.mediaId);
+  const prefix = entry.source === 'photo' ? t('food.diary.fromPhoto') : '';
+  const subtitle = describeAmount(entry, { prefix }) || t('food.picker.quickEntry');
+
+  return (
+    <SwipeToDelete label={t('food.diary.deleteFood', { name: entry.name })} onDelete={onDelete}>
+      <ListRow
+        title={entry.name}
+        subtitle={subtitle}
+        image={photo}
+        {...getFoodIcon(entry)}
+        value={formatNumber(entry.kcal)}
+        aria-label={`${entry.name}, ${subtitle}, ${formatKcal(entry.kcal)}`}
+        onPress={onPress}
+      />
+    </SwipeToDelete>
+  );
+}

@@ -1,0 +1,54 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { IconButton } from '@/components/IconButton';
+import { spacing } from '@/constants/layout';
+import { addLocalDays, formatDayLabel, type LocalDate } from '@/utils/dates';
+
+interface WeekNavigatorProps {
+  selectedDate: LocalDate;
+  today: LocalDate;
+  onSelect: (date: LocalDate) => void;
+}
+
+export function WeekNavigator({ selectedDate, today, onSelect }: WeekNavigatorProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <AppText variant="section" role="heading" style={styles.label}>
+        {formatDayLabel(selectedDate, today)}
+      </AppText>
+      {selectedDate !== today && (
+        <Button
+          label={t('food.diary.backToToday')}
+          variant="ghost"
+          size="small"
+          onPress={() => onSelect(today)}
+        />
+      )}
+      <IconButton
+        icon={ChevronLeft}
+        label={t('food.diary.previousWeek')}
+        size={36}
+        onPress={() => onSelect(addLocalDays(selectedDate, -7))}
+      />
+      <IconButton
+        icon={ChevronRight}
+        label={t('food.diary.nextWeek')}
+        size={36}
+        disabled={selectedDate === today}
+        onPress={() => onSelect(addLocalDays(selectedDate, 7))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginTop: -spacing.xs, marginBottom: -spacing.md },
+  label: { flex: 1 },
+});

@@ -1,0 +1,103 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import Fuse from 'fuse.js';
+import { useMemo, useState } from 'react';
+
+import { type MyFoodRecord, useSearchFoodsQuery } from '@/api/generated';
+import { useToday } from '@/hooks/useClock';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useRecords } from '@/hooks/useRecords';
+import { foodRecords, myFoodRecords } from '@/sync/areas/food';
+import { getTrailingRange } from '@/utils/dates';
+import { type DiarySlot, rankRecentFoods } from '@/utils/food/diary';
+import { type FoodItem, getServingItem, listPortionItems } from '@/utils/food/foodItem';
+
+const RECENT_DAY_COUNT = 60;
+const MAX_OWN_MATCHES = 5;
+const MAX_TABLE_MATCHES = 50;
+
+/** A row of the food picker. */
+export interface FoodOption {
+  key: string;
+  item: FoodItem;
+  /** The household portions of a food from the table. */
+  portions?: FoodItem[];
+  myFood?: MyFoodRecord;
+}
+
+export interface OwnFoods {
+  recentFoods: FoodOption[];
+  myFoods: FoodOption[];
+  isLoading: boolean;
+}
+
+/** Returns her recent foods and "My foods", from this phone. */
+export function useOwnFoods(slot: DiarySlot): OwnFoods {
+  const entries = useRecords(foodRecords, getTrailingRange(useToday(), RECENT_DAY_COUNT));
+  const { records, isLoading } = useRecords(myFoodRecords);
+
+  // Ranked once, so that rows do not move under her finger while she adds several foods.
+  const [recentFoods, setRecentFoods] = useState<FoodOption[] | null>(null);
+  if (!recentFoods && !entries.isLoading) {
+    setRecentFoods(
+      rankRecentFoods(entries.records, slot).map((item) => ({ key: `recent/${item.name}`, item })),
+    );
+  }
+
+  const myFoods = useMemo(
+    () =>
+      records
+        .map((myFood) => ({ key: myFood.id, item: getServingItem(myFood), myFood }))
+        .sort((a, b) => a.item.name.localeCompare(b.item.name)),
+    [records],
+  );
+  return { recentFoods: recentFoods ?? [], myFoods, isLoading: isLoading || !recentFoods };
+}
+
+export interface FoodSearch {
+  ownMatches: FoodOption[];
+  tableMatches: FoodOption[];
+  status: 'loading' | 'ready' | 'offline' | 'failed';
+  retry: () => void;
+}
+
+/** Searches her own foods on this phone, and the food table on the server. */
+export function useFoodSearch(query: string, { recentFoods, myFoods }: OwnFoods): FoodSearch {
+  const isOnline = useIsOnline();
+  const sentQuery = useDebouncedValue(query);
+  const { data, currentData, isError, isFetching, refetch } = useSearchFoodsQuery(
+    sentQuery && isOnline ? { query: sentQuery, limit: MAX_TABLE_MATCHES } : skipToken,
+  );
+
+  const ownMatches = useMemo(() => {
+    const myFoodNames = new Set(myFoods.map(({ item }) => item.name));
+    const options = [...myFoods, ...recentFoods.filter(({ item }) => !myFoodNames.has(item.name))];
+    const index = new Fuse(options, {
+      keys: ['item.name'],
+      threshold: 0.25,
+      ignoreLocation: true,
+      ignoreDiacritics: true,
+    });
+    const wordQueries = query.split(/\s+/).map((word) => ({ 'item.name': word }));
+    return query
+      ? index.search({ $and: wordQueries }, { limit: MAX_OWN_MATCHES }).map(({ item }) => item)
+      : [];
+  }, [query, myFoods, recentFoods]);
+
+  function getStatus(): FoodSearch['status'] {
+    if (!isOnline) return 'offline';
+    if (query !== sentQuery) return 'loading';
+    if (currentData) return 'ready';
+    return isError && !isFetching ? 'failed' : 'loading';
+  }
+
+  const status = getStatus();
+  // The previous results stay while she types on, so that the list does not flicker.
+  const foods = sentQuery && (status === 'loading' || status === 'ready') ? (data?.items ?? []) : [];
+  const tableMatches = foods.flatMap((food) => {
+    const portions = listPortionItems(food);
+    const [item] = portions;
+    return item ? { key: food.id, item, portions } : [];
+  });
+  return { ownMatches, tableMatches, status, retry: () => void refetch() };
+}

@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { Notice } from '@/components/Notice';
+import { createAmount, isAmountValid } from '@/utils/food/amount';
+import type { FoodItem } from '@/utils/food/foodItem';
+
+import { AmountEditor } from '../components/AmountEditor';
+
+interface AmountSheetProps {
+  item: FoodItem;
+  portions?: FoodItem[];
+  submitLabel: string;
+  /** Resolves to whether the item was saved. The sheet stays open if it was not. */
+  onSubmit: (item: FoodItem) => Promise<boolean>;
+  onClose: () => void;
+  /** Renders more controls under the amount, given the item as it is now. */
+  renderControls?: (item: FoodItem) => ReactNode;
+}
+
+export function AmountSheet(props: AmountSheetProps): ReactNode {
+  const { item, portions, submitLabel, onSubmit, onClose, renderControls } = props;
+  const { t } = useTranslation();
+  const [amount, setAmount] = useState(() => createAmount(item));
+  const [status, setStatus] = useState<'editing' | 'saving' | 'failed'>('editing');
+
+  async function submit(): Promise<void> {
+    setStatus('saving');
+    if (await onSubmit(amount.item)) onClose();
+    else setStatus('failed');
+  }
+
+  const submitButton = (
+    <Button
+      label={submitLabel}
+      disabled={!isAmountValid(amount)}
+      loading={status === 'saving'}
+      onPress={() => void submit()}
+    />
+  );
+
+  return (
+    <BottomSheet visible title={item.name} onClose={onClose} footer={submitButton}>
+      {status === 'failed' && <Notice variant="error" message={t('sync.saveFailed')} />}
+      <AmountEditor amount={amount} portions={portions} onChange={setAmount} />
+      {renderControls?.(amount.item)}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+import { i18next } from '@/locales';
+
+import { formatNumber, parseDecimal } from '../numbers';
+import { countCharacters } from '../text';
+import { MAX_GRAMS, parseGrams } from './amount';
+
+const MAX_NAME_LENGTH = 200;
+const MAX_KCAL = 10_000;
+const MAX_MACRONUTRIENT_G = 1000;
+
+function createNumberSchema(maximum: number, parseText: (text: string) => number | null) {
+  const error = (): string => i18next.t('food.form.numberError', { maximum: formatNumber(maximum) });
+  return z.string().trim().transform(parseText).pipe(z.number({ error }).max(maximum, { error }));
+}
+
+const macronutrientSchema = createNumberSchema(MAX_MACRONUTRIENT_G, (text) => parseDecimal(text || '0'));
+
+/** Turns the typed text of a quick entry into an item. Only the name and the calories are required. */
+export const nutritionSchema = z.object({
+  name: z
+    .string()
+    .trim()
+    .min(1, { error: () => i18next.t('food.form.nameMissing') })
+    .refine((name) => countCharacters(name) <= MAX_NAME_LENGTH, {
+      error: () => i18next.t('food.form.nameTooLong', { maximum: MAX_NAME_LENGTH }),
+    }),
+  kcal: createNumberSchema(MAX_KCAL, parseDecimal),
+  grams: z
+    .string()
+    .trim()
+    .refine((text) => text === '' || parseGrams(text) !== null, {
+      error: () => i18next.t('food.amount.weightError', { maximum: formatNumber(MAX_GRAMS) }),
+    })
+    .transform(parseGrams),
+  proteinG: macronutrientSchema,
+  carbG: macronutrientSchema,
+  fatG: macronutrientSchema,
+});
+
+export type NutritionText = z.input<typeof nutritionSchema>;
+export type Nutrition = z.output<typeof nutritionSchema>;
