@@ -1,3 +1,4 @@
 from bluebell.domain import Domain
+from bluebell.plans.router import router
 
-domain = Domain()
+domain = Domain(routers=[router])

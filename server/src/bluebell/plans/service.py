@@ -1,15 +1,131 @@
+from collections.abc import Collection, Sequence
 from datetime import datetime
+from random import Random
+from uuid import UUID
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from bluebell.database import acquire_lock
+from bluebell.errors import ConflictError
+from bluebell.plans import rules, schemas
+from bluebell.plans.models import PlanDay
+from bluebell.plans.rules import Candidate, DayOutcome
 from bluebell.profiles.models import Profile
-from bluebell.profiles.service import PlanPreferences
+from bluebell.profiles.service import PlanPreferences, get_plan_preferences, get_profile
+from bluebell.videos.models import Video, VideoStatus
+from bluebell.videos.service import Viewer, get_summaries
+
+
+async def _lock_plan(session: AsyncSession, user_id: UUID) -> None:
+    await acquire_lock(session, f"plan:{user_id}")
+
+
+async def _list_current_days(session: AsyncSession, user_id: UUID) -> Sequence[PlanDay]:
+    is_owned = PlanDay.user_id == user_id
+    current_cycle = select(func.max(PlanDay.cycle)).where(is_owned).scalar_subquery()
+    days = await session.scalars(
+        select(PlanDay).where(is_owned, PlanDay.cycle == current_cycle).order_by(PlanDay.day_index)
+    )
+    return days.all()
+
+
+async def _assign_videos(session: AsyncSession, days: Sequence[PlanDay], profile: Profile) -> None:
+    """Choose the video of each unfinished day of one cycle."""
+    rows = await session.execute(
+        select(*(getattr(Video, name) for name in Candidate._fields))
+        .where(Video.status == VideoStatus.PUBLISHED)
+        .order_by(Video.sequence_number)
+    )
+    kept_video_ids = {day.day_index: day.video_id for day in days if day.outcome and day.video_id}
+    random = Random(f"{profile.user_id}:{days[0].cycle}")
+    video_ids = rules.schedule_videos(
+        get_plan_preferences(profile), [Candidate(*row) for row in rows], kept_video_ids, random
+    )
+    for day in days:
+        video_id = video_ids.get(day.day_index)
+        if day.video_id and day.video_id != video_id:
+            day.replaced_video_ids = list({*day.replaced_video_ids, day.video_id})
+        day.video_id = video_id
+
+
+async def _create_cycle(session: AsyncSession, profile: Profile, cycle: int) -> None:
+    days = [PlanDay(user_id=profile.user_id, cycle=cycle, day_index=index) for index in rules.DAY_INDEXES]
+    await _assign_videos(session, days, profile)
+    session.add_all(days)
 
 
 async def apply_profile(
     session: AsyncSession, profile: Profile, previous: PlanPreferences | None, now: datetime
 ) -> None:
-    """Generate the plan when `previous` is None, or its remaining days when the preferences changed.
+    """Generate the plan when `previous` is None, or its remaining days when the preferences changed."""
+    if previous == get_plan_preferences(profile):
+        return
+    await _lock_plan(session, profile.user_id)
+    if previous is None:
+        await _create_cycle(session, profile, cycle=1)
+    else:
+        await _assign_videos(session, await _list_current_days(session, profile.user_id), profile)
 
-    It runs after every profile write, under the member's profile lock.
+
+async def start_next_cycle(session: AsyncSession, user_id: UUID) -> None:
+    await _lock_plan(session, user_id)
+    profile = await get_profile(session, user_id)
+    last_day = (await _list_current_days(session, user_id))[-1]
+    if last_day.outcome is None:
+        raise ConflictError("plan_not_finished", f"Day 30 of cycle={last_day.cycle} is not done or skipped")
+    await _create_cycle(session, profile, last_day.cycle + 1)
+
+
+async def read_plan(session: AsyncSession, viewer: Viewer) -> schemas.Plan:
+    profile = await get_profile(session, viewer.user.id)
+    days = await _list_current_days(session, viewer.user.id)
+    videos = await get_summaries(session, viewer, {day.video_id for day in days if day.video_id})
+    states = rules.derive_day_states([day.outcome for day in days])
+    return schemas.Plan(
+        cycle=days[0].cycle,
+        goal=profile.goal,
+        level=profile.level,
+        low_impact=profile.low_impact,
+        is_finished=days[-1].outcome is not None,
+        days=[
+            schemas.PlanDay(
+                id=day.id,
+                user_id=day.user_id,
+                day_index=day.day_index,
+                kind=rules.get_day_kind(day.day_index),
+                state=state,
+                done_at=day.done_at,
+                premium=rules.is_premium_day(day.day_index),
+                requires_premium=rules.is_premium_day(day.day_index) and not viewer.access.has_premium,
+                video_ids=[day.video_id] if day.video_id else [],
+                video=videos[day.video_id] if day.video_id else None,
+            )
+            for day, state in zip(days, states, strict=True)
+        ],
+    )
+
+
+async def lock_days(session: AsyncSession, user_id: UUID, day_ids: Collection[UUID]) -> dict[UUID, PlanDay]:
+    """Return those of `day_ids` that belong to `user_id`, in any cycle, locked against regeneration."""
+    if not day_ids:
+        return {}
+    await _lock_plan(session, user_id)
+    days = await session.scalars(select(PlanDay).where(PlanDay.user_id == user_id, PlanDay.id.in_(day_ids)))
+    return {day.id: day for day in days}
+
+
+def complete_day(day: PlanDay, video_id: UUID | None, done_at: datetime) -> bool:
+    """Mark `day` done by `video_id`, which is None for a rest day. Return whether that changed it.
+
+    The previous day need not be finished, because offline records arrive in any order.
     """
+    if day.outcome is DayOutcome.DONE or video_id not in (day.video_id, *day.replaced_video_ids):
+        return False
+    day.outcome, day.video_id, day.done_at = DayOutcome.DONE, video_id, done_at
+    return True
+
+
+def skip_day(day: PlanDay) -> None:
+    """A done day never reverts."""
+    day.outcome = day.outcome or DayOutcome.SKIPPED

@@ -1,3 +1,4 @@
 from bluebell.domain import Domain
+from bluebell.workouts.records import PLAN_DAY, WORKOUT
 
-domain = Domain()
+domain = Domain(record_types=[WORKOUT, PLAN_DAY])

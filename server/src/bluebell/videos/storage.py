@@ -1,0 +1,57 @@
+"""Where the files of starter and filmed videos are."""
+
+from dataclasses import dataclass
+from pathlib import Path
+from uuid import UUID
+
+from bluebell.content.exercises import REST_SLUG, get_clip_path
+from bluebell.content.workouts import StarterWorkout
+from bluebell.context import Context
+from bluebell.settings import Settings
+from bluebell.videos.assembly import ClipInterval, calculate_content_hash
+from bluebell.videos.cache import AssemblyCache
+
+
+@dataclass(frozen=True)
+class FilmedFiles:
+    directory: Path
+
+    @property
+    def source_path(self) -> Path:
+        """The upload as received. It may hold location metadata, so it is never served."""
+        return self.directory / "source"
+
+    @property
+    def video_path(self) -> Path:
+        return self.directory / "video.mp4"
+
+    @property
+    def thumbnail_path(self) -> Path:
+        return self.directory / "thumbnail.webp"
+
+
+def get_filmed_directory(settings: Settings) -> Path:
+    return settings.media_directory / "videos"
+
+
+def get_filmed_files(settings: Settings, video_id: UUID) -> FilmedFiles:
+    return FilmedFiles(get_filmed_directory(settings) / video_id.hex)
+
+
+def list_clip_intervals(workout: StarterWorkout) -> list[ClipInterval]:
+    clip_intervals = []
+    for interval in workout.list_intervals():
+        clip_path = get_clip_path(interval.exercise.slug, interval.side)
+        clip_intervals.append(ClipInterval(clip_path, interval.work_sec))
+        if interval.rest_sec:
+            clip_intervals.append(ClipInterval(get_clip_path(REST_SLUG), interval.rest_sec))
+    return clip_intervals
+
+
+async def get_assembled_file(context: Context, workout: StarterWorkout) -> Path:
+    """A cached file is returned without waiting for the CPU runner."""
+    settings = context.settings
+    cache = AssemblyCache(settings.media_directory / "video_cache", settings.video_cache_bytes)
+    intervals = list_clip_intervals(workout)
+    cached_path = cache.find_file(calculate_content_hash(intervals))
+    return cached_path or await context.cpu.run(cache.get_or_assemble, intervals)
