@@ -5,6 +5,8 @@ export const addTagTypes = [
   "auth",
   "accounts",
   "analyser",
+  "plan",
+  "videos",
   "foods",
   "billing",
   "points",
@@ -62,6 +64,54 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/sync/my_food`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
+      pushWorkoutRecords: build.mutation<
+        PushWorkoutRecordsApiResponse,
+        PushWorkoutRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/workout`,
+          method: "PUT",
+          body: queryArg.workoutRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullWorkoutRecords: build.query<
+        PullWorkoutRecordsApiResponse,
+        PullWorkoutRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/workout`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
+      pushPlanDayRecords: build.mutation<
+        PushPlanDayRecordsApiResponse,
+        PushPlanDayRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/plan_day`,
+          method: "PUT",
+          body: queryArg.planDayRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullPlanDayRecords: build.query<
+        PullPlanDayRecordsApiResponse,
+        PullPlanDayRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/plan_day`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
@@ -154,6 +204,89 @@ const injectedRtkApi = api
           body: queryArg.mealAnalysisRequest,
         }),
         invalidatesTags: ["analyser"],
+      }),
+      getPlan: build.query<GetPlanApiResponse, GetPlanApiArg>({
+        query: () => ({ url: `/plan` }),
+        providesTags: ["plan"],
+      }),
+      startPlanCycle: build.mutation<
+        StartPlanCycleApiResponse,
+        StartPlanCycleApiArg
+      >({
+        query: () => ({ url: `/plan/cycles`, method: "POST" }),
+        invalidatesTags: ["plan"],
+      }),
+      listVideos: build.query<ListVideosApiResponse, ListVideosApiArg>({
+        query: (queryArg) => ({
+          url: `/videos`,
+          params: {
+            query: queryArg.query,
+            category: queryArg.category,
+            level: queryArg.level,
+            minDurationSec: queryArg.minDurationSec,
+            maxDurationSec: queryArg.maxDurationSec,
+            premium: queryArg.premium,
+            lowImpact: queryArg.lowImpact,
+            favourites: queryArg.favourites,
+            ids: queryArg.ids,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["videos"],
+      }),
+      getVideo: build.query<GetVideoApiResponse, GetVideoApiArg>({
+        query: (queryArg) => ({
+          url: `/videos/${encodeURIComponent(String(queryArg.videoId))}`,
+        }),
+        providesTags: ["videos"],
+      }),
+      addFavourite: build.mutation<AddFavouriteApiResponse, AddFavouriteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/videos/${encodeURIComponent(String(queryArg.videoId))}/favourite`,
+            method: "PUT",
+          }),
+          invalidatesTags: ["videos"],
+        },
+      ),
+      removeFavourite: build.mutation<
+        RemoveFavouriteApiResponse,
+        RemoveFavouriteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/videos/${encodeURIComponent(String(queryArg.videoId))}/favourite`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["videos"],
+      }),
+      streamVideo: build.query<StreamVideoApiResponse, StreamVideoApiArg>({
+        query: (queryArg) => ({
+          url: `/videos/${encodeURIComponent(String(queryArg.videoId))}/stream`,
+          params: {
+            expires: queryArg.expires,
+            signature: queryArg.signature,
+          },
+        }),
+        providesTags: ["videos"],
+      }),
+      getVideoThumbnail: build.query<
+        GetVideoThumbnailApiResponse,
+        GetVideoThumbnailApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/videos/${encodeURIComponent(String(queryArg.videoId))}/thumbnail`,
+        }),
+        providesTags: ["videos"],
+      }),
+      getExerciseStill: build.query<
+        GetExerciseStillApiResponse,
+        GetExerciseStillApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/exercises/${encodeURIComponent(String(queryArg.slug))}/still`,
+        }),
+        providesTags: ["videos"],
       }),
       searchFoods: build.query<SearchFoodsApiResponse, SearchFoodsApiArg>({
         query: (queryArg) => ({
@@ -345,6 +478,28 @@ export type PullMyFoodRecordsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type PushWorkoutRecordsApiResponse =
+  /** status 200 Successful Response */ WorkoutRecordBatch;
+export type PushWorkoutRecordsApiArg = {
+  workoutRecordBatch: WorkoutRecordBatch;
+};
+export type PullWorkoutRecordsApiResponse =
+  /** status 200 Successful Response */ WorkoutRecordPage;
+export type PullWorkoutRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type PushPlanDayRecordsApiResponse =
+  /** status 200 Successful Response */ PlanDayRecordBatch;
+export type PushPlanDayRecordsApiArg = {
+  planDayRecordBatch: PlanDayRecordBatch;
+};
+export type PullPlanDayRecordsApiResponse =
+  /** status 200 Successful Response */ PlanDayRecordPage;
+export type PullPlanDayRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
 export type PushWaterRecordsApiResponse =
   /** status 200 Successful Response */ WaterRecordBatch;
 export type PushWaterRecordsApiArg = {
@@ -387,6 +542,56 @@ export type AnalyseMealApiResponse =
   /** status 200 Successful Response */ MealAnalysis;
 export type AnalyseMealApiArg = {
   mealAnalysisRequest: MealAnalysisRequest;
+};
+export type GetPlanApiResponse = /** status 200 Successful Response */ Plan;
+export type GetPlanApiArg = void;
+export type StartPlanCycleApiResponse =
+  /** status 200 Successful Response */ Plan;
+export type StartPlanCycleApiArg = void;
+export type ListVideosApiResponse =
+  /** status 200 Successful Response */ VideoPage;
+export type ListVideosApiArg = {
+  query?: string;
+  category?: Category | null;
+  level?: Level | null;
+  minDurationSec?: number | null;
+  maxDurationSec?: number | null;
+  premium?: boolean | null;
+  /** Only low-impact videos. */
+  lowImpact?: boolean;
+  /** Only the member's favourites. */
+  favourites?: boolean;
+  /** Only these, even unpublished. */
+  ids?: string[];
+  limit?: number;
+  cursor?: string | null;
+};
+export type GetVideoApiResponse =
+  /** status 200 Successful Response */ VideoDetail;
+export type GetVideoApiArg = {
+  videoId: string;
+};
+export type AddFavouriteApiResponse = unknown;
+export type AddFavouriteApiArg = {
+  videoId: string;
+};
+export type RemoveFavouriteApiResponse = unknown;
+export type RemoveFavouriteApiArg = {
+  videoId: string;
+};
+export type StreamVideoApiResponse = unknown;
+export type StreamVideoApiArg = {
+  videoId: string;
+  expires?: number;
+  signature?: string;
+};
+export type GetVideoThumbnailApiResponse = unknown;
+export type GetVideoThumbnailApiArg = {
+  videoId: string;
+};
+export type GetExerciseStillApiResponse = unknown;
+export type GetExerciseStillApiArg = {
+  slug: string;
 };
 export type SearchFoodsApiResponse =
   /** status 200 Successful Response */ FoodPage;
@@ -561,6 +766,49 @@ export type MyFoodRecordPage = {
   nextCursor: string;
   hasMore: boolean;
 };
+export type DifficultyRating = "too_easy" | "right" | "too_hard";
+export type WorkoutRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  videoId: string;
+  planDayId: string | null;
+  /** The member's local date at `startedAt`. */
+  date: string;
+  startedAt: string;
+  /** Distinct seconds played. */
+  completedSec: number;
+  /** For display. The server checks `completedSec` itself. */
+  completed: boolean;
+  kcalBurned: number;
+  /** The video's title at the time. */
+  title: string;
+  rating: DifficultyRating | null;
+};
+export type WorkoutRecordBatch = {
+  records: (WorkoutRecord | Tombstone)[];
+};
+export type WorkoutRecordPage = {
+  items: (WorkoutRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type DayOutcome = "done" | "skipped";
+export type PlanDayRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  date: string;
+  state: DayOutcome;
+};
+export type PlanDayRecordBatch = {
+  records: (PlanDayRecord | Tombstone)[];
+};
+export type PlanDayRecordPage = {
+  items: (PlanDayRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
 export type WaterRecord = {
   id: string;
   updatedAt: string;
@@ -710,6 +958,104 @@ export type MealAnalysis = {
 export type MealAnalysisRequest = {
   mediaId: string;
 };
+export type DayKind = "workout" | "rest" | "recovery";
+export type DayState = "locked" | "available" | "done" | "skipped";
+export type Category =
+  "wall_pilates" | "hiit" | "toning" | "core" | "mobility" | "full_body";
+export type Focus =
+  | "full_body"
+  | "cardio"
+  | "abs"
+  | "legs"
+  | "glutes"
+  | "hips"
+  | "back"
+  | "upper_body";
+export type VideoSummary = {
+  id: string;
+  title: string;
+  category: Category;
+  level: Level;
+  focus: Focus;
+  durationSec: number;
+  thumbUrl: string;
+  /** Signed. Null when `isLocked`. */
+  streamUrl: string | null;
+  /** For the whole video, at the member's weight. */
+  kcalEstimate: number;
+  premium: boolean;
+  lowImpact: boolean;
+  isLocked: boolean;
+  isFavourite: boolean;
+};
+export type PlanDay = {
+  id: string;
+  userId: string;
+  dayIndex: number;
+  kind: DayKind;
+  /** `locked` means not reached; it ignores Premium. */
+  state: DayState;
+  doneAt: string | null;
+  /** Days 4 to 30, whatever the member's entitlement. */
+  premium: boolean;
+  /** A `premium` day, and the member lacks Premium. */
+  requiresPremium: boolean;
+  videoIds: string[];
+  /** Null on a rest day. */
+  video: VideoSummary | null;
+};
+export type Plan = {
+  cycle: number;
+  goal: Goal;
+  level: Level;
+  lowImpact: boolean;
+  /** Day 30 is done or skipped, so a new cycle can start. */
+  isFinished: boolean;
+  days: PlanDay[];
+};
+export type VideoPage = {
+  items: VideoSummary[];
+  nextCursor: string | null;
+};
+export type SpokenCue = {
+  /** From the start of the video. */
+  atSec: number;
+  text: string;
+};
+export type VideoSegment = {
+  kind: "work" | "rest";
+  name: string;
+  phase: "warm_up" | "main" | "cool_down";
+  startSec: number;
+  durationSec: number;
+  side: ("left" | "right") | null;
+  /** Null for a rest and in a filmed video. */
+  thumbUrl: string | null;
+  tip: string | null;
+  cues: SpokenCue[];
+};
+export type VideoDetail = {
+  id: string;
+  title: string;
+  category: Category;
+  level: Level;
+  focus: Focus;
+  durationSec: number;
+  thumbUrl: string;
+  /** Signed. Null when `isLocked`. */
+  streamUrl: string | null;
+  /** For the whole video, at the member's weight. */
+  kcalEstimate: number;
+  premium: boolean;
+  lowImpact: boolean;
+  isLocked: boolean;
+  isFavourite: boolean;
+  description: string;
+  /** The coach speaks in the video, so no cue is spoken. */
+  hasOwnAudio: boolean;
+  /** Contiguous from 0 to `durationSec`, or empty. */
+  segments: VideoSegment[];
+};
 export type Portion = {
   label: string;
   grams: number;
@@ -818,6 +1164,12 @@ export const {
   usePushMyFoodRecordsMutation,
   usePullMyFoodRecordsQuery,
   useLazyPullMyFoodRecordsQuery,
+  usePushWorkoutRecordsMutation,
+  usePullWorkoutRecordsQuery,
+  useLazyPullWorkoutRecordsQuery,
+  usePushPlanDayRecordsMutation,
+  usePullPlanDayRecordsQuery,
+  useLazyPullPlanDayRecordsQuery,
   usePushWaterRecordsMutation,
   usePullWaterRecordsQuery,
   useLazyPullWaterRecordsQuery,
@@ -832,6 +1184,21 @@ export const {
   useDownloadExportQuery,
   useLazyDownloadExportQuery,
   useAnalyseMealMutation,
+  useGetPlanQuery,
+  useLazyGetPlanQuery,
+  useStartPlanCycleMutation,
+  useListVideosQuery,
+  useLazyListVideosQuery,
+  useGetVideoQuery,
+  useLazyGetVideoQuery,
+  useAddFavouriteMutation,
+  useRemoveFavouriteMutation,
+  useStreamVideoQuery,
+  useLazyStreamVideoQuery,
+  useGetVideoThumbnailQuery,
+  useLazyGetVideoThumbnailQuery,
+  useGetExerciseStillQuery,
+  useLazyGetExerciseStillQuery,
   useSearchFoodsQuery,
   useLazySearchFoodsQuery,
   useGetEntitlementQuery,

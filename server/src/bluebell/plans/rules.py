@@ -105,7 +105,8 @@ def schedule_videos(
 ) -> dict[int, UUID]:
     """Return the video id by day index for every day but the rest days, including `kept_video_ids`."""
     video_ids = dict(kept_video_ids)
-    for day_index in DAY_INDEXES:
+    # The scarcest videos are chosen first: the free ones, then the longest.
+    for day_index in (*DAY_INDEXES[:FREE_DAY_COUNT], *reversed(DAY_INDEXES[FREE_DAY_COUNT:])):
         if day_index not in video_ids and get_day_kind(day_index) is not DayKind.REST:
             video_ids[day_index] = _choose_video(day_index, preferences, candidates, video_ids, random).id
     return video_ids

@@ -27,9 +27,7 @@ class VideoListQuery(RequestSchema):
     premium: bool | None = None
     low_impact: Annotated[bool, Field(description="Only low-impact videos.")] = False
     favourites: Annotated[bool, Field(description="Only the member's favourites.")] = False
-    ids: Annotated[
-        list[UUID], Field(max_length=MAX_PAGE_SIZE, description="Only these, even if since unpublished.")
-    ] = []
+    ids: list[UUID] = Field(default=[], max_length=MAX_PAGE_SIZE, description="Only these, even unpublished.")
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
     cursor: Annotated[str | None, Field(max_length=2000)] = None
 

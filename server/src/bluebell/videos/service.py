@@ -86,8 +86,7 @@ async def _search_video_ids(session: AsyncSession, query: str) -> list[UUID]:
     tags = func.concat_ws(" ", Video.category, Video.focus, Video.level, Video.duration_sec // 60)
     body = func.concat_ws(" ", Video.description, Video.exercise_names)
     rows = await session.execute(
-        select(Video.id, Video.title, tags, body)
-        .order_by(Video.sequence_number.desc())
+        select(Video.id, Video.title, tags, body).order_by(Video.sequence_number.desc())
     )
     return rank_documents(query, [SearchDocument(*row) for row in rows])
 

@@ -40,7 +40,9 @@ async def _was_video_unlocked(
     return (await get_video_access(session, user, at)).can_access_video(video.id, is_premium=True)
 
 
-async def _was_day_unlocked(session: AsyncSession, user: AuthenticatedUser, day: PlanDay, at: datetime) -> bool:
+async def _was_day_unlocked(
+    session: AsyncSession, user: AuthenticatedUser, day: PlanDay, at: datetime
+) -> bool:
     return not is_premium_day(day.day_index) or await has_premium(session, user, at)
 
 

@@ -11,6 +11,19 @@
     - { phase: main, work_sec: 30, rest_sec: 20, exercises: [knee_plank, crunch, toe_tap, dead_bug] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cobra] }
 
+- slug: upright_abs
+  title: Upright Abs
+  description: No lying down needed. Side crunches and wall leg lifts work your middle on your feet.
+  level: beginner
+  focus: abs
+  minutes: 8
+  premium: false
+  thumbnail: { exercise: standing_side_crunch, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, overhead_reach] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [wall_leg_lift, standing_side_crunch, front_kick] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [side_bend, wall_shoulder_stretch, wall_roll_down] }
+
 - slug: core_beginnings
   title: Core Beginnings
   description: Start with a well-made crunch and the slow, useful dead bug.
@@ -22,6 +35,19 @@
   blocks:
     - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [cat_cow, bird_dog, glute_bridge] }
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [knee_plank, toe_tap, dead_bug, crunch] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [childs_pose, cobra] }
+
+- slug: steady_spine
+  title: Steady Spine
+  description: Bird dogs and bridges teach your back to stay calm while your limbs move.
+  level: beginner
+  focus: back
+  minutes: 10
+  premium: false
+  thumbnail: { exercise: bird_dog, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [cat_cow, knee_hug, toe_tap] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [bird_dog, knee_plank, glute_bridge, dead_bug] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [childs_pose, cobra] }
 
 - slug: my_first_plank
@@ -45,12 +71,38 @@
   focus: abs
   minutes: 12
   premium: false
-  thumbnail: { exercise: standing_side_crunch, theme: blue }
+  thumbnail: { exercise: crunch, theme: sage }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, good_morning, step_touch] }
-    - { phase: main, work_sec: 30, rest_sec: 15, exercises: [standing_side_crunch] }
-    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [bird_dog, knee_plank, toe_tap, dead_bug, crunch] }
-    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cat_cow, lying_hamstring_stretch] }
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, overhead_reach, step_jack] }
+    - { phase: main, work_sec: 40, rest_sec: 15, exercises: [standing_side_crunch] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [knee_plank, dead_bug, crunch, toe_tap] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [seated_forward_fold, lying_hamstring_stretch] }
+
+- slug: bugs_and_birds
+  title: Bugs and Birds
+  description: Odd names, excellent exercises. Dead bugs and bird dogs train balance and control.
+  level: beginner
+  focus: back
+  minutes: 15
+  premium: false
+  thumbnail: { exercise: dead_bug, theme: lilac }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [cat_cow, knee_hug, glute_bridge] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 15, exercises: [bird_dog, dead_bug, toe_tap, crunch] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [childs_pose, cobra] }
+
+- slug: lower_tummy_basics
+  title: Lower Tummy Basics
+  description: Toe taps and dead bugs target the area below your belly button.
+  level: beginner
+  focus: abs
+  minutes: 15
+  premium: true
+  thumbnail: { exercise: toe_tap, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [cat_cow, bird_dog, glute_bridge] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 15, exercises: [knee_plank, dead_bug, crunch, toe_tap] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cobra, knee_hug] }
 
 - slug: pyjama_core
   title: Pyjama Core
@@ -66,6 +118,20 @@
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 20, exercises: [dead_bug, crunch, toe_tap, glute_bridge] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, cobra, seated_forward_fold] }
 
+- slug: back_friendly_middle
+  title: Back-Friendly Middle
+  description: Give your lower back some allies with bird dogs, knee planks and toe taps.
+  level: beginner
+  focus: back
+  minutes: 18
+  premium: true
+  thumbnail: { exercise: bird_dog, theme: sage }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, overhead_reach, side_bend, step_touch, hamstring_curl] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [good_morning, standing_side_crunch] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [bird_dog, knee_plank, dead_bug, glute_bridge, crunch, toe_tap] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, seated_forward_fold, knee_hug] }
+
 - slug: centre_yourself
   title: Centre Yourself
   description: A calm twenty minutes of dead bugs, side crunches and knee planks.
@@ -73,7 +139,7 @@
   focus: abs
   minutes: 20
   premium: false
-  thumbnail: { exercise: dead_bug, theme: lilac }
+  thumbnail: { exercise: dead_bug, theme: blue }
   blocks:
     - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, overhead_press, good_morning, hamstring_curl, dip_and_reach] }
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 20, exercises: [standing_side_crunch, front_kick] }
@@ -107,6 +173,20 @@
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [glute_bridge, toe_tap, dead_bug, crunch] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, cobra, seated_forward_fold] }
 
+- slug: everyday_core
+  title: Everyday Core
+  description: 'For lifting, carrying and gardening: bird dogs, bridges and side crunches.'
+  level: beginner
+  focus: back
+  minutes: 25
+  premium: true
+  thumbnail: { exercise: bird_dog, theme: lilac }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, overhead_reach, arm_circle, step_touch] }
+    - { phase: main, work_sec: 40, rest_sec: 20, exercises: [good_morning, standing_side_crunch] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 20, exercises: [bird_dog, knee_plank, crunch, toe_tap, glute_bridge, dead_bug] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, seated_forward_fold, knee_hug] }
+
 - slug: curl_by_curl
   title: Curl by Curl
   description: Compare the floor crunch with the wall crunch and find your favourite.
@@ -121,6 +201,20 @@
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 20, exercises: [bird_dog, knee_plank, crunch] }
     - { phase: main, rounds: 3, work_sec: 30, rest_sec: 20, exercises: [toe_tap, dead_bug, glute_bridge, wall_crunch] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, cobra, knee_hug] }
+
+- slug: core_confidence
+  title: Core Confidence
+  description: You know the dead bug and the knee plank by now. Enjoy being good at them.
+  level: beginner
+  focus: abs
+  minutes: 28
+  premium: true
+  thumbnail: { exercise: dead_bug, theme: coral }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [cat_cow, knee_hug] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 20, exercises: [donkey_kick, bird_dog, knee_plank] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 20, exercises: [glute_bridge, crunch, dead_bug, toe_tap] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, cobra, seated_forward_fold, lying_hamstring_stretch] }
 
 - slug: the_whole_middle
   title: The Whole Middle
@@ -262,7 +356,7 @@
   focus: back
   minutes: 18
   premium: true
-  thumbnail: { exercise: bird_dog, theme: lilac }
+  thumbnail: { exercise: bird_dog, theme: coral }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [cat_cow, knee_hug, toe_tap] }
     - { phase: main, rounds: 3, work_sec: 40, rest_sec: 15, exercises: [bird_dog, superwoman, seated_knee_tuck, glute_bridge, single_leg_stretch] }
@@ -338,6 +432,20 @@
     - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [forearm_plank, knee_plank, slow_mountain_climber, side_plank, seated_knee_tuck] }
     - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [single_leg_stretch, flutter_kick, toe_tap, reverse_crunch, crunch] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [childs_pose, downward_dog, cobra, knee_hug] }
+
+- slug: strong_trunk
+  title: Strong Trunk
+  description: Like a tree, you need a good one. Grow it with the superwoman, planks and reverse crunches.
+  level: intermediate
+  focus: back
+  minutes: 28
+  premium: true
+  thumbnail: { exercise: superwoman, theme: sage }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 5, exercises: [cat_cow, knee_hug, glute_bridge] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 20, exercises: [bird_dog, forearm_plank, superwoman] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 20, exercises: [side_plank, seated_knee_tuck, reverse_crunch, toe_tap] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, downward_dog, cobra, seated_forward_fold] }
 
 - slug: core_circuit_thirty
   title: Core Circuit Thirty
@@ -500,6 +608,19 @@
     - { phase: main, rounds: 3, work_sec: 40, rest_sec: 10, exercises: [single_leg_stretch, flutter_kick, hollow_hold, v_up] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, downward_dog, cobra, knee_hug] }
 
+- slug: unshakeable
+  title: Unshakeable
+  description: Resist every wobble in bird dogs, side planks and plank leg lifts.
+  level: advanced
+  focus: back
+  minutes: 20
+  premium: true
+  thumbnail: { exercise: side_plank, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [cat_cow, toe_tap, glute_bridge] }
+    - { phase: main, rounds: 2, work_sec: 60, rest_sec: 10, exercises: [bird_dog, plank_leg_lift, superwoman, side_plank, seated_knee_tuck, hollow_hold] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [downward_dog, cobra, knee_hug] }
+
 - slug: walk_out_abs
   title: Walk-Out Abs
   description: Inchworms take you to the floor, where slow climbers and V-ups are waiting.
@@ -514,6 +635,19 @@
     - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [bird_dog, plank_to_downward_dog, plank_leg_lift, slow_mountain_climber] }
     - { phase: main, rounds: 3, work_sec: 40, rest_sec: 10, exercises: [superwoman, glute_bridge, leg_raise, v_up] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, downward_dog, knee_hug] }
+
+- slug: all_the_way_round
+  title: All the Way Round
+  description: A full circle of strength from the superwoman, side planks and knee tucks.
+  level: advanced
+  focus: back
+  minutes: 25
+  premium: true
+  thumbnail: { exercise: superwoman, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [cat_cow, toe_tap, glute_bridge] }
+    - { phase: main, rounds: 3, work_sec: 50, rest_sec: 10, exercises: [bird_dog, superwoman, side_plank, seated_knee_tuck, hollow_hold, leg_raise] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, downward_dog, cobra, knee_hug] }
 
 - slug: ab_endurance
   title: Ab Endurance

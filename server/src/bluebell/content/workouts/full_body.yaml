@@ -5,7 +5,7 @@
   focus: full_body
   minutes: 5
   premium: false
-  thumbnail: { exercise: dip_and_reach, theme: lilac }
+  thumbnail: { exercise: dip_and_reach, theme: blue }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [hamstring_curl, overhead_reach] }
     - { phase: main, work_sec: 30, rest_sec: 15, exercises: [overhead_press, good_morning, standing_side_crunch, dip_and_reach] }
@@ -60,7 +60,7 @@
   focus: full_body
   minutes: 12
   premium: false
-  thumbnail: { exercise: boxer_punch, theme: blue }
+  thumbnail: { exercise: standing_side_leg_lift, theme: lilac }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, side_bend, dip_and_reach] }
     - { phase: main, work_sec: 30, rest_sec: 15, exercises: [tricep_kickback, standing_side_leg_lift, hamstring_curl] }
@@ -90,10 +90,10 @@
   premium: false
   thumbnail: { exercise: jumping_jack, theme: sage }
   blocks:
-    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [step_jack, overhead_press, dip_and_reach] }
-    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [step_touch, jumping_jack, squat] }
-    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [bird_dog, donkey_kick, dead_bug] }
-    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, childs_pose, knee_hug] }
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [hamstring_curl, arm_circle, step_jack] }
+    - { phase: main, rounds: 3, work_sec: 30, rest_sec: 15, exercises: [squat, jumping_jack] }
+    - { phase: main, rounds: 3, work_sec: 30, rest_sec: 15, exercises: [bird_dog, dead_bug, glute_bridge] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cat_cow, lying_hamstring_stretch] }
 
 - slug: easy_does_it
   title: Easy Does It
@@ -109,6 +109,34 @@
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [side_lying_leg_lift, toe_tap] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [childs_pose, seated_forward_fold] }
 
+- slug: move_and_tone
+  title: Move and Tone
+  description: A bit of puff from jogging and a bit of shape from sumo squats.
+  level: beginner
+  focus: legs
+  minutes: 16
+  premium: true
+  thumbnail: { exercise: jog, theme: lilac }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [step_touch, leg_swing, step_jack] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [good_morning, jog, hamstring_curl] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [front_kick, standing_side_crunch, standing_side_leg_lift, sumo_squat] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [quad_stretch, overhead_reach] }
+
+- slug: midweek_lift
+  title: Midweek Lift
+  description: Get over the hump with step jacks, donkey kicks and bridges.
+  level: beginner
+  focus: glutes
+  minutes: 18
+  premium: true
+  thumbnail: { exercise: donkey_kick, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, side_bend, overhead_press, dip_and_reach] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [standing_side_leg_lift, step_touch, step_jack] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [donkey_kick, bird_dog, glute_bridge, toe_tap] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cat_cow, childs_pose, seated_forward_fold, knee_hug] }
+
 - slug: everyday_strong
   title: Everyday Strong
   description: Bend, reach and brace as real life asks you to, with good mornings, reaches and knee planks.
@@ -116,7 +144,7 @@
   focus: full_body
   minutes: 20
   premium: false
-  thumbnail: { exercise: dip_and_reach, theme: blue }
+  thumbnail: { exercise: good_morning, theme: coral }
   blocks:
     - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [step_touch, overhead_reach, arm_circle, hamstring_curl, step_jack] }
     - { phase: main, rounds: 3, work_sec: 30, rest_sec: 20, exercises: [tricep_kickback, good_morning, march, dip_and_reach] }
@@ -144,12 +172,12 @@
   focus: back
   minutes: 22
   premium: true
-  thumbnail: { exercise: bird_dog, theme: coral }
+  thumbnail: { exercise: bird_dog, theme: lilac }
   blocks:
-    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [step_touch, side_bend, leg_swing, step_jack, dip_and_reach] }
-    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [tricep_kickback, march, hamstring_curl, overhead_press, good_morning] }
-    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [donkey_kick, bird_dog, glute_bridge] }
-    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [childs_pose, seated_forward_fold, lying_hamstring_stretch, knee_hug] }
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [step_touch, side_bend, arm_circle, hamstring_curl, step_jack] }
+    - { phase: main, rounds: 3, work_sec: 30, rest_sec: 15, exercises: [overhead_press, standing_side_crunch, good_morning, dip_and_reach] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [donkey_kick, bird_dog, toe_tap] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, childs_pose, cobra, knee_hug] }
 
 - slug: steady_as_she_goes
   title: Steady as She Goes
@@ -164,6 +192,20 @@
     - { phase: main, rounds: 3, work_sec: 30, rest_sec: 20, exercises: [tricep_kickback, boxer_punch, front_kick, overhead_press, standing_side_crunch] }
     - { phase: main, rounds: 3, work_sec: 30, rest_sec: 20, exercises: [side_lying_leg_lift, crunch] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cat_cow, childs_pose, cobra, knee_hug] }
+
+- slug: getting_stronger
+  title: Getting Stronger
+  description: Notice how much easier sumo squats, jacks and bridges have become.
+  level: beginner
+  focus: legs
+  minutes: 25
+  premium: true
+  thumbnail: { exercise: sumo_squat, theme: sage }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, side_bend, overhead_press, step_touch, step_jack] }
+    - { phase: main, rounds: 3, work_sec: 30, rest_sec: 15, exercises: [hamstring_curl, dip_and_reach, sumo_squat, squat, jumping_jack] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [bird_dog, side_lying_leg_lift, toe_tap, glute_bridge] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, lying_hamstring_stretch, knee_hug] }
 
 - slug: weekend_workout
   title: Weekend Workout
@@ -216,7 +258,7 @@
   focus: full_body
   minutes: 8
   premium: false
-  thumbnail: { exercise: crunch, theme: sage }
+  thumbnail: { exercise: inchworm, theme: lilac }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, overhead_press] }
     - { phase: main, work_sec: 40, rest_sec: 15, exercises: [inchworm] }
@@ -258,7 +300,7 @@
   focus: full_body
   minutes: 12
   premium: false
-  thumbnail: { exercise: superwoman, theme: sage }
+  thumbnail: { exercise: boxer_punch, theme: blue }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [march, arm_circle, step_jack] }
     - { phase: main, work_sec: 40, rest_sec: 15, exercises: [boxer_punch] }
@@ -300,7 +342,7 @@
   focus: full_body
   minutes: 15
   premium: true
-  thumbnail: { exercise: side_plank, theme: blue }
+  thumbnail: { exercise: side_plank, theme: lilac }
   blocks:
     - { phase: warm_up, work_sec: 40, rest_sec: 5, exercises: [step_touch, overhead_press, hamstring_curl] }
     - { phase: main, work_sec: 40, rest_sec: 20, exercises: [standing_side_leg_lift] }
@@ -317,7 +359,7 @@
   thumbnail: { exercise: side_lunge, theme: blue }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [step_touch, side_bend, hamstring_curl] }
-    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [overhead_press, high_knees, side_lunge, step_back_burpee, reverse_lunge, split_squat] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [overhead_press, high_knees, side_lunge, reverse_lunge, skipping, split_squat] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [quad_stretch, overhead_reach] }
 
 - slug: upper_hand
@@ -329,10 +371,10 @@
   premium: true
   thumbnail: { exercise: knee_push_up, theme: coral }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, side_bend, leg_swing, hamstring_curl, dip_and_reach] }
-    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [overhead_press, tricep_kickback, inchworm, boxer_punch, step_jack] }
-    - { phase: main, work_sec: 40, rest_sec: 15, exercises: [knee_push_up, side_plank] }
-    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, downward_dog, knee_hug] }
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, side_bend, arm_circle, hamstring_curl, dip_and_reach] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [tricep_kickback, boxer_punch, inchworm, step_jack] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [knee_plank, knee_push_up, reverse_tabletop] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cat_cow, downward_dog, knee_hug] }
 
 - slug: the_regular
   title: The Regular
@@ -385,10 +427,10 @@
   premium: true
   thumbnail: { exercise: split_squat, theme: blue }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [step_touch, overhead_reach, leg_swing, step_jack, dip_and_reach] }
-    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 15, exercises: [split_squat, heel_kick, step_back_burpee, skipping, reverse_lunge, side_lunge] }
-    - { phase: main, work_sec: 40, rest_sec: 15, exercises: [bird_dog] }
-    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, cobra, knee_hug] }
+    - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [step_jack, leg_swing, good_morning, dip_and_reach] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [split_squat, skipping, side_lunge, step_back_burpee, heel_kick] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 15, exercises: [bird_dog, reverse_tabletop, single_leg_stretch] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, childs_pose, downward_dog, knee_hug] }
 
 - slug: momentum
   title: Momentum
@@ -427,7 +469,7 @@
   focus: full_body
   minutes: 30
   premium: true
-  thumbnail: { exercise: donkey_kick, theme: blue }
+  thumbnail: { exercise: inchworm, theme: blue }
   blocks:
     - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, overhead_reach, side_bend, step_jack, dip_and_reach] }
     - { phase: main, rounds: 2, work_sec: 40, rest_sec: 20, exercises: [step_touch, inchworm] }
@@ -546,6 +588,20 @@
     - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [slow_mountain_climber, plank_to_downward_dog, push_up, plank_leg_lift, side_plank] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cat_cow, downward_dog, cobra] }
 
+- slug: engine_room
+  title: Engine Room
+  description: Stoke the big muscles with split squats, skipping and mountain climbers.
+  level: advanced
+  focus: legs
+  minutes: 16
+  premium: true
+  thumbnail: { exercise: split_squat, theme: coral }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [march, arm_circle, hamstring_curl] }
+    - { phase: main, work_sec: 50, rest_sec: 10, exercises: [split_squat, skipping] }
+    - { phase: main, rounds: 3, work_sec: 50, rest_sec: 10, exercises: [mountain_climber, reverse_tabletop, v_up] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [downward_dog, cobra, knee_hug] }
+
 - slug: warrior_arms
   title: Warrior Arms
   description: Punches, push-ups and tabletops for an upper body that means business.
@@ -555,10 +611,10 @@
   premium: true
   thumbnail: { exercise: boxer_punch, theme: sage }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [step_touch, overhead_reach, good_morning, hamstring_curl] }
-    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [overhead_press, inchworm, step_jack, boxer_punch] }
-    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [plank_to_downward_dog, push_up, knee_push_up, reverse_tabletop] }
-    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, downward_dog, cobra] }
+    - { phase: warm_up, work_sec: 40, rest_sec: 5, exercises: [step_touch, leg_swing, overhead_press, step_jack, dip_and_reach] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [tricep_kickback, boxer_punch, inchworm] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [push_up, plank_leg_lift, plank_to_downward_dog, reverse_tabletop] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cat_cow, childs_pose, cobra] }
 
 - slug: athlete_at_home
   title: Athlete at Home
@@ -597,11 +653,10 @@
   premium: true
   thumbnail: { exercise: superwoman, theme: coral }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [hamstring_curl, side_bend, good_morning, step_jack, dip_and_reach] }
-    - { phase: main, work_sec: 40, rest_sec: 10, exercises: [tricep_kickback, single_leg_deadlift] }
-    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 10, exercises: [bird_dog, plank_to_downward_dog, push_up] }
-    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [forearm_plank, superwoman, v_up, leg_raise] }
-    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, downward_dog, cobra, knee_hug] }
+    - { phase: warm_up, work_sec: 40, rest_sec: 5, exercises: [hamstring_curl, overhead_reach, side_bend, step_jack] }
+    - { phase: main, rounds: 2, work_sec: 50, rest_sec: 10, exercises: [single_leg_deadlift, inchworm] }
+    - { phase: main, rounds: 2, work_sec: 50, rest_sec: 10, exercises: [bird_dog, forearm_plank, slow_mountain_climber, superwoman, leg_raise] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, childs_pose, cobra, knee_hug] }
 
 - slug: peak_form
   title: Peak Form

@@ -214,6 +214,20 @@
     - { phase: main, rounds: 4, work_sec: 30, rest_sec: 20, exercises: [boxer_punch, dip_and_reach, hamstring_curl, front_kick] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [quad_stretch, forward_fold, overhead_reach, neck_stretch] }
 
+- slug: half_hour_hero
+  title: Half-Hour Hero
+  description: Your longest cardio yet, and not one jump in it. Box, kick and step to the finish.
+  level: beginner
+  focus: cardio
+  minutes: 30
+  premium: true
+  thumbnail: { exercise: boxer_punch, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, leg_swing, arm_circle, good_morning, step_touch] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [march, front_kick, step_jack, dip_and_reach] }
+    - { phase: main, rounds: 4, work_sec: 40, rest_sec: 15, exercises: [standing_side_crunch, hamstring_curl, boxer_punch, step_touch] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [quad_stretch, forward_fold, overhead_reach] }
+
 - slug: pulse_raiser
   title: Pulse Raiser
   description: High knees and skipping take you from sofa to sweaty in five minutes.
@@ -360,6 +374,19 @@
     - { phase: main, rounds: 3, work_sec: 40, rest_sec: 20, exercises: [squat, high_knees, skipping, heel_kick] }
     - { phase: main, work_sec: 40, rest_sec: 20, exercises: [mountain_climber] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cat_cow, childs_pose, lying_hamstring_stretch] }
+
+- slug: top_floor_flat
+  title: Top-Floor Flat
+  description: 'Made for thin floors: dips and reaches, power knees and side crunches.'
+  level: intermediate
+  focus: cardio
+  minutes: 20
+  premium: true
+  thumbnail: { exercise: dip_and_reach, theme: lilac }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [march, overhead_reach, arm_circle, hamstring_curl] }
+    - { phase: main, rounds: 3, work_sec: 40, rest_sec: 20, exercises: [standing_side_crunch, front_kick, power_knee, dip_and_reach] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [quad_stretch, side_bend, neck_stretch] }
 
 - slug: burpee_school
   title: Burpee School

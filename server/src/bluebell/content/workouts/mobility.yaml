@@ -11,6 +11,19 @@
     - { phase: main, work_sec: 40, rest_sec: 10, exercises: [neck_stretch, chest_opener, overhead_reach, arm_circle] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [forward_fold] }
 
+- slug: bedtime_stretch
+  title: Bedtime Stretch
+  description: Let the day go in child's pose and a slow knee hug.
+  level: beginner
+  focus: back
+  minutes: 6
+  premium: false
+  thumbnail: { exercise: childs_pose, theme: coral }
+  blocks:
+    - { phase: warm_up, work_sec: 20, rest_sec: 10, exercises: [cat_cow, glute_bridge] }
+    - { phase: main, work_sec: 40, rest_sec: 10, exercises: [childs_pose, bird_dog, cat_cow, seated_forward_fold, knee_hug] }
+    - { phase: cool_down, work_sec: 50, rest_sec: 10, exercises: [cobra] }
+
 - slug: rest_day_reset
   title: Rest Day Reset
   description: A little cat-cow and a side bend help yesterday's workout settle.
@@ -52,6 +65,19 @@
     - { phase: main, work_sec: 30, rest_sec: 10, exercises: [cat_cow, seated_forward_fold] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [cobra, knee_hug] }
 
+- slug: happy_back
+  title: Happy Back
+  description: Cobra and child's pose bend your spine gently in both directions.
+  level: beginner
+  focus: back
+  minutes: 10
+  premium: false
+  thumbnail: { exercise: cobra, theme: coral }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [cat_cow, glute_bridge] }
+    - { phase: main, rounds: 2, work_sec: 50, rest_sec: 15, exercises: [childs_pose, bird_dog, cobra] }
+    - { phase: cool_down, work_sec: 60, rest_sec: 10, exercises: [seated_forward_fold, knee_hug] }
+
 - slug: after_the_walk
   title: After the Walk
   description: Thank your legs with a quad stretch and a calf stretch.
@@ -74,9 +100,9 @@
   premium: false
   thumbnail: { exercise: arm_circle, theme: lilac }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [step_touch, overhead_press, good_morning] }
-    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 10, exercises: [neck_stretch, side_bend, arm_circle, chest_opener, overhead_reach, quad_stretch] }
-    - { phase: cool_down, work_sec: 50, rest_sec: 10, exercises: [forward_fold] }
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, overhead_press, good_morning] }
+    - { phase: main, rounds: 2, work_sec: 50, rest_sec: 5, exercises: [neck_stretch, arm_circle, chest_opener, overhead_reach] }
+    - { phase: cool_down, work_sec: 60, rest_sec: 10, exercises: [forward_fold, side_bend] }
 
 - slug: touch_your_toes
   title: Touch Your Toes
@@ -91,6 +117,20 @@
     - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [quad_stretch, forward_fold, good_morning] }
     - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [seated_forward_fold, lying_hamstring_stretch] }
     - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cat_cow, knee_hug] }
+
+- slug: cosy_evening
+  title: Cosy Evening
+  description: Dim the lights, hug your knees and put your legs up the wall.
+  level: beginner
+  focus: full_body
+  minutes: 15
+  premium: true
+  thumbnail: { exercise: knee_hug, theme: coral }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [cat_cow, glute_bridge] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [childs_pose, bird_dog, cat_cow] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 10, exercises: [cobra, knee_hug, lying_hamstring_stretch, legs_up_the_wall] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [seated_forward_fold] }
 
 - slug: freer_hips
   title: Freer Hips
@@ -206,9 +246,22 @@
   premium: false
   thumbnail: { exercise: downward_dog, theme: coral }
   blocks:
-    - { phase: warm_up, work_sec: 20, rest_sec: 10, exercises: [bird_dog, glute_bridge] }
-    - { phase: main, work_sec: 40, rest_sec: 5, exercises: [cat_cow, childs_pose, downward_dog, cobra] }
-    - { phase: cool_down, work_sec: 60, rest_sec: 10, exercises: [knee_hug] }
+    - { phase: warm_up, work_sec: 20, rest_sec: 10, exercises: [cat_cow, bird_dog] }
+    - { phase: main, work_sec: 50, rest_sec: 10, exercises: [downward_dog, cobra, knee_hug] }
+    - { phase: cool_down, work_sec: 60, rest_sec: 10, exercises: [seated_forward_fold] }
+
+- slug: travel_legs
+  title: Travel Legs
+  description: After a long journey, leg swings and a forward fold get things moving again.
+  level: intermediate
+  focus: legs
+  minutes: 6
+  premium: false
+  thumbnail: { exercise: leg_swing, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 20, rest_sec: 10, exercises: [march, side_bend] }
+    - { phase: main, work_sec: 40, rest_sec: 15, exercises: [forward_fold, leg_swing, good_morning] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [overhead_reach, neck_stretch] }
 
 - slug: day_after_stretch
   title: Day-After Stretch
@@ -233,9 +286,9 @@
   premium: false
   thumbnail: { exercise: cat_cow, theme: blue }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [cat_cow, bird_dog] }
-    - { phase: main, work_sec: 50, rest_sec: 10, exercises: [childs_pose, cat_cow, bird_dog, cobra, knee_hug] }
-    - { phase: cool_down, work_sec: 50, rest_sec: 10, exercises: [downward_dog, seated_forward_fold] }
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [cat_cow, glute_bridge] }
+    - { phase: main, work_sec: 50, rest_sec: 10, exercises: [childs_pose, bird_dog, cat_cow, cobra, seated_forward_fold, knee_hug] }
+    - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [downward_dog] }
 
 - slug: sunrise_flow
   title: Sunrise Flow
@@ -300,7 +353,7 @@
   focus: full_body
   minutes: 15
   premium: true
-  thumbnail: { exercise: childs_pose, theme: coral }
+  thumbnail: { exercise: childs_pose, theme: sage }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [step_touch, arm_circle] }
     - { phase: main, work_sec: 40, rest_sec: 10, exercises: [neck_stretch, inchworm, quad_stretch, side_bend] }
@@ -336,6 +389,20 @@
     - { phase: main, work_sec: 50, rest_sec: 10, exercises: [childs_pose, bird_dog, cat_cow] }
     - { phase: main, work_sec: 50, rest_sec: 10, exercises: [cobra, seated_forward_fold, knee_hug, legs_up_the_wall] }
     - { phase: cool_down, work_sec: 60, rest_sec: 10, exercises: [downward_dog, lying_hamstring_stretch] }
+
+- slug: evening_flow
+  title: Evening Flow
+  description: A peaceful wind-down of downward dog, a seated fold and knee hugs.
+  level: intermediate
+  focus: full_body
+  minutes: 20
+  premium: false
+  thumbnail: { exercise: downward_dog, theme: blue }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [step_touch, overhead_press, good_morning] }
+    - { phase: main, work_sec: 40, rest_sec: 5, exercises: [neck_stretch, side_bend, inchworm, quad_stretch, overhead_reach, chest_opener] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 5, exercises: [bird_dog, childs_pose, downward_dog, cobra, seated_forward_fold, knee_hug] }
+    - { phase: cool_down, work_sec: 60, rest_sec: 10, exercises: [cat_cow, lying_hamstring_stretch] }
 
 - slug: shoulder_freedom
   title: Shoulder Freedom
@@ -373,7 +440,7 @@
   focus: hips
   minutes: 25
   premium: true
-  thumbnail: { exercise: leg_swing, theme: blue }
+  thumbnail: { exercise: leg_swing, theme: coral }
   blocks:
     - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, side_bend] }
     - { phase: main, work_sec: 40, rest_sec: 10, exercises: [neck_stretch, side_lunge, overhead_reach, forward_fold] }
@@ -389,7 +456,7 @@
   focus: back
   minutes: 28
   premium: true
-  thumbnail: { exercise: bird_dog, theme: blue }
+  thumbnail: { exercise: cat_cow, theme: coral }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [step_touch, arm_circle, overhead_press] }
     - { phase: main, work_sec: 50, rest_sec: 10, exercises: [neck_stretch, overhead_reach, leg_swing, inchworm] }
@@ -447,7 +514,7 @@
   focus: full_body
   minutes: 8
   premium: false
-  thumbnail: { exercise: cobra, theme: coral }
+  thumbnail: { exercise: cobra, theme: sage }
   blocks:
     - { phase: warm_up, work_sec: 40, rest_sec: 5, exercises: [march, overhead_press, good_morning] }
     - { phase: main, work_sec: 50, rest_sec: 5, exercises: [neck_stretch, overhead_reach] }
@@ -461,9 +528,9 @@
   focus: back
   minutes: 8
   premium: false
-  thumbnail: { exercise: childs_pose, theme: sage }
+  thumbnail: { exercise: childs_pose, theme: lilac }
   blocks:
-    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [cat_cow, bird_dog] }
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [cat_cow, glute_bridge] }
     - { phase: main, work_sec: 50, rest_sec: 5, exercises: [childs_pose, bird_dog, cat_cow, downward_dog, seated_forward_fold, knee_hug] }
     - { phase: cool_down, work_sec: 50, rest_sec: 10, exercises: [cobra] }
 
@@ -474,7 +541,7 @@
   focus: full_body
   minutes: 10
   premium: false
-  thumbnail: { exercise: leg_swing, theme: coral }
+  thumbnail: { exercise: inchworm, theme: sage }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [march, overhead_reach, arm_circle] }
     - { phase: main, work_sec: 50, rest_sec: 5, exercises: [neck_stretch, chest_opener, side_bend, inchworm, leg_swing] }
@@ -546,9 +613,10 @@
   premium: true
   thumbnail: { exercise: cobra, theme: lilac }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [cat_cow, bird_dog] }
-    - { phase: main, rounds: 2, work_sec: 50, rest_sec: 10, exercises: [cat_cow, bird_dog, childs_pose, plank_to_downward_dog, cobra, knee_hug] }
-    - { phase: cool_down, work_sec: 50, rest_sec: 10, exercises: [downward_dog, seated_forward_fold] }
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [cat_cow, glute_bridge] }
+    - { phase: main, work_sec: 50, rest_sec: 5, exercises: [bird_dog, cat_cow, childs_pose] }
+    - { phase: main, rounds: 2, work_sec: 50, rest_sec: 5, exercises: [plank_to_downward_dog, cobra, seated_forward_fold, knee_hug] }
+    - { phase: cool_down, work_sec: 60, rest_sec: 10, exercises: [downward_dog, lying_hamstring_stretch] }
 
 - slug: towards_the_splits
   title: Towards the Splits

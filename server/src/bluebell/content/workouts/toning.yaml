@@ -33,9 +33,23 @@
   premium: false
   thumbnail: { exercise: squat, theme: blue }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [step_jack, arm_circle, dip_and_reach] }
-    - { phase: main, work_sec: 30, rest_sec: 20, exercises: [overhead_press, sumo_squat, standing_side_leg_lift, good_morning, squat, hamstring_curl] }
-    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [forward_fold, quad_stretch, neck_stretch] }
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [step_touch, arm_circle, step_jack] }
+    - { phase: main, work_sec: 30, rest_sec: 20, exercises: [overhead_press, hamstring_curl, sumo_squat, good_morning, squat, standing_side_leg_lift] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [forward_fold, quad_stretch, side_bend] }
+
+- slug: side_lines
+  title: Side Lines
+  description: The muscles at the side of your hips get leg lifts lying down and standing up.
+  level: beginner
+  focus: hips
+  minutes: 10
+  premium: false
+  thumbnail: { exercise: side_lying_leg_lift, theme: coral }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [step_touch, overhead_reach, step_jack] }
+    - { phase: main, work_sec: 40, rest_sec: 15, exercises: [good_morning, standing_side_leg_lift] }
+    - { phase: main, work_sec: 40, rest_sec: 15, exercises: [donkey_kick, side_lying_leg_lift, glute_bridge] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, knee_hug] }
 
 - slug: shopping_bag_arms
   title: Shopping Bag Arms
@@ -73,10 +87,10 @@
   premium: false
   thumbnail: { exercise: glute_bridge, theme: blue }
   blocks:
-    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [hamstring_curl, side_bend, step_jack] }
-    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 20, exercises: [good_morning, standing_side_leg_lift] }
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [step_touch, overhead_press, hamstring_curl] }
+    - { phase: main, rounds: 2, work_sec: 30, rest_sec: 20, exercises: [standing_side_leg_lift, good_morning] }
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 20, exercises: [donkey_kick, side_lying_leg_lift, glute_bridge] }
-    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, seated_forward_fold] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [seated_forward_fold, knee_hug] }
 
 - slug: inner_and_outer
   title: Inner and Outer
@@ -103,6 +117,20 @@
     - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [step_touch, overhead_reach, dip_and_reach] }
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 20, exercises: [tricep_kickback, overhead_press, hamstring_curl, boxer_punch, good_morning, standing_side_leg_lift] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [side_bend, forward_fold, neck_stretch] }
+
+- slug: telly_toner
+  title: Telly Toner
+  description: Keep one eye on your programme while you work through side leg lifts and bridges.
+  level: beginner
+  focus: glutes
+  minutes: 18
+  premium: true
+  thumbnail: { exercise: side_lying_leg_lift, theme: lilac }
+  blocks:
+    - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [hamstring_curl, overhead_reach, side_bend, step_jack] }
+    - { phase: main, work_sec: 30, rest_sec: 15, exercises: [standing_side_leg_lift] }
+    - { phase: main, rounds: 3, work_sec: 30, rest_sec: 15, exercises: [donkey_kick, side_lying_leg_lift, glute_bridge] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [childs_pose, seated_forward_fold, lying_hamstring_stretch, knee_hug] }
 
 - slug: legs_bums_and_tums
   title: Legs, Bums and Tums

@@ -11,6 +11,19 @@
     - { phase: main, work_sec: 30, rest_sec: 15, exercises: [wall_roll_down, wall_push_up, wall_slide, wall_leg_lift] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [chest_opener] }
 
+- slug: feet_up_pilates
+  title: Feet Up Pilates
+  description: Lie back, plant your feet on the wall and let wall crunches and bridges do the work.
+  level: beginner
+  focus: abs
+  minutes: 8
+  premium: false
+  thumbnail: { exercise: wall_crunch, theme: coral }
+  blocks:
+    - { phase: warm_up, work_sec: 30, rest_sec: 10, exercises: [cat_cow, bird_dog] }
+    - { phase: main, rounds: 2, work_sec: 40, rest_sec: 15, exercises: [toe_tap, wall_crunch, wall_glute_bridge] }
+    - { phase: cool_down, work_sec: 30, rest_sec: 10, exercises: [cobra, legs_up_the_wall] }
+
 - slug: wall_wake_up
   title: Wall Wake-Up
   description: Shake off sleep with roll-downs, calf raises and a few unhurried wall push-ups.
@@ -58,7 +71,7 @@
   focus: abs
   minutes: 12
   premium: false
-  thumbnail: { exercise: wall_crunch, theme: coral }
+  thumbnail: { exercise: wall_crunch, theme: sage }
   blocks:
     - { phase: warm_up, work_sec: 40, rest_sec: 10, exercises: [march, overhead_reach, overhead_press] }
     - { phase: main, work_sec: 30, rest_sec: 20, exercises: [wall_roll_down, wall_calf_raise, wall_slide, wall_leg_lift] }
@@ -626,7 +639,7 @@
   focus: abs
   minutes: 22
   premium: true
-  thumbnail: { exercise: wall_crunch, theme: sage }
+  thumbnail: { exercise: wall_hundred, theme: lilac }
   blocks:
     - { phase: warm_up, work_sec: 30, rest_sec: 5, exercises: [hamstring_curl, wall_roll_down, wall_calf_raise, good_morning] }
     - { phase: main, work_sec: 40, rest_sec: 10, exercises: [wall_knee_drive] }

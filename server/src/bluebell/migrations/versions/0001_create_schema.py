@@ -103,6 +103,91 @@ def upgrade() -> None:
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.create_table(
+        "videos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.Integer(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "processing",
+                "failed",
+                "draft",
+                "published",
+                "unpublished",
+                name="videostatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "wall_pilates",
+                "hiit",
+                "toning",
+                "core",
+                "mobility",
+                "full_body",
+                name="category",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum("beginner", "intermediate", "advanced", name="level", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "focus",
+            sa.Enum(
+                "full_body",
+                "cardio",
+                "abs",
+                "legs",
+                "glutes",
+                "hips",
+                "back",
+                "upper_body",
+                name="focus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("premium", sa.Boolean(), nullable=False),
+        sa.Column("low_impact", sa.Boolean(), nullable=False),
+        sa.Column("duration_sec", sa.Integer(), nullable=False),
+        sa.Column("met", sa.Double(), nullable=False),
+        sa.Column("exercise_names", sa.Text(), nullable=False),
+        sa.Column("has_own_audio", sa.Boolean(), nullable=False),
+        sa.Column("cues", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "unreadable",
+                "incomplete",
+                "too_long",
+                "interrupted",
+                name="transcodefailure",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("transcode_attempt_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint(
+            "duration_sec > 0 OR status IN ('processing', 'failed')", name=op.f("ck_videos_playable_duration")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_videos")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_videos_sequence_number")),
+    )
+    op.create_table(
         "active_dates",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("date", sa.Date(), nullable=False),
@@ -130,6 +215,18 @@ def upgrade() -> None:
             ["user_id"], ["users.id"], name=op.f("fk_entitlements_user_id"), ondelete="CASCADE"
         ),
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
+    )
+    op.create_table(
+        "favourite_videos",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("video_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_favourite_videos_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["video_id"], ["videos.id"], name=op.f("fk_favourite_videos_video_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "video_id", name=op.f("pk_favourite_videos")),
     )
     op.create_table(
         "food_entries",
@@ -243,6 +340,51 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_my_foods")),
     )
     op.create_index(op.f("ix_my_foods_user_id_version"), "my_foods", ["user_id", "version"], unique=False)
+    op.create_table(
+        "plan_day_logs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("done", "skipped", name="dayoutcome", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_day_logs_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_plan_day_logs")),
+    )
+    op.create_index(
+        op.f("ix_plan_day_logs_user_id_version"), "plan_day_logs", ["user_id", "version"], unique=False
+    )
+    op.create_table(
+        "plan_days",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("cycle", sa.Integer(), nullable=False),
+        sa.Column("day_index", sa.Integer(), nullable=False),
+        sa.Column("video_id", sa.Uuid(), nullable=True),
+        sa.Column("replaced_video_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "outcome",
+            sa.Enum("done", "skipped", name="dayoutcome", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("done_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("day_index BETWEEN 1 AND 30", name=op.f("ck_plan_days_day_index_range")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_plan_days_user_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["video_id"], ["videos.id"], name=op.f("fk_plan_days_video_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_days")),
+        sa.UniqueConstraint(
+            "user_id", "cycle", "day_index", name=op.f("uq_plan_days_user_id_cycle_day_index")
+        ),
+    )
     op.create_table(
         "points_ledger",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -401,9 +543,38 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_water_logs")),
     )
     op.create_index(op.f("ix_water_logs_user_id_version"), "water_logs", ["user_id", "version"], unique=False)
+    op.create_table(
+        "workout_sessions",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("video_id", sa.Uuid(), nullable=True),
+        sa.Column("plan_day_id", sa.Uuid(), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_sec", sa.Integer(), nullable=True),
+        sa.Column("completed", sa.Boolean(), nullable=True),
+        sa.Column("kcal_burned", sa.Integer(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=True),
+        sa.Column(
+            "rating",
+            sa.Enum("too_easy", "right", "too_hard", name="difficultyrating", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_workout_sessions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_workout_sessions")),
+    )
+    op.create_index(
+        op.f("ix_workout_sessions_user_id_version"), "workout_sessions", ["user_id", "version"], unique=False
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("workout_sessions")
     op.drop_table("water_logs")
     op.drop_table("user_sessions")
     op.drop_table("target_periods")
@@ -412,13 +583,17 @@ def downgrade() -> None:
     op.drop_table("profiles")
     op.drop_table("points_reservations")
     op.drop_table("points_ledger")
+    op.drop_table("plan_days")
+    op.drop_table("plan_day_logs")
     op.drop_table("my_foods")
     op.drop_table("media")
     op.drop_table("identities")
     op.drop_table("food_entries")
+    op.drop_table("favourite_videos")
     op.drop_table("entitlements")
     op.drop_table("apple_tokens")
     op.drop_table("active_dates")
+    op.drop_table("videos")
     op.drop_table("users")
     op.drop_table("sync_epochs")
     op.drop_table("rate_limit_hits")
