@@ -15,6 +15,7 @@ export const MAX_TRACK_POINT_COUNT = 20_000;
 const CHUNK_POINT_COUNT = 50;
 /** After a restart, a longer time since the last point is left out of the duration. */
 const MAX_INTERRUPTION_MS = 5 * 60_000;
+const SIGNAL_TIMEOUT_MS = 20_000;
 
 export interface TimeInterval {
   startMs: number;
@@ -62,6 +63,14 @@ export const getTrack = (walk: ActiveWalk): TrackPoint[] => [...walk.fullChunks.
 
 export const isTrackFull = (walk: ActiveWalk): boolean => walk.statistics.pointCount >= MAX_TRACK_POINT_COUNT;
 
+export const isRecording = (walk: ActiveWalk): boolean => walk.session.resumedAtMs !== null;
+
+/** Whether usable fixes have stopped arriving. Before the first one there is no signal to lose. */
+export function isSignalLost({ session, position }: ActiveWalk, nowMs: number): boolean {
+  if (session.resumedAtMs === null || !position) return false;
+  return nowMs - Math.max(position.t, session.resumedAtMs) > SIGNAL_TIMEOUT_MS;
+}
+
 function appendPoint(walk: ActiveWalk, point: TrackPoint): ActiveWalk {
   if (isTrackFull(walk)) return walk;
 
@@ -99,7 +108,7 @@ export function pauseWalk(walk: ActiveWalk, nowMs: number): ActiveWalk {
 }
 
 export function resumeWalk(walk: ActiveWalk, nowMs: number): ActiveWalk {
-  if (walk.session.resumedAtMs !== null) return walk;
+  if (isRecording(walk)) return walk;
   const session = { ...walk.session, resumedAtMs: nowMs };
   return { ...walk, session, sampler: breakTrack(walk.sampler, 'pause') };
 }

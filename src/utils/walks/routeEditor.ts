@@ -1,7 +1,9 @@
 import { calculateDistanceM, interpolateCoordinate } from '@/utils/geo/geodesy';
-import type { Coordinate } from '@/utils/geo/types';
+import { reducePath } from '@/utils/geo/simplifyPath';
+import type { Coordinate, TrackPoint } from '@/utils/geo/types';
 
 export const MAX_ROUTE_POINT_COUNT = 500;
+const WALKED_ROUTE_TOLERANCE_M = 8;
 
 /** A closed loop stores its first point once, so that moving that point keeps the loop closed. */
 interface RouteShape {
@@ -31,6 +33,12 @@ const MIN_LOOP_POINT_COUNT = 2;
 /** Returns the points in walking order, with the first repeated at the end of a loop. */
 export function getRoutePath({ points, isLoop }: RouteShape): readonly Coordinate[] {
   return isLoop ? [...points, ...points.slice(0, 1)] : points;
+}
+
+/** Returns the corners of a walked track, with their elevations. */
+export function convertTrackToRoute(track: readonly TrackPoint[]): Omit<TrackPoint, 't'>[] {
+  const corners = reducePath(track, WALKED_ROUTE_TOLERANCE_M, MAX_ROUTE_POINT_COUNT);
+  return corners.map(({ lat, lng, ele }) => ({ lat, lng, ele }));
 }
 
 export function createRouteEditorState(path: readonly Coordinate[]): RouteEditorState {
