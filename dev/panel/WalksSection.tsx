@@ -1,7 +1,15 @@
 import type { ReactNode } from 'react';
 
 import type { DevContext } from '../DevContext';
+import { replaySpeedSetting, replayStopSetting, replayTrackSetting } from '../settings/walks';
+import { SettingChips } from './SettingChips';
 
-export function WalksSection(_props: { context: DevContext }): ReactNode {
-  return null;
+export function WalksSection({ context: { settings } }: { context: DevContext }): ReactNode {
+  return (
+    <>
+      <SettingChips settings={settings} setting={replayTrackSetting} />
+      <SettingChips settings={settings} setting={replaySpeedSetting} />
+      <SettingChips settings={settings} setting={replayStopSetting} />
+    </>
+  );
 }

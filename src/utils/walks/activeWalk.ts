@@ -98,7 +98,10 @@ export function getIntervals({ closedIntervals, resumedAtMs }: WalkSession, nowM
 }
 
 export function calculateDurationSec(session: WalkSession, nowMs: number): number {
-  const durationMs = getIntervals(session, nowMs).reduce((sum, { startMs, endMs }) => sum + endMs - startMs, 0);
+  const durationMs = getIntervals(session, nowMs).reduce(
+    (sum, { startMs, endMs }) => sum + endMs - startMs,
+    0,
+  );
   return Math.floor(durationMs / 1000);
 }
 

@@ -43,7 +43,8 @@ export function convertTrackToRoute(track: readonly TrackPoint[]): Omit<TrackPoi
 
 export function createRouteEditorState(path: readonly Coordinate[]): RouteEditorState {
   const [first, last] = [path[0], path.at(-1)];
-  const isLoop = path.length > MIN_LOOP_POINT_COUNT && !!first && !!last && calculateDistanceM(first, last) < 1;
+  const isLoop =
+    path.length > MIN_LOOP_POINT_COUNT && !!first && !!last && calculateDistanceM(first, last) < 1;
   return { points: isLoop ? path.slice(0, -1) : path, isLoop, selectedIndex: null, history: [] };
 }
 

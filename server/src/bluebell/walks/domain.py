@@ -1,3 +1,4 @@
 from bluebell.domain import Domain
+from bluebell.walks.records import ROUTE, WALK
 
-domain = Domain()
+domain = Domain(record_types=[ROUTE, WALK])

@@ -1,0 +1,33 @@
+import Footprints from 'lucide-react-native/icons/footprints';
+import Route from 'lucide-react-native/icons/route';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/EmptyState';
+
+import type { WalkLauncher } from '../hooks/useWalkLauncher';
+
+export function NoRoutes({ launcher }: { launcher: WalkLauncher }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={Route}
+      title={t('walks.routes.emptyTitle')}
+      message={t('walks.routes.emptyMessage')}
+      actionLabel={launcher.problem ? undefined : t('walks.routes.create')}
+      onAction={launcher.createRoute}
+    />
+  );
+}
+
+export function NoWalks(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon={Footprints}
+      tone="steps"
+      title={t('walks.history.emptyTitle')}
+      message={t('walks.history.emptyMessage')}
+    />
+  );
+}

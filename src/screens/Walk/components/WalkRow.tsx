@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow } from '@/components/ListRow';
+import { useToday } from '@/hooks/useClock';
+import { useProfile } from '@/hooks/useProfile';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import type { WalkListItem } from '@/sync/areas/walks';
+import { formatDayLabel, formatTimer } from '@/utils/dates';
+import { formatDistance } from '@/utils/units';
+
+import { useWalk } from '../hooks/useWalkRecords';
+import { PathThumbnail } from './PathThumbnail';
+
+export function WalkRow({ walk }: { walk: WalkListItem }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { unitSystem } = useProfile();
+  const today = useToday();
+  const track = useWalk(walk.id)?.track;
+  return (
+    <ListRow
+      leading={<PathThumbnail path={track} tone="steps" />}
+      title={walk.routeName ?? t('walks.freeWalk')}
+      subtitle={`${formatDayLabel(walk.date, today)} · ${formatTimer(walk.durationSec)}`}
+      value={formatDistance(walk.distanceM, unitSystem)}
+      chevron
+      onPress={() => navigation.navigate('WalkSummary', { walkId: walk.id })}
+    />
+  );
+}
