@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
 import type { DevContext } from '../DevContext';
-import { replaySpeedSetting, replayStopSetting, replayTrackSetting } from '../settings/walks';
 import { SettingChips } from './SettingChips';
+import { replaySpeedSetting, replayStopSetting, replayTrackSetting } from '../settings/walks';
 
 export function WalksSection({ context: { settings } }: { context: DevContext }): ReactNode {
   return (

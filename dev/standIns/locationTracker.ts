@@ -4,9 +4,9 @@ import type { FixBatch, LocationAccess, LocationTracker } from '@/services/Locat
 
 import { TRACK_ORIGIN } from '../../test/syntheticTracks';
 import type { DevContext } from '../DevContext';
+import { createReplayTrack } from './replayTracks';
 import { clockOffsetSetting, permissionSetting } from '../settings/general';
 import { replaySpeedSetting, replayStopSetting, replayTrackSetting } from '../settings/walks';
-import { createReplayTrack } from './replayTracks';
 
 const HAS_ASKED_KEY = 'standIn/location/hasAsked';
 const REPLAY_INDEX_KEY = 'standIn/location/replayIndex';

@@ -119,6 +119,54 @@ const injectedRtkApi = api
         }),
         providesTags: ["sync"],
       }),
+      pushRouteRecords: build.mutation<
+        PushRouteRecordsApiResponse,
+        PushRouteRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/route`,
+          method: "PUT",
+          body: queryArg.routeRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullRouteRecords: build.query<
+        PullRouteRecordsApiResponse,
+        PullRouteRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/route`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
+      pushWalkRecords: build.mutation<
+        PushWalkRecordsApiResponse,
+        PushWalkRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/walk`,
+          method: "PUT",
+          body: queryArg.walkRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullWalkRecords: build.query<
+        PullWalkRecordsApiResponse,
+        PullWalkRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/walk`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
       pushWaterRecords: build.mutation<
         PushWaterRecordsApiResponse,
         PushWaterRecordsApiArg
@@ -500,6 +548,28 @@ export type PullPlanDayRecordsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type PushRouteRecordsApiResponse =
+  /** status 200 Successful Response */ RouteRecordBatch;
+export type PushRouteRecordsApiArg = {
+  routeRecordBatch: RouteRecordBatch;
+};
+export type PullRouteRecordsApiResponse =
+  /** status 200 Successful Response */ RouteRecordPage;
+export type PullRouteRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type PushWalkRecordsApiResponse =
+  /** status 200 Successful Response */ WalkRecordBatch;
+export type PushWalkRecordsApiArg = {
+  walkRecordBatch: WalkRecordBatch;
+};
+export type PullWalkRecordsApiResponse =
+  /** status 200 Successful Response */ WalkRecordPage;
+export type PullWalkRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
 export type PushWaterRecordsApiResponse =
   /** status 200 Successful Response */ WaterRecordBatch;
 export type PushWaterRecordsApiArg = {
@@ -806,6 +876,65 @@ export type PlanDayRecordBatch = {
 };
 export type PlanDayRecordPage = {
   items: (PlanDayRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type RoutePoint = {
+  lat: number;
+  lng: number;
+  /** Elevation in metres. */
+  ele?: number | null;
+};
+export type RouteRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  name: string;
+  points: RoutePoint[];
+  distanceM: number;
+  createdAt: string | null;
+};
+export type RouteRecordBatch = {
+  records: (RouteRecord | Tombstone)[];
+};
+export type RouteRecordPage = {
+  items: (RouteRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type WalkMode = "route" | "free";
+export type TrackPoint = {
+  lat: number;
+  lng: number;
+  /** Elevation in metres. */
+  ele?: number | null;
+  /** Milliseconds since the Unix epoch. */
+  t: number;
+  /** Set when the path from the previous point was not recorded. */
+  breakBefore?: ("gap" | "pause") | null;
+};
+export type WalkRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  date: string;
+  startedAt: string | null;
+  mode: WalkMode;
+  routeId: string | null;
+  routeName: string | null;
+  track: TrackPoint[];
+  distanceM: number;
+  durationSec: number;
+  elevationGainM: number;
+  steps: number;
+  areStepsEstimated: boolean;
+  shareMediaId: string | null;
+};
+export type WalkRecordBatch = {
+  records: (WalkRecord | Tombstone)[];
+};
+export type WalkRecordPage = {
+  items: (WalkRecord | Tombstone)[];
   nextCursor: string;
   hasMore: boolean;
 };
@@ -1170,6 +1299,12 @@ export const {
   usePushPlanDayRecordsMutation,
   usePullPlanDayRecordsQuery,
   useLazyPullPlanDayRecordsQuery,
+  usePushRouteRecordsMutation,
+  usePullRouteRecordsQuery,
+  useLazyPullRouteRecordsQuery,
+  usePushWalkRecordsMutation,
+  usePullWalkRecordsQuery,
+  useLazyPullWalkRecordsQuery,
   usePushWaterRecordsMutation,
   usePullWaterRecordsQuery,
   useLazyPullWaterRecordsQuery,

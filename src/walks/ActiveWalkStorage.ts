@@ -16,7 +16,7 @@ const getChunkPrefix = (walkId: string): string => `activeWalk/chunks/${walkId}/
 export class ActiveWalkStorage {
   constructor(private readonly storage: KeyValueStorage) {}
 
-  async load(nowMs: number): Promise<ActiveWalk | null> {
+  async load(continuedAtMs: number): Promise<ActiveWalk | null> {
     const [session] = await this.storage.read<WalkSession>([SESSION_KEY]);
     if (!session) return null;
 
@@ -24,7 +24,7 @@ export class ActiveWalkStorage {
     const keys = await this.storage.listKeys(prefix);
     const chunks = await this.storage.read<StoredChunk>(keys.map((_, index) => prefix + index));
     const track = chunks.flatMap((chunk) => chunk?.points ?? []);
-    return restoreActiveWalk(session, track, chunks.at(-1)?.nextIndex ?? 0, nowMs);
+    return restoreActiveWalk(session, track, chunks.at(-1)?.nextIndex ?? 0, continuedAtMs);
   }
 
   /** Writes the parts of `walk` that differ from `stored`, the state of the last successful call. */

@@ -79,7 +79,7 @@ export class WalkRecorder {
       const advanced = fixes.reduce(applyFix, walk);
       if (walk.progress?.isOffRoute === false && advanced.progress?.isOffRoute) this.playOffRouteHaptic();
       await this.commit(advanced);
-    });
+    }, fixes[0]?.t);
   }
 
   /** Saves the walk as a record that has the session's id, so that finishing twice stores it once. */
@@ -96,16 +96,20 @@ export class WalkRecorder {
     return this.runExclusive(() => this.clear());
   }
 
-  private runExclusive(operation: (walk: ActiveWalk | null, nowMs: number) => Promise<void>): Promise<void> {
+  /** `continuedAtMs` ends the interruption of a stored walk. Fixes that the system queued predate the launch. */
+  private runExclusive(
+    operation: (walk: ActiveWalk | null, nowMs: number) => Promise<void>,
+    continuedAtMs?: number,
+  ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const nowMs = this.member.services.clock.now().getTime();
-      if (!this.isLoaded) await this.load(nowMs);
+      if (!this.isLoaded) await this.load(continuedAtMs ?? nowMs);
       await operation(this.walk$.value, nowMs);
     });
   }
 
-  private async load(nowMs: number): Promise<void> {
-    const walk = await this.storage.load(nowMs);
+  private async load(continuedAtMs: number): Promise<void> {
+    const walk = await this.storage.load(continuedAtMs);
     this.isLoaded = true;
     // Restoring can leave an interruption out of the session, which must then be written back.
     if (walk) await this.commit(walk);

@@ -8,8 +8,8 @@ import NativeMapView, {
   type Region,
 } from 'react-native-maps';
 
-import { MarkerDot } from '@/components/map/MarkerDot';
 import { FOCUS_PADDING, LINE_STYLES } from '@/components/map/mapStyles';
+import { MarkerDot } from '@/components/map/MarkerDot';
 import { offsetCoordinate } from '@/utils/geo/geodesy';
 import type { Coordinate } from '@/utils/geo/types';
 

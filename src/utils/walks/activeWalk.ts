@@ -135,7 +135,7 @@ export function restoreActiveWalk(
   session: WalkSession,
   track: readonly TrackPoint[],
   nextIndex: number,
-  nowMs: number,
+  continuedAtMs: number,
 ): ActiveWalk {
   let walk = track.reduce(appendPoint, createActiveWalk(session));
   const { lastPoint } = walk.statistics;
@@ -146,6 +146,6 @@ export function restoreActiveWalk(
 
   const lastPointMs = lastPoint?.t ?? 0;
   if (lastPointMs < session.resumedAtMs) walk = { ...walk, sampler: breakTrack(walk.sampler, 'pause') };
-  if (nowMs - Math.max(lastPointMs, session.resumedAtMs) <= MAX_INTERRUPTION_MS) return walk;
-  return { ...walk, session: { ...pauseWalk(walk, lastPointMs).session, resumedAtMs: nowMs } };
+  if (continuedAtMs - Math.max(lastPointMs, session.resumedAtMs) <= MAX_INTERRUPTION_MS) return walk;
+  return { ...walk, session: { ...pauseWalk(walk, lastPointMs).session, resumedAtMs: continuedAtMs } };
 }

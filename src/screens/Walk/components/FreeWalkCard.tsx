@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { FeaturedCard } from '@/components/FeaturedCard';
 
-import type { WalkLauncher } from '../hooks/useWalkLauncher';
 import { Landscape } from './Landscape';
+import type { WalkLauncher } from '../hooks/useWalkLauncher';
 
 export function FreeWalkCard({ launcher }: { launcher: WalkLauncher }): ReactNode {
   const { t } = useTranslation();

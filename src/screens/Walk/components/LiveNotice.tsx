@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { type ActiveWalk, isRecording, isSignalLost, isTrackFull } from '@/utils/walks/activeWalk';
 
-import { useLocationAccess } from '../hooks/useLocationAccess';
 import { LocationNotice } from './LocationNotice';
+import { useLocationAccess } from '../hooks/useLocationAccess';
 
 /** The most serious problem of the walk in progress, if it has one. */
 export function LiveNotice({ walk, nowMs }: { walk: ActiveWalk; nowMs: number }): ReactNode {

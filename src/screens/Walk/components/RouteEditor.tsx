@@ -24,10 +24,10 @@ import { formatDistance } from '@/utils/units';
 import { estimateWalkingMinutes } from '@/utils/walks/estimates';
 import { createRouteEditorState, getRoutePath, reduceRouteEditor } from '@/utils/walks/routeEditor';
 
-import { RouteNameSheet } from '../modals/RouteNameSheet';
 import { MapPanel } from './MapPanel';
 import { RouteEditorMap } from './RouteEditorMap';
 import { RouteEditorTools } from './RouteEditorTools';
+import { RouteNameSheet } from '../modals/RouteNameSheet';
 
 interface RouteEditorProps {
   /** The route to edit, or undefined for a new one. */

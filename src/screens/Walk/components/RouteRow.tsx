@@ -10,8 +10,8 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { formatDistance } from '@/utils/units';
 import { estimateWalkingMinutes } from '@/utils/walks/estimates';
 
-import type { WalkLauncher } from '../hooks/useWalkLauncher';
 import { PathThumbnail } from './PathThumbnail';
+import type { WalkLauncher } from '../hooks/useWalkLauncher';
 
 export function RouteRow({ route, launcher }: { route: RouteRecord; launcher: WalkLauncher }): ReactNode {
   const { t } = useTranslation();

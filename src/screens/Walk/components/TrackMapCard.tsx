@@ -16,14 +16,12 @@ export function TrackMapCard({ track }: { track: readonly TrackPoint[] }): React
   const { MapView } = useServices();
   const lines = useMemo(() => buildTrackLines(track), [track]);
   const gapCount = lines.filter(({ kind }) => kind === 'gap').length;
-  const markers = track
-    .slice(0, 1)
-    .map((coordinate): MapMarker => ({
-      id: 'start',
-      kind: 'start',
-      coordinate,
-      label: t('walks.map.start'),
-    }));
+  const markers = track.slice(0, 1).map((coordinate): MapMarker => ({
+    id: 'start',
+    kind: 'start',
+    coordinate,
+    label: t('walks.map.start'),
+  }));
 
   return (
     <Card padded={false}>

@@ -2,8 +2,8 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useHasActiveWalk } from '../hooks/useActiveWalk';
 import { WalkBanner } from './WalkBanner';
+import { useHasActiveWalk } from '../hooks/useActiveWalk';
 
 /** Shows the banner above the tabs during a walk. The banner then takes the top inset from them. */
 export function WalkBannerLayout({ children }: { children: ReactNode }): ReactNode {

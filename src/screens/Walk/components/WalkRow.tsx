@@ -9,8 +9,8 @@ import type { WalkListItem } from '@/sync/areas/walks';
 import { formatDayLabel, formatTimer } from '@/utils/dates';
 import { formatDistance } from '@/utils/units';
 
-import { useWalk } from '../hooks/useWalkRecords';
 import { PathThumbnail } from './PathThumbnail';
+import { useWalk } from '../hooks/useWalkRecords';
 
 export function WalkRow({ walk }: { walk: WalkListItem }): ReactNode {
   const { t } = useTranslation();

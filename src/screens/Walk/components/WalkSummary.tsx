@@ -12,12 +12,12 @@ import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { trimPrivateEnds } from '@/utils/geo/trackSegments';
 
-import { SHARE_IMAGE_SIZE, useShareImage } from '../hooks/useShareImage';
 import { ElevationCard } from './ElevationCard';
 import { ShareCard } from './ShareCard';
 import { TrackMapCard } from './TrackMapCard';
 import { WalkActions } from './WalkActions';
 import { WalkPointsBadge } from './WalkPointsBadge';
+import { SHARE_IMAGE_SIZE, useShareImage } from '../hooks/useShareImage';
 
 const MAX_CARD_WIDTH = 440;
 

@@ -496,6 +496,23 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
+        "routes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("points", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("distance_m", sa.Integer(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_routes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_routes")),
+    )
+    op.create_index(op.f("ix_routes_user_id_version"), "routes", ["user_id", "version"], unique=False)
+    op.create_table(
         "sync_counters",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("record_type", sa.Text(), nullable=False),
@@ -527,6 +544,31 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "walks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("started_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column(
+            "mode", sa.Enum("route", "free", name="walkmode", native_enum=False, length=32), nullable=True
+        ),
+        sa.Column("route_id", sa.Uuid(), nullable=True),
+        sa.Column("route_name", sa.Text(), nullable=True),
+        sa.Column("track", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("distance_m", sa.Integer(), nullable=True),
+        sa.Column("duration_sec", sa.Integer(), nullable=True),
+        sa.Column("elevation_gain_m", sa.Integer(), nullable=True),
+        sa.Column("steps", sa.Integer(), nullable=True),
+        sa.Column("are_steps_estimated", sa.Boolean(), nullable=True),
+        sa.Column("share_media_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_walks_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_walks")),
+    )
+    op.create_index(op.f("ix_walks_user_id_version"), "walks", ["user_id", "version"], unique=False)
     op.create_table(
         "water_logs",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -576,9 +618,11 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("workout_sessions")
     op.drop_table("water_logs")
+    op.drop_table("walks")
     op.drop_table("user_sessions")
     op.drop_table("target_periods")
     op.drop_table("sync_counters")
+    op.drop_table("routes")
     op.drop_table("purchases")
     op.drop_table("profiles")
     op.drop_table("points_reservations")
