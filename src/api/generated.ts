@@ -1212,9 +1212,15 @@ export type PointsPack = {
   productId: string;
   points: number;
 };
+export type PriceTier = "small" | "medium" | "large";
+export type TierProducts = {
+  tier: PriceTier;
+  fullProductId: string;
+  discountProductId: string;
+};
 export type ProductCatalogue = {
-  subscriptionProductId: string;
   pointsPacks: PointsPack[];
+  priceTiers: TierProducts[];
 };
 export type SignedPurchaseEvent = {
   token: string;

@@ -5,13 +5,14 @@ from fastapi import APIRouter
 from bluebell.auth.dependencies import CurrentUser, OptionalUser
 from bluebell.billing import purchases, reservations, service
 from bluebell.billing.event_tokens import verify_event_token
-from bluebell.billing.products import POINTS_BY_PACK_PRODUCT_ID, SUBSCRIPTION_PRODUCT_ID
+from bluebell.billing.products import POINTS_BY_PACK_PRODUCT_ID, PriceTier
 from bluebell.billing.schemas import (
     Entitlement,
     PointsPack,
     ProductCatalogue,
     Reservation,
     SignedPurchaseEvent,
+    TierProducts,
 )
 from bluebell.dependencies import ContextDependency, Now, SessionDependency
 
@@ -25,9 +26,14 @@ async def get_entitlement(user: CurrentUser, session: SessionDependency, now: No
 
 @router.get("/billing/products")
 async def get_product_catalogue(_user: CurrentUser) -> ProductCatalogue:
-    """Say what the subscription's and the points packs' store products are."""
+    """List the store products of the points packs and of the packages' price tiers."""
     return ProductCatalogue(
-        subscription_product_id=SUBSCRIPTION_PRODUCT_ID,
+        price_tiers=[
+            TierProducts(
+                tier=tier, full_product_id=tier.full_product_id, discount_product_id=tier.discount_product_id
+            )
+            for tier in PriceTier
+        ],
         points_packs=[
             PointsPack(product_id=product_id, points=points)
             for product_id, points in POINTS_BY_PACK_PRODUCT_ID.items()

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from bluebell.billing.products import PriceTier
 from bluebell.schemas import Instant, RequestSchema, Schema, Text
 
 
@@ -18,9 +19,15 @@ class PointsPack(Schema):
     points: int
 
 
+class TierProducts(Schema):
+    tier: PriceTier
+    full_product_id: str
+    discount_product_id: str
+
+
 class ProductCatalogue(Schema):
-    subscription_product_id: str
     points_packs: list[PointsPack]
+    price_tiers: list[TierProducts]
 
 
 class SignedPurchaseEvent(RequestSchema):
