@@ -6,6 +6,7 @@ import type { DevContext } from '../DevContext';
 import { networkSetting } from '../settings/general';
 import { createBackgroundSchedulerStandIn } from './backgroundScheduler';
 import { createBillingStandIn } from './billing';
+import { DateTimeInputStandIn } from './dateTimeInput';
 import { createHealthStoreStandIn } from './healthStore';
 import { createLocationTrackerStandIn } from './locationTracker';
 import { createMapViewStandIn } from './mapView';
@@ -22,6 +23,7 @@ export function createStandIns(context: DevContext): Omit<Services, 'apiUrl' | '
     billing: createBillingStandIn(context),
     clock,
     crashReporter: { reportError: (error) => console.error(error) },
+    DateTimeInput: DateTimeInputStandIn,
     haptics: { play: (pattern) => recordCall('haptics.play', pattern) },
     healthStore: createHealthStoreStandIn(context),
     keepAwake: {

@@ -4,6 +4,7 @@ import type { BackgroundScheduler } from './BackgroundScheduler';
 import type { Billing } from './Billing';
 import type { Clock } from './Clock';
 import type { CrashReporter } from './CrashReporter';
+import type { DateTimeInput } from './DateTimeInput';
 import type { FileStorage } from './FileStorage';
 import type { Haptics } from './Haptics';
 import type { HealthStore } from './HealthStore';
@@ -26,6 +27,7 @@ export interface Services {
   billing: Billing;
   clock: Clock;
   crashReporter: CrashReporter;
+  DateTimeInput: DateTimeInput;
   files: FileStorage;
   haptics: Haptics;
   healthStore: HealthStore;

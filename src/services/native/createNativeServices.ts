@@ -5,6 +5,7 @@ import { createBackgroundScheduler } from './backgroundScheduler';
 import { createBilling } from './billing';
 import { systemClock } from './clock';
 import { crashReporter } from './crashReporter';
+import { NativeDateTimeInput } from './dateTimeInput';
 import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { createHealthStore } from './healthStore';
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string): Services {
     billing: createBilling(),
     clock: systemClock,
     crashReporter,
+    DateTimeInput: NativeDateTimeInput,
     files: fileStorage,
     haptics,
     healthStore: createHealthStore(),
