@@ -89,7 +89,7 @@ recipes:
   - Grate half the apple into a saucepan with the oats, milk, water and raisins. Simmer for 5–6 minutes, stirring, until creamy.
   - Meanwhile, slice the rest of the apple and fry it in the butter with the cinnamon for 4 minutes, until golden at the edges.
   - Spoon the apple over the porridge and scatter with the walnuts.
-  cover: bowl; heap oats; row apple x6 at left; scatter walnut raisin x7 at right; sprinkle cocoa; props cinnamon apple walnut
+  cover: bowl; heap oats; row apple x6 at left; scatter walnut x7 at right; sprinkle cocoa; props cinnamon apple walnut
 - title: Peanut butter overnight oats
   summary: Five minutes tonight, and breakfast is waiting in the morning.
   servings: 1
@@ -112,14 +112,14 @@ recipes:
   minutes: 250
   ingredients:
   - 4 tbsp chia seeds 48g
-  - 0.75 cup light coconut milk 180g
-  - 0.5 cup almond milk 120g
+  - 0.33 cup coconut milk 80g
+  - 1 cup almond milk 230g
   - 2 tsp maple syrup 13g
   - 1 medium mango 240g, diced
   - 2 tsp lime juice 10g
   - 1 tbsp desiccated coconut 6g
   steps:
-  - Whisk the chia seeds with both milks and the maple syrup. Wait 5 minutes and whisk again to break up any clumps.
+  - Whisk the chia seeds with the coconut milk, almond milk and maple syrup. Wait 5 minutes and whisk again to break up any clumps.
   - Cover and chill for at least 4 hours.
   - Blend half the mango with the lime juice. Layer it with the pudding in glasses, then top with the rest of the mango and the desiccated coconut.
   cover: tumbler; layers chia gold chia; scatter mango x9 at rim; props lime mango
@@ -177,7 +177,7 @@ recipes:
   - In a small pan, warm the beans with the cumin and a splash of water for 3 minutes, crushing about half.
   - Heat the tortillas in a dry frying pan for 20 seconds a side, then fry the eggs in the remaining oil for 3 minutes.
   - Spread the tortillas with the beans and top with the eggs, salsa and coriander.
-  cover: plate; row tortilla x1; fill red at centre; scatter black_bean tomato_dice x50; row fried_egg x2 at centre; scatter coriander x6; props lime chilli tomato
+  cover: plate; row tortilla x1; fill red at centre; scatter black_bean tomato_dice x50; row fried_egg x2 at inner; scatter coriander x6; props lime chilli tomato
 - title: Smoked salmon on rye
   summary: Dark rye, dill cream cheese and crisp cucumber, Scandinavian style.
   servings: 1
@@ -212,7 +212,7 @@ recipes:
   - Slide the eggs into barely simmering water and poach for 3–4 minutes, until the whites are firm. Drain on kitchen paper.
   - Melt the butter until it foams, then take it off the heat and stir in the paprika and chilli flakes.
   - Set the eggs on the yoghurt, spoon over the butter and scatter with the dill. Toast the pitta for dipping.
-  cover: bowl; fill cream; swirl rust; row fried_egg x2 at centre; scatter dill x4; sprinkle chilli_flake; props flatbread garlic dill
+  cover: bowl; fill cream; swirl rust; row fried_egg x2 at inner; scatter dill x4; sprinkle chilli_flake; props flatbread garlic dill
 - title: Raspberry and almond baked oats
   summary: Like a warm Bakewell for breakfast, and it reheats well all week.
   servings: 4
@@ -230,7 +230,7 @@ recipes:
   - Heat the oven to 180°C/350°F and line a small baking dish with baking paper.
   - Whisk the eggs, milk, honey and vanilla, then stir in the oats, baking powder and half the raspberries.
   - Pour into the dish and top with the remaining raspberries and the almonds. Bake for 30 minutes, until set in the middle and golden.
-  cover: dish; heap oats; brown tan; scatter raspberry almond x30; props raspberry almond
+  cover: dish; heap oats; brown tan; scatter almond x24; scatter raspberry x24; props raspberry almond
 - title: Pear and hazelnut Bircher muesli
   summary: The Swiss classic, soaked in apple juice and folded with grated pear.
   servings: 2
@@ -283,7 +283,7 @@ recipes:
   - Boil the sweet potato for 4 minutes, then drain and let it steam dry.
   - Fry it in the oil with the green pepper and onion over a medium-high heat for 10 minutes, turning only now and then so it browns.
   - Stir in the paprika and kale and season. Make hollows, crack in the eggs, cover and cook on low for 5 minutes, until the whites are set.
-  cover: skillet; heap sweet_potato; scatter kale green_pepper red_onion x15; row fried_egg x2 at centre; sprinkle pepper_grain; props kale red_onion
+  cover: skillet; heap sweet_potato; scatter kale green_pepper red_onion x15; row fried_egg x2 at inner; sprinkle pepper_grain; props kale red_onion
 - title: Strawberry French toast
   summary: Vanilla-soaked bread fried until golden, with juicy berries and yoghurt.
   servings: 2
@@ -336,7 +336,7 @@ recipes:
   - Share the red pepper, spring onions and spinach among the holes.
   - Beat the eggs with the cottage cheese, season, and pour over. Sprinkle with the cheddar.
   - Bake for 18–20 minutes, until puffed and firm. Cool for a moment before easing them out.
-  cover: tray; grid egg_muffin x6 with tomato_dice spring_onion; props spinach red_pepper
+  cover: tray; grid egg_muffin x6 with herb tomato_dice spring_onion; props spinach red_pepper
 - title: Ginger chicken congee
   summary: Gentle, silky rice porridge with shredded chicken and sesame.
   servings: 4
@@ -353,7 +353,7 @@ recipes:
   - Rinse the rice and bring it to the boil with the stock and half the ginger. Add the chicken and simmer gently for 18 minutes, until it reaches 74°C/165°F inside.
   - Lift out the chicken, shred it and keep it in the fridge. Simmer the rice for 40 minutes more, stirring often, until it collapses. Add water if it gets stiff.
   - Return the chicken and heat until piping hot. Top with the spring onions, remaining ginger, soy sauce and sesame oil.
-  cover: bowl; fill cream; scatter rice x260; heap shredded_chicken at centre; sprinkle spring_onion; drizzle brown at front; props chopsticks ginger spring_onion
+  cover: bowl; fill cream; scatter rice x260; heap shredded_chicken at centre; sprinkle spring_onion; scatter chilli_ring x5 at inner; props chopsticks ginger spring_onion
 - title: Ful medames
   summary: Egypt's breakfast of warm crushed broad beans with cumin, lemon and chopped salad.
   servings: 2
@@ -391,7 +391,7 @@ recipes:
   - Rinse the flattened rice in a sieve for 20 seconds and leave it to drain and soften.
   - Heat the oil and fry the mustard seeds and peanuts until the seeds pop. Add the onion and chilli and cook for 4 minutes.
   - Stir in the turmeric, peas and a splash of water for 2 minutes. Fold in the rice, season, cover and steam on low for 2 minutes. Finish with the lemon juice.
-  cover: plate; heap yellow_rice; scatter pea peanut x44; scatter green_chilli x5; row lemon_wedge x2 at front; props lemon coriander peanut
+  cover: plate; heap yellow_rice; scatter pea peanut x44; scatter red_onion coriander x8; row lime_wedge x2 at back_right; props lemon coriander peanut
 - title: Peach and granola parfait
   summary: Layers of thick yoghurt, ripe peach and crunch, with plenty of protein.
   servings: 1
@@ -461,7 +461,7 @@ recipes:
   - For each galette, melt a little of the butter in a large non-stick pan over a medium-high heat. Swirl in a thin layer of batter and cook for 1 minute.
   - Add Gruyère and a slice of ham, and crack an egg into the centre. Fold in the four sides, cover and cook on medium-low for 4 minutes, until the white is set.
   - Serve with the rocket and black pepper.
-  cover: plate; heap rocket at back_right; row galette x1 with ham fried_egg pepper_grain; props rocket tomato
+  cover: plate; heap rocket at back_right; row galette x1 with ham; row fried_egg x1 at centre; sprinkle pepper_grain at centre; props rocket tomato
 - title: Garlic mushrooms on sourdough
   summary: Deeply browned mushrooms with thyme, on a creamy white bean spread.
   servings: 2
@@ -516,7 +516,7 @@ recipes:
   - Whisk the gram flour, water, cumin, turmeric and a good pinch of salt. Stir in the carrot and onion and rest for 10 minutes.
   - Brush a non-stick pan with some of the oil over a medium heat. Spread a ladleful of batter thinly and cook for 2 minutes a side, until spotted brown. Repeat, making two per serving.
   - Stir the mint into the yoghurt and serve for dipping.
-  cover: platter; row omelette x2 at left with tomato_dice herb; dip pale_green at right; props mint red_onion chilli
+  cover: platter; row omelette x2 at left with herb carrot_dice; dip pale_green at right; props mint red_onion chilli
 - title: Fig and ricotta toast
   summary: Whipped ricotta, ripe figs and honey, for when breakfast should feel like a treat.
   servings: 1
@@ -531,4 +531,4 @@ recipes:
   steps:
   - Beat the ricotta with the orange zest and a pinch of salt for 1 minute, until smooth.
   - Toast the sourdough and spread it thickly. Lay the figs on top, trickle over the honey and add the pistachios.
-  cover: plate; row toast x1 with white fig pistachio; drizzle gold at centre; props fig pistachio mint
+  cover: plate; row toast x1 with white fig pistachio; props fig pistachio mint

@@ -14,7 +14,7 @@ recipes:
   - Melt the chocolate in a bowl over barely simmering water for 4 minutes.
   - Blend the tofu, maple syrup, vanilla and a pinch of salt until completely smooth, then blend in the chocolate.
   - Pour into small pots and chill for 1 hour. Top with the raspberries.
-  cover: ramekins; fill chocolate; swirl brown; scatter raspberry x3 at centre; props chocolate raspberry mint
+  cover: ramekins; fill cocoa_brown; swirl brown; scatter raspberry x3 at centre; props chocolate raspberry mint
 - title: Apple and blackberry crumble
   summary: Lots of bubbling fruit under a thin, crisp oat topping.
   servings: 6
@@ -46,7 +46,7 @@ recipes:
   - Freeze the banana slices on a lined tray for 3 hours, until solid.
   - Blend with the almond milk and vanilla for 3 minutes, scraping down often. It turns from rubble to cream quite suddenly.
   - Scoop at once and top with the chocolate and hazelnuts.
-  cover: bowl; ring scoop x3; drizzle chocolate at inner; scatter hazelnut x9; props banana chocolate hazelnut
+  cover: bowl; ring scoop x3; drizzle cocoa_brown at inner; scatter hazelnut x9; props banana chocolate hazelnut
 - title: Honey-roasted plums
   summary: Jammy, star anise-scented fruit with cold yoghurt.
   servings: 4
@@ -174,14 +174,14 @@ recipes:
   - Pound the sugar and mint together to a damp green sand.
   - Toast the coconut in a dry pan for 1 minute. Pat the pineapple dry and griddle over a high heat for 3 minutes a side, until striped.
   - Sprinkle with the lime juice, mint sugar and coconut.
-  cover: platter; row pineapple_ring x4; sprinkle sugar; scatter mint x5; props lime mint
+  cover: platter; row pineapple_ring x3; sprinkle sugar; scatter mint x5; props lime mint
 - title: Mango and raspberry ice lollies
   summary: Two-tone lollies that are nothing but fruit and coconut.
   servings: 6
   minutes: 315
   ingredients:
   - 1 large mango 300g, chopped
-  - 0.5 cup light coconut milk 120g
+  - 0.33 cup coconut milk 80g
   - 1.5 cups raspberries 185g
   - 1 tbsp maple syrup 20g
   steps:

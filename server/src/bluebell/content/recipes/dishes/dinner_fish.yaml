@@ -54,7 +54,7 @@ recipes:
   - Scrunch the cabbage with the lime juice and a pinch of salt. Stir the sriracha into the yoghurt.
   - Dust the cod with the paprika and salt. Fry in the oil over a medium-high heat for 2 minutes a side, until it flakes and reaches 63°C/145°F.
   - Warm the tortillas in a dry pan and fill with the slaw, fish, avocado and sauce.
-  cover: board; row taco x3 with red_cabbage fish_chunk avocado_dice; props lime chilli coriander
+  cover: board; row taco x3 with red_cabbage golden_fish coriander; props lime chilli coriander
 - title: Garlic prawn linguine
   summary: Sweet prawns, burst tomatoes and chilli, done in the time the pasta takes.
   servings: 2
@@ -73,7 +73,7 @@ recipes:
   - Meanwhile, warm the garlic and chilli flakes in the oil for 1 minute. Add the tomatoes and cook for 4 minutes, until they slump.
   - Add the prawns and cook for 3 minutes, until pink and opaque.
   - Toss with the pasta, a ladle of its water, the lemon juice and parsley.
-  cover: bowl; noodles yellow; scatter prawn tomato x13; sprinkle herb; sprinkle chilli_flake; props lemon garlic tomato
+  cover: bowl; noodles yellow; scatter prawn tomato x13; sprinkle herb; sprinkle chilli_flake; props fork lemon garlic tomato
 - title: Keralan fish curry
   summary: A golden coconut curry with popped mustard seeds and a squeeze of lime.
   servings: 4
@@ -86,14 +86,15 @@ recipes:
   - 1 thumb fresh ginger 20g, shredded
   - 2 green chilli 20g, slit
   - 1 tsp ground turmeric 3g
-  - 1 tin light coconut milk 400g
+  - 0.5 tin coconut milk 200g
+  - 1 cup fish stock 240g
   - 2 medium tomatoes 240g, quartered
   - 4 fillets haddock 520g, in large chunks
   - 1 tbsp lime juice 15g
   steps:
   - Boil the rice for 11 minutes and drain.
   - Heat the oil and fry the mustard seeds until they pop. Add the onion, ginger and chillies and soften for 7 minutes.
-  - Stir in the turmeric, coconut milk, tomatoes and some salt, and simmer for 5 minutes.
+  - Stir in the turmeric, coconut milk, stock, tomatoes and some salt, and simmer for 5 minutes.
   - Slip in the haddock and poach for 5 minutes without stirring, to 63°C/145°F. Add the lime juice and serve with the rice.
   cover: skillet; fill gold; scatter fish_chunk tomato x16; scatter bay green_chilli x9; sprinkle pepper_grain; props lime ginger chilli
 - title: Family fish pie
@@ -159,7 +160,7 @@ recipes:
   - Stir-fry the prawns in the oil for 2 minutes, until pink and opaque. Push aside and scramble the egg.
   - Add the noodles, sauce, beansprouts and spring onions. Toss over a high heat for 3 minutes, until steaming hot.
   - Finish with the peanuts and lime juice.
-  cover: plate; noodles amber; scatter beansprout x14; scatter prawn x6; scatter peanut spring_onion x22; row lime_wedge x2 at back_right; props chopsticks lime peanut chilli
+  cover: plate; noodles broth; scatter beansprout x14; scatter prawn x6; scatter peanut spring_onion x22; row lime_wedge x2 at back_right; props chopsticks lime peanut chilli
 - title: Cod with tomatoes and olives
   summary: Flaky cod steamed over a punchy Sicilian sauce with butter beans.
   servings: 2
@@ -196,7 +197,7 @@ recipes:
   - Spread the haddock with the mayonnaise. Mix the breadcrumbs, lemon zest, remaining oil and seasoning and press on top.
   - Turn the chips, add the fish and bake for 13 minutes, until crisp and 63°C/145°F inside.
   - Boil the peas for 3 minutes and crush with the mint.
-  cover: plate; heap chip at back_left; heap pea at back_right; row crumbed_fish x1 at front with lemon_wedge; props lemon mint pea
+  cover: plate; heap chip at back_left; heap pea at back_right; row crumbed_fish x1 at front; row lemon_wedge x1 at centre; props lemon mint pea
 - title: Mussels with leeks and white wine
   summary: A big steaming pot of mussels, with bread for the broth.
   servings: 2
@@ -264,13 +265,14 @@ recipes:
   - 2 medium yellow pepper 260g, sliced
   - 3 medium tomatoes 360g, sliced
   - 1 tbsp paprika 7g
-  - 1 tin light coconut milk 400g
+  - 0.5 tin coconut milk 200g
+  - 1 cup fish stock 240g
   - 1 cup basmati rice 180g
   - 1 handful fresh coriander 10g
   steps:
   - Toss the cod with the lime juice, garlic and salt, and chill for 15 minutes.
   - Soften the onion and yellow peppers in the oil for 6 minutes. Layer on the tomatoes, paprika and the fish with its juices.
-  - Pour over the coconut milk, cover and simmer gently for 10 minutes, until the fish reaches 63°C/145°F.
+  - Pour over the coconut milk and stock, cover and simmer gently for 10 minutes, until the fish reaches 63°C/145°F.
   - Meanwhile, boil the rice for 11 minutes. Serve with the stew and coriander.
   cover: pot; fill orange; scatter tomato_slice yellow_pepper x12; scatter fish_chunk x9; scatter coriander x6; props lime coriander yellow_pepper
 - title: Harissa mackerel with orange couscous
@@ -290,13 +292,13 @@ recipes:
   - Peel and slice the orange, catching the juice. Fork both through the couscous with the onion and mint.
   - Slash the mackerel skin and rub all over with the harissa. Grill on high, skin up, for 5 minutes, until blistered and 63°C/145°F inside.
   - Serve on the couscous with the yoghurt.
-  cover: plate; heap quinoa; scatter orange_slice x6; row silver_fish x2 at inner; drizzle red at centre; scatter mint x5; props orange_slice mint chilli
+  cover: plate; heap quinoa; scatter orange_slice x6; row silver_fish x2 at inner; sprinkle chilli_flake; scatter mint x5; props orange_slice mint chilli
 - title: Prawn and chorizo jambalaya
   summary: Louisiana's one-pot rice, where a little sausage goes a long way.
   servings: 4
   minutes: 40
   ingredients:
-  - 0.33 ring chorizo 80g, sliced
+  - 16 slices chorizo 80g
   - 1 medium onion 110g, chopped
   - 2 sticks celery 80g, chopped
   - 1 large green pepper 160g, chopped

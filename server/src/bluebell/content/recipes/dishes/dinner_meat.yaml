@@ -21,7 +21,7 @@ recipes:
   - Soften the onion in the oil for 8 minutes. Add the garlic, ginger, paprika and remaining garam masala for 1 minute, then the passata. Simmer for 12 minutes.
   - Meanwhile, boil the rice for 11 minutes, and grill the chicken on high for 10 minutes, turning once, until charred and 74°C/165°F inside.
   - Stir the chicken and cream into the sauce and serve with the rice.
-  cover: bowl; fill rust; heap rice at left; scatter chicken_chunk x10 at right; drizzle cream at right; scatter coriander x4; props chilli ginger coriander
+  cover: bowl; fill rust; heap rice at left; scatter chicken_chunk x10 at right; scatter coriander x4; props chilli ginger coriander
 - title: Thai green chicken curry
   summary: Fragrant, brothy and full of green vegetables.
   servings: 4
@@ -30,7 +30,8 @@ recipes:
   - 1 cup jasmine rice 190g
   - 1 tsp rapeseed oil 5g
   - 3 tbsp Thai green curry paste 50g
-  - 1 tin light coconut milk 400g
+  - 0.5 tin coconut milk 200g
+  - 1 cup chicken stock 240g
   - 3 medium chicken breast 480g, thinly sliced
   - 2 cups green beans 200g, halved
   - 1 medium courgette 200g, sliced
@@ -39,7 +40,7 @@ recipes:
   - 1 handful basil 8g
   steps:
   - Boil the rice for 11 minutes and drain.
-  - Meanwhile, fry the curry paste in the oil for 1 minute. Add the coconut milk and a splash of water and bring to a gentle simmer.
+  - Meanwhile, fry the curry paste in the oil for 1 minute. Add the coconut milk and stock and bring to a gentle simmer.
   - Add the chicken, beans and courgette. Simmer for 8 minutes, until the chicken reaches 74°C/165°F.
   - Season with the fish sauce and lime juice, tear in the basil and serve with the rice.
   cover: pot; fill pale_green; scatter green_bean courgette chicken_chunk x22; scatter basil chilli_ring x9; props lime chilli basil
@@ -62,7 +63,7 @@ recipes:
   - Grate the cucumber, squeeze out its water and stir it into the yoghurt with the remaining garlic.
   - Thread the chicken and onion onto metal skewers. Grill on high for 12 minutes, turning, until the chicken reaches 74°C/165°F.
   - Warm the pitta and serve with the skewers and tzatziki.
-  cover: board; row flatbread x2 at left; skewers chicken_chunk onion_chunk x3 at left; dip white at right; sprinkle herb; props lemon cucumber rosemary
+  cover: board; skewers chicken_chunk chicken_chunk onion_chunk x4 at left; dip white at right; sprinkle herb; props lemon cucumber rosemary
 - title: Sizzling chicken fajitas
   summary: Smoky strips of chicken and peppers to roll at the table.
   servings: 4
@@ -183,7 +184,7 @@ recipes:
   - Dip the chicken in the egg, then the crumbs. Bake on a rack for 18 minutes, until it reaches 74°C/165°F.
   - Meanwhile, soften the onion and carrots in the remaining oil for 6 minutes. Add the curry powder, stock and soy sauce, simmer for 15 minutes and blend smooth.
   - Boil the rice for 11 minutes. Slice the chicken and serve it with the rice and sauce.
-  cover: plate; fill amber at front; heap rice at back; row katsu x6 at front; sprinkle black_sesame at back; props chopsticks carrot_coin spring_onion
+  cover: plate; fill brown at front; heap rice at back; row katsu x6 at front; sprinkle black_sesame at back; props chopsticks carrot_coin spring_onion
 - title: Jerk chicken with rice and peas
   summary: Jamaican allspice and chilli heat, cooled by coconut rice.
   servings: 4
@@ -198,8 +199,8 @@ recipes:
   - 6 medium chicken thighs 560g, skinless and boneless
   - 1 cup basmati rice 180g, rinsed
   - 1 tin kidney beans 240g, drained
-  - 0.5 tin light coconut milk 200g
-  - 0.75 cup water 180g
+  - 0.25 tin coconut milk 100g
+  - 1.25 cups water 290g
   steps:
   - Blend the spring onions, chilli, allspice, thyme leaves, lime juice and soy sauce. Rub over the chicken and chill for 30 minutes.
   - Heat the oven to 220°C/425°F. Roast the chicken for 25 minutes, until dark at the edges and 74°C/165°F inside.
@@ -224,7 +225,7 @@ recipes:
   - Add the vinegar, soy sauce, sugar, bay leaves, lots of black pepper and water to come halfway up. Cover and simmer for 20 minutes.
   - Uncover and boil for 8 minutes, until the sauce is syrupy and the chicken is at least 74°C/165°F. Discard the bay.
   - Meanwhile, boil the rice for 11 minutes and steam the pak choi for 3.
-  cover: skillet; fill brown; ring dark_thigh x5; scatter garlic_clove bay x9; sprinkle pepper_grain; props garlic bay pak_choi
+  cover: skillet; fill dark; ring chicken_thigh x5; scatter garlic_clove bay x9; sprinkle pepper_grain; props garlic bay pak_choi
 - title: Chicken and leek filo pie
   summary: A creamy, mustardy filling under crisp ruffles of filo.
   servings: 4
@@ -263,7 +264,7 @@ recipes:
   - Mix the turkey, courgette, breadcrumbs, oregano and seasoning. With wet hands, roll five meatballs per serving.
   - Brown them in the oil for 6 minutes. Add the garlic for 1 minute, then the passata. Cover and simmer for 14 minutes, until they reach 74°C/165°F inside.
   - Boil the spaghetti for 10 minutes. Drain, and serve with the meatballs, basil and Parmesan.
-  cover: plate; noodles yellow; fill red at centre; scatter meatball x6 at centre; scatter basil x3 at centre; sprinkle sugar at centre; props tomato basil garlic
+  cover: plate; noodles yellow; fill red at centre; scatter meatball x7 at inner; scatter basil x3 at centre; sprinkle sugar at centre; props tomato basil garlic
 - title: Beef and bean chilli
   summary: A deep, slow-tasting chilli with a little cocoa. It freezes well.
   servings: 6
@@ -475,7 +476,7 @@ recipes:
   minutes: 50
   ingredients:
   - 3 cups white cabbage 220g, very finely chopped
-  - 0.75 pack pork mince 350g, lean
+  - 0.75 pack lean pork mince 350g
   - 4 spring onions 60g, finely chopped
   - 1 thumb fresh ginger 20g, grated
   - 3 tbsp soy sauce 48g
@@ -508,7 +509,7 @@ recipes:
   - Raise the heat, add the beef and brown for 6 minutes, to at least 71°C/160°F. Stir in the purée.
   - Add the tomatoes and stock and simmer on low for 35 minutes. Season.
   - Boil the spaghetti for 10 minutes, toss with the sauce and serve with the Parmesan.
-  cover: bowl; noodles yellow; fill maroon at centre; scatter mince x46 at centre; scatter parmesan basil x4 at centre; props tomato mushroom basil
+  cover: bowl; noodles yellow; fill maroon at centre; scatter mince x46 at centre; scatter parmesan basil x4 at centre; props fork tomato mushroom basil
 - title: Chicken and cashew stir-fry
   summary: Tender chicken, crisp mangetout and toasted nuts in a hoisin glaze.
   servings: 2

@@ -117,7 +117,7 @@ recipes:
   - Heat the oven to 220°C/425°F. Toss the aubergine with most of the oil and some salt and roast for 25 minutes, until deep golden.
   - Meanwhile, fry the garlic and chilli flakes in the remaining oil for 1 minute. Add the tomatoes and simmer for 15 minutes.
   - Boil the penne for 10 minutes. Toss with the sauce, aubergine and basil, and top with the ricotta.
-  cover: bowl; fill red; scatter red_penne x60; scatter aubergine_cube x13; row dollop x1 at centre; scatter basil x4; props basil garlic tomato
+  cover: bowl; fill red; scatter red_penne x60; scatter aubergine_cube x13; row dollop x1 at centre; scatter basil x4; props fork basil garlic tomato
 - title: Pesto pasta with green beans
   summary: The Genoese way, with beans and potato cooked in the same pan as the pasta.
   servings: 4
@@ -338,7 +338,7 @@ recipes:
   - Sizzle the cumin in the oil. Add the potatoes and fry for 5 minutes, then the cauliflower for 5 more, until both have brown patches.
   - Stir in the ginger, turmeric, coriander, tomatoes, salt and a splash of water. Cover and cook on low for 15 minutes.
   - Add the peas and cook uncovered for 3 minutes, until dry and tender. Serve with the warmed chapatis.
-  cover: bowl; fill amber; heap golden_cauliflower potato_cube; scatter pea tomato_dice x26; scatter coriander x4; props flatbread ginger coriander
+  cover: bowl; fill rust; heap potato_cube; scatter golden_cauliflower x14; scatter pea tomato_dice x26; scatter coriander x4; props flatbread ginger coriander
 - title: Miso aubergine with edamame rice
   summary: Nasu dengaku, roasted until custardy under a sweet miso glaze.
   servings: 2
@@ -368,14 +368,14 @@ recipes:
   - 2 tsp curry powder 4g
   - 0.33 cup jasmine rice 70g
   - 2 tbsp peanut butter 32g
-  - 0.25 cup light coconut milk 60g
+  - 2 tbsp coconut milk 30g
   - 2 tbsp lime juice 30g
   - 0.5 cucumber 150g, diced
   - 0.5 red chilli 5g, chopped
   steps:
   - Turn the tofu in two-thirds of the soy sauce and the curry powder. Leave for 10 minutes, then thread onto metal skewers.
   - Grill on high for 12 minutes, turning, until browned. Meanwhile, boil the rice for 11 minutes.
-  - Warm the peanut butter, coconut milk, remaining soy sauce and half the lime juice for 2 minutes, stirring.
+  - Warm the peanut butter, coconut milk, remaining soy sauce and half the lime juice for 2 minutes, stirring in enough water to make a smooth sauce.
   - Toss the cucumber and chilli with the rest of the lime juice. Serve with the skewers, sauce and rice.
   cover: plate; heap cucumber_dice at back_left; dip tan at back_right; skewers tofu x3 at front; sprinkle chilli_flake at front; props lime peanut chilli
 - title: Butternut macaroni cheese
@@ -432,7 +432,7 @@ recipes:
   - Meanwhile, scrunch the onion with the lime juice and a pinch of salt and leave it to turn pink.
   - Heat the beans with a splash of water for 3 minutes and mash.
   - Warm the tortillas, spread with the beans and fill with the cauliflower, avocado and onion.
-  cover: platter; row taco x3 with tan golden_cauliflower red_onion avocado_dice; props lime red_onion coriander
+  cover: platter; row taco x3 with brown golden_cauliflower red_onion herb; props lime red_onion coriander
 - title: Misir wot with cabbage
   summary: Ethiopia's deep red, spicy lentils, with mild turmeric cabbage on the side.
   servings: 4

@@ -114,7 +114,7 @@ recipes:
   - Stir the cocoa and sugar to a paste with a splash of the milk in a small pan.
   - Whisk in the rest of the milk and the orange zest and heat for 4 minutes, until steaming.
   - Off the heat, whisk in the chocolate and a tiny pinch of salt.
-  cover: mug; layers chocolate chocolate tan; garnish orange_slice; props chocolate orange_slice
+  cover: mug; layers cocoa_brown cocoa_brown tan; garnish orange_slice; props chocolate orange_slice
 - title: Banana and coffee frappé
   summary: Your morning coffee, iced and sweetened only with fruit.
   servings: 1

@@ -18,7 +18,7 @@ recipes:
   - Simmer the quinoa in salted water for 14 minutes, then drain well.
   - Slice the chicken through the middle into thin steaks and rub with the paprika, salt and half the oil. Griddle for 4–5 minutes a side, until it reaches 74°C/165°F inside. Rest, then slice.
   - Dress the quinoa with the lemon juice and remaining oil. Top with the chicken, chickpeas, tomatoes, cucumber and avocado.
-  cover: bowl; heap quinoa; sectors chicken tomato avocado chickpea cucumber; sprinkle black_sesame; props lemon spinach tomato
+  cover: bowl; heap quinoa; sectors chicken tomato avocado chickpea cucumber; sprinkle black_sesame; props fork lemon spinach tomato
 - title: Prawn and edamame rice bowl
   summary: Quick gingery prawns with bright, crisp vegetables and a sesame dressing.
   servings: 2
@@ -60,7 +60,7 @@ recipes:
   - Shape into four small patties per serving and brush all over with the oil. Bake on a lined tray for 24 minutes, turning halfway.
   - Whisk the tahini and lemon juice with enough cold water to make it pourable.
   - Serve the falafel with the cucumber, tomatoes, sauce and toasted pitta.
-  cover: platter; row flatbread x2 at back_left; heap cucumber_dice tomato_dice at back_right; scatter falafel x7 at front; drizzle cream at front; props lemon coriander chickpea
+  cover: platter; row flatbread x2 at back_left; heap cucumber_dice tomato_dice at back_right; scatter falafel x7 at front; sprinkle sesame at front; props lemon coriander chickpea
 - title: Chicken Caesar wrap
   summary: All the punch of a Caesar salad, with a yoghurt dressing, rolled up for lunch.
   servings: 2
@@ -96,7 +96,7 @@ recipes:
   - Scrunch the cabbage with the lemon juice and a pinch of salt and leave for 5 minutes to soften.
   - Spread the tortilla with the hummus, right to the edge. Lay the spinach, carrot, yellow pepper and cabbage across it in stripes.
   - Sprinkle with the pumpkin seeds, roll up firmly and slice on the slant.
-  cover: board; row wrap x3 with spinach red_cabbage carrot yellow_pepper; props spinach carrot_coin chickpea
+  cover: board; row wrap x3 with red_cabbage carrot yellow_pepper; props spinach carrot_coin chickpea
 - title: Tuna and sweetcorn jacket potato
   summary: Crisp skin, fluffy middle and a lighter, sharper tuna filling.
   servings: 2
@@ -232,7 +232,7 @@ recipes:
   ingredients:
   - 0.25 small red onion 20g, thinly sliced
   - 2 tsp red wine vinegar 10g
-  - 1 large sourdough 70g, one long slice
+  - 1 slice sourdough 70g, cut thick
   - 1 clove garlic 3g, halved
   - 1 large tomatoes 150g
   - 1 tin sardines 90g, drained
@@ -297,7 +297,7 @@ recipes:
   - Heat the oven to 210°C/410°F. Toss the sweet potato and chickpeas with the oil, coriander and salt, and roast for 28 minutes, shaking once.
   - Simmer the bulgur for 10 minutes, adding the kale for the last 2. Drain.
   - Thin the tahini with the lemon juice and a little water. Pile everything into bowls with the cabbage and pour it over.
-  cover: bowl; heap quinoa; sectors sweet_potato kale chickpea red_cabbage; drizzle cream at centre; props lemon kale chickpea
+  cover: bowl; heap quinoa; sectors sweet_potato kale chickpea red_cabbage; drizzle cream at centre; props fork lemon kale chickpea
 - title: Sweetcorn fritters with lime yoghurt
   summary: Golden, chilli-flecked fritters that pop with corn.
   servings: 2
@@ -317,7 +317,7 @@ recipes:
   - Beat the eggs, flour, baking powder and a pinch of salt with a splash of water to a thick batter. Fold in the sweetcorn, spring onions and chilli.
   - Fry heaped spoonfuls in the oil over a medium heat for 3 minutes a side, until golden and cooked in the middle.
   - Stir the lime juice into the yoghurt and serve with the fritters and rocket.
-  cover: plate; heap rocket at back_left; dip white at back_right; row fritter x3 at front with corn spring_onion; props lime chilli corn
+  cover: plate; heap rocket at back_left; dip white at back_right; row fritter x3 at front with herb corn spring_onion; props lime chilli corn
 - title: Yoghurt-dough margherita pizza
   summary: A proper little pizza with no yeast and no waiting.
   servings: 2
@@ -375,7 +375,7 @@ recipes:
   - Toast the curry powder in a dry pan for 30 seconds to take off its raw edge.
   - Crush the chickpeas roughly and mix with the curry powder, yoghurt, chutney, raisins and celery. Season.
   - Toast the bread, cover with the watercress and the chickpeas, and scatter with the almonds.
-  cover: platter; heap rocket; row toast x2 with yellow chickpea raisin; props almond raisin rocket
+  cover: platter; heap rocket; row toast x2 with gold chickpea herb; props almond raisin rocket
 - title: Cabbage okonomiyaki
   summary: Osaka's thick savoury pancake, tender inside and zigzagged with sauce.
   servings: 2
@@ -430,7 +430,7 @@ recipes:
   - Heat the oven to 210°C/410°F. Halve the sweet potatoes lengthways and bake cut side down on a lined tray for 35–40 minutes, until soft.
   - Simmer the beans, sweetcorn, cumin and salsa for 4 minutes.
   - Toss the avocado with the lime juice and salt. Fluff up the potatoes with a fork and load them with the beans and avocado.
-  cover: tray; row sweet_potato_half x4 with black_bean corn avocado_dice; props lime coriander tomato
+  cover: tray; row sweet_potato_half x3 with black_bean corn avocado_dice; props lime coriander tomato
 - title: Salmon and dill fishcakes
   summary: Crisp, old-fashioned fishcakes made from a tin.
   servings: 2
@@ -467,7 +467,7 @@ recipes:
   - Heat the grill to high. Toss the halloumi, courgette, red pepper and onion with the oil and oregano and thread onto metal skewers.
   - Grill for 12 minutes, turning every few minutes, until charred at the edges.
   - Meanwhile, just cover the couscous with boiling water and leave covered for 5 minutes. Fork in the lemon juice and mint, and serve under the skewers.
-  cover: platter; heap quinoa; skewers halloumi pepper_chunk courgette onion_chunk x3; sprinkle herb; props lemon mint
+  cover: platter; heap quinoa; skewers halloumi pepper_chunk courgette halloumi onion_chunk x4; sprinkle herb; props lemon mint
 - title: Mujadara
   summary: Levantine lentils and rice under a tangle of deeply browned onions.
   servings: 4

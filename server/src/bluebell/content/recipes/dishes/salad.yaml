@@ -18,7 +18,7 @@ recipes:
   steps:
   - Toss the tomatoes, cucumber, green pepper and onion with the vinegar and a small pinch of salt. Leave for 10 minutes to draw out the juices.
   - Add the olives and break the feta on top. Pour over the oil, sprinkle with the oregano and serve with the toasted pitta.
-  cover: bowl; heap cucumber tomato green_pepper; scatter red_onion x6; scatter feta olive x17; sprinkle herb; props lemon olive tomato
+  cover: bowl; heap cucumber tomato green_pepper; scatter red_onion x6; scatter feta olive x17; sprinkle herb; props fork lemon olive tomato
 - title: Salade niçoise
   summary: Tuna, eggs, beans and new potatoes in a mustardy vinaigrette.
   servings: 2
@@ -57,7 +57,7 @@ recipes:
   - Simmer the bulgur for 9 minutes, rinse cold and drain well.
   - Mix with the tomatoes and their juice, the lemon juice, oil, allspice and plenty of salt. Leave for 10 minutes.
   - Fold in the parsley, mint, spring onions and chickpeas just before serving.
-  cover: bowl; heap parsley quinoa; scatter tomato_dice chickpea x50; row lemon_wedge x2 at back_right; props lemon mint tomato
+  cover: bowl; heap parsley quinoa; scatter tomato_dice chickpea x50; row lemon_wedge x2 at back_right; props fork lemon mint tomato
 - title: Fattoush
   summary: A crunchy Lebanese salad with shards of toasted pitta and a tart dressing.
   servings: 2
@@ -118,7 +118,7 @@ recipes:
   - Rub the steak with the oil and sear in a very hot pan for 3–4 minutes a side, to 63°C/145°F. Rest for 5 minutes.
   - Stir the lime juice, fish sauce, sugar and chilli until the sugar dissolves.
   - Slice the steak thinly and toss with the dressing, cucumber, tomatoes, shallots and mint. Top with the peanuts.
-  cover: plate; heap cucumber mint tomato; row steak x6 at centre; scatter chilli_ring peanut x20; props lime chilli mint
+  cover: plate; heap cucumber mint tomato; row steak x5 at inner; scatter chilli_ring peanut x20; props lime chilli mint
 - title: Beetroot, lentil and goat's cheese salad
   summary: Earthy, sweet and tangy, and it keeps well for tomorrow.
   servings: 2
@@ -136,7 +136,7 @@ recipes:
   - Toast the walnuts in a dry pan for 3 minutes and break them up.
   - Whisk the oil, vinegar and mustard with salt and pepper. Stir in the lentils.
   - Fold in the beetroot and rocket lightly, so everything does not turn pink. Top with the goat's cheese and nuts.
-  cover: plate; heap lentil; scatter rocket x16; scatter beetroot x14; scatter feta walnut x13; props walnut rocket beetroot
+  cover: plate; heap rocket spinach; scatter lentil x240; scatter beetroot x14; scatter feta walnut x13; props walnut rocket beetroot
 - title: Watermelon, feta and mint salad
   summary: Cold, sweet and salty. The most refreshing plate of the summer.
   servings: 2
@@ -167,7 +167,7 @@ recipes:
   steps:
   - Salt the tomatoes lightly and leave for 5 minutes.
   - Overlap them on a plate with the peaches and mozzarella. Trickle over the oil and vinegar, tuck in the basil and serve at room temperature.
-  cover: plate; spiral tomato_slice mozzarella peach; scatter basil x7; drizzle dark at centre; props peach basil tomato
+  cover: plate; spiral tomato_slice mozzarella peach; scatter basil x7; props peach basil tomato
 - title: Tuscan panzanella
   summary: Yesterday's bread, soaked in the juice of the best tomatoes you can find.
   servings: 2
@@ -185,7 +185,7 @@ recipes:
   - Heat the oven to 180°C/350°F. Toss the sourdough with a third of the oil and bake for 10 minutes, until dry but not brown.
   - Meanwhile, mix the tomatoes, onion, vinegar and a good pinch of salt, squeezing gently.
   - Add the bread, yellow pepper, capers and remaining oil. Stand for 15 minutes, then tear in the basil.
-  cover: bowl; heap tomato crouton yellow_pepper; scatter red_onion basil x10; props tomato basil crouton
+  cover: bowl; heap tomato crouton yellow_pepper; scatter red_onion basil x10; props fork tomato basil crouton
 - title: Mango and black bean quinoa salad
   summary: Bright, zesty and sturdy enough for three days of packed lunches.
   servings: 4
@@ -204,7 +204,7 @@ recipes:
   - Simmer the quinoa for 14 minutes. Drain and spread on a tray for 5 minutes to cool and dry.
   - Whisk the lime juice, oil, cumin and a good pinch of salt in a large bowl.
   - Toss in the quinoa, beans, mango, red pepper, onion and coriander.
-  cover: bowl; heap quinoa; scatter black_bean tomato_dice x64; scatter mango x14; scatter coriander x5; props lime mango coriander
+  cover: bowl; heap quinoa; scatter black_bean tomato_dice x64; scatter mango x14; scatter coriander x5; props fork lime mango coriander
 - title: Gado-gado
   summary: Indonesian vegetables, egg and tofu with a warm peanut sauce.
   servings: 2
@@ -245,7 +245,7 @@ recipes:
   - Heat the oven to 210°C/410°F. Roast the chickpeas with the oil, paprika and salt for 25 minutes, until they rattle.
   - Whisk the tahini, lemon juice, capers, mustard and garlic with cold water until creamy.
   - Rub the dressing into the kale with your hands for 2 minutes, until it darkens and softens. Top with the chickpeas.
-  cover: bowl; heap kale; drizzle cream at inner; scatter roasted_chickpea x50; row lemon_wedge x1 at back_right; props lemon garlic kale
+  cover: bowl; heap kale; drizzle cream at inner; scatter roasted_chickpea x50; row lemon_wedge x1 at back_right; props fork lemon garlic kale
 - title: Smoked mackerel and new potato salad
   summary: Warm potatoes, peppery leaves and a horseradish dressing.
   servings: 2
@@ -262,7 +262,7 @@ recipes:
   - Boil the potatoes for 14 minutes, drain and leave for a few minutes.
   - Mix the yoghurt, horseradish, lemon juice and black pepper, and turn the warm potatoes in it.
   - Flake in the mackerel in large pieces and fold in the radishes and watercress.
-  cover: plate; heap spinach rocket; scatter potato golden_fish radish x22; drizzle white at centre; props radish lemon dill
+  cover: plate; heap spinach rocket; scatter potato golden_fish radish x22; props radish lemon dill
 - title: Chicken Waldorf salad
   summary: Crisp apple, celery, grapes and walnuts in a light, creamy dressing.
   servings: 2
@@ -281,7 +281,7 @@ recipes:
   - Toast the walnuts in a dry pan for 3 minutes.
   - Mix the yoghurt, mayonnaise and lemon juice and season. Fold in the chicken, apple, celery and grapes.
   - Spoon into the lettuce leaves and crumble the nuts on top.
-  cover: bowl; ring lettuce x11; heap shredded_chicken celery at inner; scatter apple grape walnut x17 at inner; props grape walnut apple
+  cover: bowl; ring lettuce x11; heap shredded_chicken celery at inner; scatter apple grape walnut x17 at inner; props fork grape walnut apple
 - title: Crunchy sesame slaw with edamame
   summary: A big, colourful bowl with a ginger dressing and toasted cashews.
   servings: 2
@@ -336,7 +336,7 @@ recipes:
   - Heat the oven to 220°C/425°F. Roast the cauliflower with most of the oil, the cumin and salt for 22 minutes. Add the almonds for 3 minutes more.
   - Toss on the warm tray with the lentils, dates, lemon juice and remaining oil.
   - Pile onto a platter with the parsley and pomegranate.
-  cover: platter; heap lentil; scatter golden_cauliflower x20; scatter pomegranate almond x44; scatter coriander x7; props date lemon almond
+  cover: platter; heap parsley lentil; scatter golden_cauliflower x26; scatter pomegranate almond x44; scatter coriander x7; props date lemon almond
 - title: Lemony orzo and asparagus salad
   summary: A spring pasta salad with peas, dill and crumbled feta.
   servings: 4
@@ -354,4 +354,4 @@ recipes:
   - Boil the orzo for 8 minutes, adding the asparagus and peas for the last 3. Drain and rinse briefly.
   - Toss while still just warm with the oil, lemon juice, zest and seasoning.
   - Cool for 5 minutes, then fold in the dill and crumble over the feta.
-  cover: bowl; heap orzo; scatter green_bean x12; scatter pea feta x36; row lemon x2 at back_right; scatter dill x3; props lemon dill pea
+  cover: bowl; heap orzo; scatter green_bean x12; scatter pea feta x36; row lemon x2 at back_right; scatter dill x3; props fork lemon dill pea

@@ -48,7 +48,7 @@ recipes:
   - Pulse the almonds and oats to coarse crumbs. Add the dates, cocoa and a pinch of salt and blend for 1 minute, until it clumps. Add a few drops of water if needed.
   - Roll into two balls per serving and coat in the coconut.
   - Chill for 20 minutes. They keep for a week in the fridge.
-  cover: plate; scatter energy_ball x11; sprinkle sugar; props date almond chocolate
+  cover: plate; ring energy_ball x7; row energy_ball x1 at centre; sprinkle sugar; props date almond chocolate
 - title: Apple rings with peanut butter
   summary: Crisp apple rounds, topped like little doughnuts.
   servings: 1
@@ -62,7 +62,7 @@ recipes:
   steps:
   - Core the apple and slice it into rings about 1 cm thick. Pat them dry so the topping sticks.
   - Warm the peanut butter in the microwave for 10 seconds and spread it over. Add the pumpkin seeds, raisins and cinnamon.
-  cover: board; grid apple_ring x6 with tan raisin pumpkin_seed; props apple cinnamon peanut
+  cover: board; grid apple_ring x6 with tan cocoa raisin pumpkin_seed; props apple cinnamon peanut
 - title: Chilli and garlic edamame
   summary: Sticky, salty pods to pop one at a time.
   servings: 2
@@ -203,7 +203,7 @@ recipes:
   - Heat the oven to 180°C/350°F and line a 20 cm square tin.
   - Mash the bananas with the almond butter and maple syrup. Stir in the oats, raisins, pumpkin seeds and a pinch of salt.
   - Press firmly into the tin and bake for 25 minutes, until golden. Cool for 15 minutes, then cut one bar per serving.
-  cover: board; grid flapjack x8 with oats raisin pumpkin_seed; props banana raisin pumpkin_seed
+  cover: board; grid flapjack x8 with cocoa raisin pumpkin_seed; props banana raisin pumpkin_seed
 - title: Cottage cheese and pineapple pot
   summary: A retro pairing that earns its place, sharpened with lime and chilli.
   servings: 1
@@ -237,7 +237,7 @@ recipes:
   - Whisk the eggs, yoghurt, oil and sugar, then stir in the carrots.
   - Fold in the flour, baking powder and cinnamon until only just mixed. Fill the cases and top with the walnuts.
   - Bake for 20–22 minutes, until a skewer comes out clean.
-  cover: tray; grid muffin x6 with carrot_dice walnut; props carrot_coin cinnamon walnut
+  cover: tray; grid muffin x6 with sugar carrot_dice walnut; props carrot_coin cinnamon walnut
 - title: Elote-style corn cups
   summary: Charred Mexican street corn with lime, chilli and salty cheese.
   servings: 2
@@ -265,4 +265,4 @@ recipes:
   steps:
   - Slit the dates, remove the stones and fill with the almond butter.
   - Melt the chocolate in the microwave in bursts of 20 seconds and zigzag it over. Add a few flakes of salt and chill for 10 minutes.
-  cover: platter; row stuffed_date x4; drizzle chocolate at inner; sprinkle sugar; props date almond chocolate
+  cover: platter; row stuffed_date x4; drizzle cocoa_brown at inner; sprinkle sugar; props date almond chocolate

@@ -152,7 +152,7 @@ recipes:
   - Simmer the stock with the lemongrass, ginger and chillies for 8 minutes.
   - Add the mushrooms and tomatoes for 3 minutes, then the prawns for 2–3, until pink and opaque.
   - Off the heat, add the fish sauce and lime juice and taste. It should be sharply sour. Fish out the lemongrass and ginger and top with the coriander.
-  cover: bowl; fill coral; scatter mushroom tomato x10; ring prawn x5; scatter coriander chilli_ring x8; props lime chilli ginger
+  cover: bowl; fill broth; swirl rust; scatter mushroom tomato x10; ring prawn x5; scatter coriander chilli_ring x8; props lime chilli ginger
 - title: Pea and mint soup
   summary: Vivid green, from the freezer to the bowl in minutes.
   servings: 4
@@ -297,7 +297,7 @@ recipes:
   - 9 medium carrot 650g, sliced
   - 0.5 cup red lentils 95g, rinsed
   - 4 cups vegetable stock 960g
-  - 0.5 tin light coconut milk 200g
+  - 0.33 tin coconut milk 130g
   - 1 tbsp lime juice 15g
   steps:
   - Soften the onion and ginger in the oil for 5 minutes.
