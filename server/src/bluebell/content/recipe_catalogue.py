@@ -2,9 +2,10 @@
 
 import re
 import unicodedata
+from enum import StrEnum, auto
 from functools import cache
 from pathlib import Path
-from typing import Any, Literal, get_args
+from typing import Any
 
 import yaml
 from pydantic import BaseModel, ConfigDict, Field
@@ -12,16 +13,48 @@ from pydantic import BaseModel, ConfigDict, Field
 RECIPES_DIRECTORY = Path(__file__).parent / "recipes"
 COVERS_DIRECTORY = RECIPES_DIRECTORY / "covers"
 
-RecipeCategory = Literal["breakfast", "lunch", "dinner", "soup", "salad", "snack", "drink", "dessert"]
 
-# "whole" counts the ingredient itself, as in "6 radishes".
-MeasureUnit = Literal[
-    "whole", "small", "medium", "large", "tsp", "tbsp", "cup", "pinch", "handful", "slice", "clove", "tin",
-    "pack", "fillet", "bunch", "sprig", "stick", "head", "thumb", "sheet", "nest", "block", "ball", "square",
-]  # fmt: skip
+class RecipeCategory(StrEnum):
+    BREAKFAST = auto()
+    LUNCH = auto()
+    DINNER = auto()
+    SOUP = auto()
+    SALAD = auto()
+    SNACK = auto()
+    DRINK = auto()
+    DESSERT = auto()
+
+
+class MeasureUnit(StrEnum):
+    # Counts the ingredient itself, as in "6 radishes".
+    WHOLE = auto()
+    SMALL = auto()
+    MEDIUM = auto()
+    LARGE = auto()
+    TSP = auto()
+    TBSP = auto()
+    CUP = auto()
+    PINCH = auto()
+    HANDFUL = auto()
+    SLICE = auto()
+    CLOVE = auto()
+    TIN = auto()
+    PACK = auto()
+    FILLET = auto()
+    BUNCH = auto()
+    SPRIG = auto()
+    STICK = auto()
+    HEAD = auto()
+    THUMB = auto()
+    SHEET = auto()
+    NEST = auto()
+    BLOCK = auto()
+    BALL = auto()
+    SQUARE = auto()
+
 
 INGREDIENT_PATTERN = re.compile(
-    rf"(?P<quantity>[\d.]+) (?:(?P<unit>{'|'.join(get_args(MeasureUnit))})(?:e?s)? )?"
+    rf"(?P<quantity>[\d.]+) (?:(?P<unit>{'|'.join(MeasureUnit)})(?:e?s)? )?"
     r"(?P<name>.+?) (?P<grams>[\d.]+)g(?:, (?P<note>.+))?"
 )
 
@@ -68,7 +101,7 @@ def parse_ingredient(line: str, food_slugs_by_name: dict[str, str]) -> Ingredien
     return IngredientDefinition.model_validate(
         {
             **match.groupdict(default=""),
-            "unit": match["unit"] or "whole",
+            "unit": match["unit"] or MeasureUnit.WHOLE,
             "name": name[0].upper() + name[1:],
             "food_slug": food_slugs_by_name[name],
         }

@@ -33,7 +33,7 @@ def _get_topping_coverage(piece: Piece, *, is_first: bool) -> float:
         return 0.018
     if not is_first:
         return 0.26 if piece.radius > GARNISH_MAX_RADIUS else 0.11
-    return 0.42 if piece.radius >= LARGE_TOPPING_MIN_RADIUS else 1.1
+    return 0.3 if piece.radius >= LARGE_TOPPING_MIN_RADIUS else 1.1
 
 
 def _draw_toppings(context: Context, random: Random, area: Region, names: tuple[str, ...]) -> None:

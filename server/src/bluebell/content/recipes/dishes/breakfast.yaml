@@ -52,7 +52,7 @@ recipes:
   steps:
   - Blend the frozen berries, half the banana, the yoghurt and the milk for 1 minute, stopping to push the fruit down, until smooth and very thick.
   - Scrape into a cold bowl. Slice the rest of the banana and arrange it on top with the strawberries and granola.
-  cover: bowl; fill berry; swirl white; arc strawberry banana granola blueberry; props strawberry blueberry mint
+  cover: bowl; fill berry; swirl white; arc strawberry banana granola; props strawberry blueberry mint
 - title: Blueberry oat pancakes
   summary: Fluffy blender pancakes made with oats and sweetened with banana.
   servings: 2
@@ -390,7 +390,7 @@ recipes:
   steps:
   - Rinse the flattened rice in a sieve for 20 seconds and leave it to drain and soften.
   - Heat the oil and fry the mustard seeds and peanuts until the seeds pop. Add the onion and chilli and cook for 4 minutes.
-  - Stir in the turmeric, peas and a splash of water for 2 minutes. Fold in the rice, season, cover and steam on low for 2 minutes. Finish with the lemon juice.
+  - Add the turmeric, peas and a splash of water and cook for 2 minutes. Fold in the rice, season, cover and steam on low for 2 minutes. Finish with the lemon juice.
   cover: plate; heap yellow_rice; scatter pea peanut x44; scatter red_onion coriander x8; row lime_wedge x2 at back_right; props lemon coriander peanut
 - title: Peach and granola parfait
   summary: Layers of thick yoghurt, ripe peach and crunch, with plenty of protein.
@@ -404,7 +404,7 @@ recipes:
   - 1 tbsp pistachios 8g, chopped
   steps:
   - Ripple the honey through the yoghurt. Dice half the peach and slice the rest.
-  - Layer the yoghurt, diced peach and granola twice in a glass. Top with the slices and pistachios, and eat within 10 minutes while it is crunchy.
+  - Layer the yoghurt, diced peach and granola twice in a glass. Top with the slices and pistachios, and eat straight away, while it is crunchy.
   cover: tumbler; layers white granola coral white; scatter peach x4 at rim; props peach pistachio
 - title: Smoky beans on toast
   summary: Home-made baked beans, deeper in flavour and lower in sugar than the tin.

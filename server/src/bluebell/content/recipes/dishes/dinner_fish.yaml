@@ -16,7 +16,7 @@ recipes:
   - Heat the oven to 200°C/400°F. Toss the potatoes with half the oil and roast for 18 minutes.
   - Add the asparagus and tomatoes, turned in the remaining oil. Nestle in the salmon, season, and lay the lemon on top.
   - Roast for 12 minutes, until the salmon flakes and reaches 63°C/145°F. Scatter with the dill.
-  cover: plate; row asparagus x7 at back; row salmon x1 at front with lemon herb; scatter tomato x3 at back_right; props lemon dill tomato
+  cover: plate; row asparagus x7 at back; row salmon x1 at front with lemon herb; props lemon dill tomato
 - title: Miso-glazed salmon with pak choi
   summary: Sweet, savoury and burnished under the grill in minutes.
   servings: 2
@@ -64,7 +64,7 @@ recipes:
   - 1 tbsp olive oil 14g
   - 3 cloves garlic 9g, sliced
   - 0.25 tsp chilli flakes 0.5g
-  - 14 cherry tomatoes 210g, halved
+  - 1.5 cups cherry tomatoes 210g, halved
   - 16 raw king prawns 200g, peeled
   - 1 tbsp lemon juice 15g
   - 1 handful parsley 10g, chopped
@@ -168,7 +168,7 @@ recipes:
   ingredients:
   - 1 tbsp olive oil 14g
   - 2 cloves garlic 6g, sliced
-  - 20 cherry tomatoes 300g, halved
+  - 2 cups cherry tomatoes 300g, halved
   - 10 black olives 35g
   - 1 tbsp capers 9g
   - 1 tin butter beans 240g, drained
@@ -193,7 +193,7 @@ recipes:
   - 1.25 cups frozen peas 170g
   - 1 tbsp mint 3g, chopped
   steps:
-  - Heat the oven to 220°C/425°F. Boil the chips for 4 minutes, drain and dry. Toss the potatoes with most of the oil and bake for 22 minutes.
+  - Heat the oven to 220°C/425°F. Boil the potatoes for 4 minutes, drain and dry. Toss with most of the oil and bake for 22 minutes.
   - Spread the haddock with the mayonnaise. Mix the breadcrumbs, lemon zest, remaining oil and seasoning and press on top.
   - Turn the chips, add the fish and bake for 13 minutes, until crisp and 63°C/145°F inside.
   - Boil the peas for 3 minutes and crush with the mint.
@@ -288,8 +288,8 @@ recipes:
   - 1 tbsp harissa 15g
   - 3 tbsp natural yoghurt 45g
   steps:
-  - Just cover the couscous with boiling salted water and leave covered for 5 minutes.
-  - Peel and slice the orange, catching the juice. Fork both through the couscous with the onion and mint.
+  - Barely cover the couscous with boiling salted water and leave covered for 5 minutes.
+  - Peel and slice the orange, catching the juice. Fork the slices and juice through the couscous with the onion and mint.
   - Slash the mackerel skin and rub all over with the harissa. Grill on high, skin up, for 5 minutes, until blistered and 63°C/145°F inside.
   - Serve on the couscous with the yoghurt.
   cover: plate; heap quinoa; scatter orange_slice x6; row silver_fish x2 at inner; sprinkle chilli_flake; scatter mint x5; props orange_slice mint chilli
@@ -314,7 +314,7 @@ recipes:
   - Fold in the prawns, cover and cook for 5 minutes, until they are pink and opaque and the rice is tender.
   cover: skillet; heap red_rice; scatter green_chunk x12; scatter prawn chorizo x14; sprinkle spring_onion; props chilli celery garlic
 - title: Seared scallops with pea purée
-  summary: A restaurant plate with crisp chorizo that takes a quarter of an hour.
+  summary: A restaurant plate with crisp chorizo that is quick enough for a weeknight.
   servings: 2
   minutes: 20
   ingredients:

@@ -63,7 +63,7 @@ recipes:
   - Grate the cucumber, squeeze out its water and stir it into the yoghurt with the remaining garlic.
   - Thread the chicken and onion onto metal skewers. Grill on high for 12 minutes, turning, until the chicken reaches 74°C/165°F.
   - Warm the pitta and serve with the skewers and tzatziki.
-  cover: board; skewers chicken_chunk chicken_chunk onion_chunk x4 at left; dip white at right; sprinkle herb; props lemon cucumber rosemary
+  cover: platter; row flatbread x2 at right; skewers chicken_chunk chicken_chunk onion_chunk x4 at left; dip white at right; sprinkle herb; props lemon cucumber rosemary
 - title: Sizzling chicken fajitas
   summary: Smoky strips of chicken and peppers to roll at the table.
   servings: 4
@@ -162,7 +162,7 @@ recipes:
   steps:
   - Brown the chicken in the oil for 5 minutes. Add the onion and carrots for 5 minutes more, then the cumin, cinnamon and ginger.
   - Add the apricots, chickpeas and stock. Cover and simmer for 25 minutes, then uncover for 10, until the sauce thickens and the chicken is at least 74°C/165°F.
-  - Just cover the couscous with boiling water, leave for 5 minutes, fluff up and serve with the tagine.
+  - Barely cover the couscous with boiling water, leave for 5 minutes, fluff up and serve with the tagine.
   cover: platter; heap quinoa; fill amber at inner; scatter chicken_chunk apricot carrot_coin x20 at inner; scatter chickpea x20 at inner; props cinnamon apricot coriander
 - title: Baked chicken katsu curry
   summary: Crunchy oven-crumbed chicken with a smooth, sweet Japanese curry sauce.
@@ -346,7 +346,7 @@ recipes:
   - Boil the beansprouts for 2 minutes and the spinach for 20 seconds. Drain, and season each with salt and a few drops of the oil.
   - In the remaining oil, fry the carrot for 2 minutes and lift out. Fry the beef with the garlic and soy sauce for 6 minutes, to 71°C/160°F, lift out, then fry the eggs for 3 minutes.
   - Arrange everything on the rice, add the gochujang and stir it all together at the table.
-  cover: bowl; heap rice; sectors mince carrot spinach beansprout kimchi; row fried_egg x1 at centre; sprinkle black_sesame; props chopsticks garlic chilli
+  cover: bowl; heap rice; sectors mince carrot spinach beansprout; row fried_egg x1 at centre; sprinkle chilli_flake at centre; sprinkle black_sesame; props chopsticks garlic chilli
 - title: Steak with chimichurri
   summary: Seared sirloin with Argentina's sharp green sauce and sweet potato wedges.
   servings: 2

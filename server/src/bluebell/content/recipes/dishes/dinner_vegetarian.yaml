@@ -97,7 +97,7 @@ recipes:
   steps:
   - Heat the oven to 200°C/400°F. Brush the aubergine with most of the oil, season, and roast on lined trays for 25 minutes.
   - Meanwhile, sizzle the garlic in the remaining oil, add the passata and half the basil, and simmer for 15 minutes.
-  - Layer the aubergine, sauce, mozzarella and hard cheese three times in a baking dish. Finish with the breadcrumbs.
+  - Layer the aubergine, sauce, mozzarella and hard cheese three times in a 20 × 30 cm baking dish. Finish with the breadcrumbs.
   - Bake for 25 minutes and stand for 10. Top with the remaining basil.
   cover: dish; fill red; grid aubergine x12; scatter mozzarella x9; brown tan; scatter basil x6; props basil tomato garlic
 - title: Pasta alla Norma
@@ -152,9 +152,9 @@ recipes:
   - 12 lasagne sheets 240g
   - 1 ball mozzarella 125g, torn
   steps:
-  - Heat the oven to 200°C/400°F. Roast the courgettes, red peppers and onion in the oil for 25 minutes. Stir in the passata and oregano and season.
+  - Heat the oven to 200°C/400°F. Roast the courgettes, red peppers and onion in the oil on a large tray for 25 minutes. Stir in the passata and oregano and season.
   - Beat the ricotta with the milk and a pinch of salt.
-  - Layer the vegetables, lasagne and ricotta three times in a baking dish, ending with ricotta. Top with the mozzarella.
+  - Layer the vegetables, lasagne and ricotta three times in a 20 × 30 cm baking dish, ending with ricotta. Top with the mozzarella.
   - Cover with foil and bake for 20 minutes, then uncover for 20 more, until a knife slides through. Stand for 10 minutes.
   cover: dish; fill red; scatter courgette pepper_chunk x30; grid lasagne x6; brown amber; scatter basil x4; props courgette basil tomato
 - title: Greek stuffed peppers
@@ -307,7 +307,7 @@ recipes:
   minutes: 35
   ingredients:
   - 1 pack gnocchi 500g
-  - 26 cherry tomatoes 400g
+  - 2.75 cups cherry tomatoes 400g
   - 2 medium yellow pepper 260g, chopped
   - 1 large red onion 150g, cut into wedges
   - 2 tbsp olive oil 27g
@@ -335,7 +335,7 @@ recipes:
   - 1 cup frozen peas 135g
   - 4 small chapatis 160g
   steps:
-  - Sizzle the cumin in the oil. Add the potatoes and fry for 5 minutes, then the cauliflower for 5 more, until both have brown patches.
+  - Sizzle the cumin in the oil in a wide pan over a medium heat for 30 seconds. Add the potatoes and fry for 5 minutes, then the cauliflower for 5 more, until both have brown patches.
   - Stir in the ginger, turmeric, coriander, tomatoes, salt and a splash of water. Cover and cook on low for 15 minutes.
   - Add the peas and cook uncovered for 3 minutes, until dry and tender. Serve with the warmed chapatis.
   cover: bowl; fill rust; heap potato_cube; scatter golden_cauliflower x14; scatter pea tomato_dice x26; scatter coriander x4; props flatbread ginger coriander

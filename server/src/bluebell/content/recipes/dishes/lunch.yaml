@@ -208,7 +208,7 @@ recipes:
   - Toss with the noodles, cucumber and radishes, and scatter with the sesame seeds.
   cover: bowl; noodles taupe; arc cucumber radish edamame; sprinkle sesame; props chopsticks radish edamame
 - title: Egg fried rice with peas
-  summary: The ten-minute answer to a pouch of rice and a nearly empty fridge.
+  summary: The quick answer to a pouch of rice and a nearly empty fridge.
   servings: 2
   minutes: 12
   ingredients:
@@ -252,7 +252,7 @@ recipes:
   - 1 large onion 150g, thinly sliced
   - 7 large eggs 350g
   - 1 tbsp parsley 4g, chopped
-  - 16 cherry tomatoes 240g, halved
+  - 1.5 cups cherry tomatoes 240g, halved
   steps:
   - Cook the onion in half the oil over a low heat for 15 minutes, until sweet and golden. Meanwhile, simmer the potatoes for 6 minutes and drain well.
   - Beat the eggs with plenty of salt, fold in the potatoes and onion, and stand for 5 minutes.
@@ -375,7 +375,7 @@ recipes:
   - Toast the curry powder in a dry pan for 30 seconds to take off its raw edge.
   - Crush the chickpeas roughly and mix with the curry powder, yoghurt, chutney, raisins and celery. Season.
   - Toast the bread, cover with the watercress and the chickpeas, and scatter with the almonds.
-  cover: platter; heap rocket; row toast x2 with gold chickpea herb; props almond raisin rocket
+  cover: platter; heap rocket; row toast x2 with yellow roasted_chickpea herb; props almond raisin rocket
 - title: Cabbage okonomiyaki
   summary: Osaka's thick savoury pancake, tender inside and zigzagged with sauce.
   servings: 2
@@ -395,7 +395,7 @@ recipes:
   - Heat the oil in a non-stick pan over a medium-low heat. Pat in the mixture about 2 cm thick, cover and cook for 7 minutes.
   - Turn with the help of a plate and cook uncovered for 6 minutes, until firm in the middle.
   - Mix the ketchup and soy sauce and brush over. Zigzag with the mayonnaise and add the remaining spring onions.
-  cover: plate; fill gold; scatter cabbage x40; fill brown at inner; drizzle cream at inner; sprinkle spring_onion; props chopsticks spring_onion nori
+  cover: plate; fill gold; scatter cabbage x40; fill brown at inner; drizzle cream at inner; sprinkle spring_onion; props chopsticks spring_onion cabbage
 - title: Kimchi fried rice
   summary: Tangy, fiery and topped with a crisp-edged egg.
   servings: 2
@@ -413,7 +413,7 @@ recipes:
   - Fry the kimchi and mushrooms in half the rapeseed oil over a high heat for 4 minutes, until the edges caramelise.
   - Stir in the gochujang and rice. Fry for 4 minutes, until steaming hot, pressing it down so some turns crisp. Add the sesame oil and divide between bowls.
   - Fry the eggs in the remaining oil for 3 minutes. Set them on the rice with the nori.
-  cover: bowl; heap red_rice; scatter kimchi mushroom x12; row fried_egg x1 at centre; scatter nori x5; sprinkle sesame; props chopsticks chilli nori
+  cover: bowl; heap red_rice; scatter kimchi mushroom x12; row fried_egg x1 at centre; scatter nori x2; sprinkle sesame; props chopsticks chilli mushroom
 - title: Loaded sweet potatoes
   summary: Soft baked sweet potatoes heaped with cumin beans, corn and avocado.
   servings: 2
@@ -466,7 +466,7 @@ recipes:
   steps:
   - Heat the grill to high. Toss the halloumi, courgette, red pepper and onion with the oil and oregano and thread onto metal skewers.
   - Grill for 12 minutes, turning every few minutes, until charred at the edges.
-  - Meanwhile, just cover the couscous with boiling water and leave covered for 5 minutes. Fork in the lemon juice and mint, and serve under the skewers.
+  - Meanwhile, barely cover the couscous with boiling water and leave covered for 5 minutes. Fork in the lemon juice and mint, and serve under the skewers.
   cover: platter; heap quinoa; skewers halloumi pepper_chunk courgette halloumi onion_chunk x4; sprinkle herb; props lemon mint
 - title: Mujadara
   summary: Levantine lentils and rice under a tangle of deeply browned onions.
@@ -505,7 +505,7 @@ recipes:
   steps:
   - Heat the oven to 190°C/375°F. Wilt the spinach in a colander with boiling water. Cool it, squeeze it very dry and chop.
   - Mix with the spring onions, eggs, feta, ricotta, dill and black pepper.
-  - Brush the filo with the oil. Line a baking dish with half, add the filling, and scrunch the rest on top.
+  - Brush the filo with the oil. Line a 20 × 25 cm baking dish with half, add the filling, and scrunch the rest on top.
   - Sprinkle with the sesame seeds and bake for 35 minutes, until crisp and set.
   cover: dish; fill deep_green; grid filo x6; sprinkle sesame; props spinach feta dill
 - title: Chicken shawarma flatbread

@@ -118,7 +118,7 @@ recipes:
   - Rub the steak with the oil and sear in a very hot pan for 3–4 minutes a side, to 63°C/145°F. Rest for 5 minutes.
   - Stir the lime juice, fish sauce, sugar and chilli until the sugar dissolves.
   - Slice the steak thinly and toss with the dressing, cucumber, tomatoes, shallots and mint. Top with the peanuts.
-  cover: plate; heap cucumber mint tomato; row steak x5 at inner; scatter chilli_ring peanut x20; props lime chilli mint
+  cover: plate; heap cucumber mint tomato; row beef x7 at centre; scatter beef x7 at inner; scatter chilli_ring peanut x20; props lime chilli mint
 - title: Beetroot, lentil and goat's cheese salad
   summary: Earthy, sweet and tangy, and it keeps well for tomorrow.
   servings: 2
@@ -151,7 +151,7 @@ recipes:
   - 2 tbsp pistachios 16g, chopped
   steps:
   - Spread the watermelon and cucumber on a platter and sprinkle with the lime juice, oil and black pepper.
-  - Crumble over the feta and add the mint and pistachios. Serve within 15 minutes, before the melon lets go of its juice.
+  - Crumble over the feta and add the mint and pistachios. Serve straight away, before the melon lets go of its juice.
   cover: platter; heap watermelon; scatter cucumber feta x16; scatter mint pistachio x16; props lime mint watermelon
 - title: Peach caprese
   summary: Tomato and mozzarella, made even better by a ripe peach.

@@ -203,7 +203,7 @@ recipes:
   - Heat the oven to 180°C/350°F and line a 20 cm square tin.
   - Mash the bananas with the almond butter and maple syrup. Stir in the oats, raisins, pumpkin seeds and a pinch of salt.
   - Press firmly into the tin and bake for 25 minutes, until golden. Cool for 15 minutes, then cut one bar per serving.
-  cover: board; grid flapjack x8 with cocoa raisin pumpkin_seed; props banana raisin pumpkin_seed
+  cover: platter; grid flapjack x6 with cocoa raisin pumpkin_seed; props banana raisin pumpkin_seed
 - title: Cottage cheese and pineapple pot
   summary: A retro pairing that earns its place, sharpened with lime and chilli.
   servings: 1
