@@ -4,6 +4,8 @@ export const addTagTypes = [
   "profile",
   "auth",
   "accounts",
+  "recipes",
+  "recipeFavourites",
   "analyser",
   "plan",
   "videos",
@@ -244,6 +246,99 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["accounts"],
+      }),
+      listRecipes: build.query<ListRecipesApiResponse, ListRecipesApiArg>({
+        query: (queryArg) => ({
+          url: `/recipes`,
+          params: {
+            query: queryArg.query,
+            category: queryArg.category,
+            diet: queryArg.diet,
+            maxMinutes: queryArg.maxMinutes,
+            maxKcal: queryArg.maxKcal,
+            highProtein: queryArg.highProtein,
+            favourites: queryArg.favourites,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["recipes"],
+      }),
+      getRecipe: build.query<GetRecipeApiResponse, GetRecipeApiArg>({
+        query: (queryArg) => ({
+          url: `/recipes/${encodeURIComponent(String(queryArg.recipeId))}`,
+        }),
+        providesTags: ["recipes"],
+      }),
+      getRecipeImage: build.query<
+        GetRecipeImageApiResponse,
+        GetRecipeImageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/recipes/${encodeURIComponent(String(queryArg.recipeId))}/image`,
+        }),
+        providesTags: ["recipes"],
+      }),
+      listAdminRecipes: build.query<
+        ListAdminRecipesApiResponse,
+        ListAdminRecipesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/recipes`,
+          params: {
+            query: queryArg.query,
+            published: queryArg.published,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["recipes"],
+      }),
+      saveRecipe: build.mutation<SaveRecipeApiResponse, SaveRecipeApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/recipes/${encodeURIComponent(String(queryArg.recipeId))}`,
+          method: "PUT",
+          body: queryArg.recipeInput,
+        }),
+        invalidatesTags: ["recipes"],
+      }),
+      calculateRecipeNutrition: build.mutation<
+        CalculateRecipeNutritionApiResponse,
+        CalculateRecipeNutritionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/recipe-nutrition`,
+          method: "POST",
+          body: queryArg.recipeNutritionInput,
+        }),
+        invalidatesTags: ["recipes"],
+      }),
+      listFavouriteRecipes: build.query<
+        ListFavouriteRecipesApiResponse,
+        ListFavouriteRecipesApiArg
+      >({
+        query: () => ({ url: `/me/favourite-recipes` }),
+        providesTags: ["recipeFavourites"],
+      }),
+      addFavouriteRecipe: build.mutation<
+        AddFavouriteRecipeApiResponse,
+        AddFavouriteRecipeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/favourite-recipes/${encodeURIComponent(String(queryArg.recipeId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["recipeFavourites"],
+      }),
+      removeFavouriteRecipe: build.mutation<
+        RemoveFavouriteRecipeApiResponse,
+        RemoveFavouriteRecipeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/favourite-recipes/${encodeURIComponent(String(queryArg.recipeId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["recipeFavourites"],
       }),
       analyseMeal: build.mutation<AnalyseMealApiResponse, AnalyseMealApiArg>({
         query: (queryArg) => ({
@@ -607,6 +702,58 @@ export type DownloadExportApiArg = {
   sessionId: string;
   expires?: number;
   signature?: string;
+};
+export type ListRecipesApiResponse =
+  /** status 200 Successful Response */ RecipePage;
+export type ListRecipesApiArg = {
+  query?: string;
+  category?: RecipeCategory | null;
+  diet?: Diet | null;
+  maxMinutes?: number | null;
+  maxKcal?: number | null;
+  highProtein?: boolean;
+  favourites?: boolean;
+  limit?: number;
+  cursor?: string | null;
+};
+export type GetRecipeApiResponse =
+  /** status 200 Successful Response */ RecipeDetail;
+export type GetRecipeApiArg = {
+  recipeId: string;
+};
+export type GetRecipeImageApiResponse = unknown;
+export type GetRecipeImageApiArg = {
+  recipeId: string;
+};
+export type ListAdminRecipesApiResponse =
+  /** status 200 Successful Response */ RecipePage;
+export type ListAdminRecipesApiArg = {
+  query?: string;
+  published?: boolean | null;
+  limit?: number;
+  cursor?: string | null;
+};
+export type SaveRecipeApiResponse =
+  /** status 200 Successful Response */ RecipeDetail;
+export type SaveRecipeApiArg = {
+  recipeId: string;
+  recipeInput: RecipeInput;
+};
+export type CalculateRecipeNutritionApiResponse =
+  /** status 200 Successful Response */ RecipeNutrition;
+export type CalculateRecipeNutritionApiArg = {
+  recipeNutritionInput: RecipeNutritionInput;
+};
+export type ListFavouriteRecipesApiResponse =
+  /** status 200 Successful Response */ FavouriteRecipeIds;
+export type ListFavouriteRecipesApiArg = void;
+export type AddFavouriteRecipeApiResponse = unknown;
+export type AddFavouriteRecipeApiArg = {
+  recipeId: string;
+};
+export type RemoveFavouriteRecipeApiResponse = unknown;
+export type RemoveFavouriteRecipeApiArg = {
+  recipeId: string;
 };
 export type AnalyseMealApiResponse =
   /** status 200 Successful Response */ MealAnalysis;
@@ -1049,6 +1196,120 @@ export type Account = {
 export type ExportLink = {
   url: string;
 };
+export type Diet = "vegan" | "vegetarian" | "pescatarian" | "omnivore";
+export type RecipeCategory =
+  | "breakfast"
+  | "lunch"
+  | "dinner"
+  | "soup"
+  | "salad"
+  | "snack"
+  | "drink"
+  | "dessert";
+export type RecipeSummary = {
+  kcalPerServing: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+  diet: Diet;
+  isHighProtein: boolean;
+  id: string;
+  title: string;
+  category: RecipeCategory;
+  minutes: number;
+  isPublished: boolean;
+  imageUrl: string | null;
+};
+export type RecipePage = {
+  items: RecipeSummary[];
+  nextCursor: string | null;
+};
+export type MeasureUnit =
+  | "whole"
+  | "small"
+  | "medium"
+  | "large"
+  | "tsp"
+  | "tbsp"
+  | "cup"
+  | "pinch"
+  | "handful"
+  | "slice"
+  | "clove"
+  | "tin"
+  | "pack"
+  | "fillet"
+  | "bunch"
+  | "sprig"
+  | "stick"
+  | "head"
+  | "thumb"
+  | "sheet"
+  | "nest"
+  | "block"
+  | "ball"
+  | "square";
+export type Measure = {
+  quantity: number;
+  unit: MeasureUnit;
+};
+export type RecipeIngredient = {
+  foodId: string;
+  grams: number;
+  name: string;
+  measure: Measure;
+  note: string;
+};
+export type RecipeDetail = {
+  title: string;
+  summary: string;
+  category: RecipeCategory;
+  servings: number;
+  minutes: number;
+  ingredients: RecipeIngredient[];
+  instructions: string;
+  imageMediaId: string | null;
+  isPublished: boolean;
+  kcalPerServing: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+  diet: Diet;
+  isHighProtein: boolean;
+  id: string;
+  imageUrl: string | null;
+  externalId: string | null;
+};
+export type RecipeInput = {
+  title: string;
+  summary: string;
+  category: RecipeCategory;
+  servings: number;
+  minutes: number;
+  ingredients: RecipeIngredient[];
+  instructions: string;
+  imageMediaId: string | null;
+  isPublished: boolean;
+};
+export type RecipeNutrition = {
+  kcalPerServing: number;
+  proteinG: number;
+  carbG: number;
+  fatG: number;
+  diet: Diet;
+  isHighProtein: boolean;
+};
+export type WeighedFood = {
+  foodId: string;
+  grams: number;
+};
+export type RecipeNutritionInput = {
+  servings: number;
+  ingredients: WeighedFood[];
+};
+export type FavouriteRecipeIds = {
+  ids: string[];
+};
 export type EstimatedNutrients = {
   kcal: number;
   proteinG: number;
@@ -1324,6 +1585,20 @@ export const {
   useCreateExportLinkMutation,
   useDownloadExportQuery,
   useLazyDownloadExportQuery,
+  useListRecipesQuery,
+  useLazyListRecipesQuery,
+  useGetRecipeQuery,
+  useLazyGetRecipeQuery,
+  useGetRecipeImageQuery,
+  useLazyGetRecipeImageQuery,
+  useListAdminRecipesQuery,
+  useLazyListAdminRecipesQuery,
+  useSaveRecipeMutation,
+  useCalculateRecipeNutritionMutation,
+  useListFavouriteRecipesQuery,
+  useLazyListFavouriteRecipesQuery,
+  useAddFavouriteRecipeMutation,
+  useRemoveFavouriteRecipeMutation,
   useAnalyseMealMutation,
   useGetPlanQuery,
   useLazyGetPlanQuery,

@@ -1,3 +1,5 @@
 from bluebell.domain import Domain
+from bluebell.recipes.editing import seed_recipes
+from bluebell.recipes.router import favourites_router, router
 
-domain = Domain()
+domain = Domain(routers=[router, favourites_router], seed_content=seed_recipes)

@@ -613,9 +613,74 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_workout_sessions_user_id_version"), "workout_sessions", ["user_id", "version"], unique=False
     )
+    op.create_table(
+        "recipes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "breakfast",
+                "lunch",
+                "dinner",
+                "soup",
+                "salad",
+                "snack",
+                "drink",
+                "dessert",
+                name="recipecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("servings", sa.Integer(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("ingredients", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("image_media_id", sa.Uuid(), nullable=True),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kcal_per_serving", sa.Integer(), nullable=False),
+        sa.Column("protein_g", sa.Double(), nullable=False),
+        sa.Column("carb_g", sa.Double(), nullable=False),
+        sa.Column("fat_g", sa.Double(), nullable=False),
+        sa.Column(
+            "diet",
+            sa.Enum(
+                "vegan", "vegetarian", "pescatarian", "omnivore", name="diet", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_high_protein", sa.Boolean(), nullable=False),
+        sa.Column("title_stems", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_stems", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["image_media_id"], ["media.id"], name=op.f("fk_recipes_image_media_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipes")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_recipes_external_id")),
+    )
+    op.create_table(
+        "recipe_favourites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipe_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipe_id"], ["recipes.id"], name=op.f("fk_recipe_favourites_recipe_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_recipe_favourites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "recipe_id", name=op.f("pk_recipe_favourites")),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("recipe_favourites")
+    op.drop_table("recipes")
     op.drop_table("workout_sessions")
     op.drop_table("water_logs")
     op.drop_table("walks")
