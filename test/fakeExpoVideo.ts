@@ -10,7 +10,7 @@ export class FakeVideoPlayer {
   playbackRate = 1;
   playing = false;
   source: unknown = null;
-  status = 'idle';
+  status = 'readyToPlay';
   volume = 1;
   private readonly emitter = new EventEmitter();
 
@@ -49,9 +49,10 @@ export class FakeVideoPlayer {
   }
 }
 
-export function useVideoPlayer(_source: unknown, configure?: (player: FakeVideoPlayer) => void) {
+export function useVideoPlayer(source: unknown, configure?: (player: FakeVideoPlayer) => void) {
   const [player] = useState(() => {
     FakeVideoPlayer.latest = new FakeVideoPlayer();
+    FakeVideoPlayer.latest.source = source;
     configure?.(FakeVideoPlayer.latest);
     return FakeVideoPlayer.latest;
   });

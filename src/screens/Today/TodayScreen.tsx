@@ -13,7 +13,7 @@ import { TodayHeader } from './components/TodayHeader';
 
 export function TodayScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const { isRefreshing, refresh } = useRefresh(() => dispatch(api.util.invalidateTags(['points'])));
+  const { isRefreshing, refresh } = useRefresh(() => dispatch(api.util.invalidateTags(['plan', 'points'])));
   return (
     <Screen header={<TodayHeader />} refreshing={isRefreshing} onRefresh={refresh}>
       <SyncNotice />

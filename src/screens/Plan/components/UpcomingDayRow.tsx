@@ -1,0 +1,52 @@
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { colors } from '@/constants/colors';
+import restImage from '@assets/illustrations/rest.webp';
+
+import type { MemberPlanDay } from '../hooks/usePlan';
+import { usePlanActions } from '../hooks/usePlanActions';
+import { getDayStatus } from './DayCell';
+
+interface UpcomingDayRowProps {
+  day: MemberPlanDay;
+}
+
+export function UpcomingDayRow({ day }: UpcomingDayRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { openDay } = usePlanActions();
+  const { video } = day;
+  const status = getDayStatus(day);
+  const isPlayable = status === 'available' && video !== null;
+  const eyebrowKey =
+    status === 'available' || status === 'premium' || status === 'recovery' ? status : 'plain';
+  return (
+    <ListCard>
+      <ListRow
+        imageShape="wide"
+        image={video ? { uri: video.thumbUrl } : restImage}
+        tone={status === 'available' ? 'primary' : 'neutral'}
+        eyebrow={t(`plan.eyebrow.${eyebrowKey}`, { day: day.dayIndex })}
+        title={video?.title ?? t('plan.rest.title')}
+        subtitle={
+          video
+            ? t('plan.videoSummary', {
+                minutes: Math.round(video.durationSec / 60),
+                kcal: video.kcalEstimate,
+              })
+            : t('plan.rest.summary')
+        }
+        trailing={
+          (isPlayable && <CirclePlay size={30} color={colors.primary} />) ||
+          (day.needsPremium && <Lock size={18} color={colors.pointsText} />)
+        }
+        chevron={!isPlayable && !day.needsPremium}
+        onPress={() => openDay(day)}
+      />
+    </ListCard>
+  );
+}

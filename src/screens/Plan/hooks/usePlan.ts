@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+
+import type { Plan, PlanDay } from '@/api/generated';
+import { useGetPlanQuery } from '@/api/plan';
+import { useToday } from '@/hooks/useClock';
+import { useEntitlement } from '@/hooks/useEntitlement';
+import { useRecords } from '@/hooks/useRecords';
+import { planDayRecords, workoutRecords } from '@/sync/areas/workouts';
+import { addLocalDays } from '@/utils/dates';
+import { isDayFinished, overlayPlanDays } from '@/utils/planOverlay';
+
+const OVERLAY_DAY_COUNT = 60;
+
+export type MemberPlanDay = PlanDay & { needsPremium: boolean };
+
+export interface MemberPlan extends Plan {
+  days: MemberPlanDay[];
+  /** The first day that is neither done nor skipped; undefined when the plan is finished. */
+  currentDay: MemberPlanDay | undefined;
+}
+
+export interface PlanQuery {
+  plan: MemberPlan | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+export function usePlan(): PlanQuery {
+  const { data, error, refetch } = useGetPlanQuery();
+  const { premiumActive } = useEntitlement();
+  const today = useToday();
+  // Tomorrow is included because travelling west moves her date back.
+  const range = { from: addLocalDays(today, -OVERLAY_DAY_COUNT), to: addLocalDays(today, 1) };
+  const workouts = useRecords(workoutRecords, range).records;
+  const dayRecords = useRecords(planDayRecords, range).records;
+
+  const plan = useMemo(() => {
+    if (!data) return undefined;
+    const days = overlayPlanDays(data.days, workouts, dayRecords).map((day) => ({
+      ...day,
+      needsPremium: day.premium && !premiumActive,
+    }));
+    return { ...data, days, currentDay: days.find((day) => !isDayFinished(day)) };
+  }, [data, workouts, dayRecords, premiumActive]);
+
+  return { plan, error, refetch };
+}

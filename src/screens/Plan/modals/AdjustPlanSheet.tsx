@@ -1,0 +1,93 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { describeError } from '@/api/apiError';
+import { type Goal, type ProfilePatch, useUpdateProfileMutation } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { Notice } from '@/components/Notice';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { SettingGroup } from '@/components/SettingGroup';
+import { SettingRow } from '@/components/SettingRow';
+import { useToast } from '@/components/ToastProvider';
+import { useProfile } from '@/hooks/useProfile';
+import { useMember } from '@/session/hooks';
+import { LEVELS } from '@/utils/levelSuggestion';
+
+const GOALS: Goal[] = ['fat_burn', 'core', 'full_body', 'mobility'];
+
+interface AdjustPlanSheetProps {
+  visible: boolean;
+  onClose: () => void;
+}
+
+export function AdjustPlanSheet({ visible, onClose }: AdjustPlanSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { outbox } = useMember();
+  const { showToast } = useToast();
+  const [profilePatch, setProfilePatch] = useState<ProfilePatch>({});
+  const { goal, level, lowImpact } = { ...useProfile(), ...profilePatch };
+  const [updateProfile, { isLoading, error, reset }] = useUpdateProfileMutation();
+  const change = (fields: ProfilePatch): void => setProfilePatch({ ...profilePatch, ...fields });
+
+  function close(): void {
+    setProfilePatch({});
+    reset();
+    onClose();
+  }
+
+  async function save(): Promise<void> {
+    // Days finished offline must reach the server first, or it would replace them.
+    await outbox.flush();
+    if ((await updateProfile({ profilePatch })).error) return;
+    close();
+    showToast({ message: t('plan.adjust.saved') });
+  }
+
+  return (
+    <BottomSheet
+      visible={visible}
+      title={t('plan.adjust.title')}
+      onClose={close}
+      footer={
+        <Button
+          label={t('plan.adjust.save')}
+          loading={isLoading}
+          disabled={Object.keys(profilePatch).length === 0}
+          onPress={() => void save()}
+        />
+      }
+    >
+      {error && <Notice variant="error" message={describeError(error)} />}
+      <AppText variant="label">{t('plan.adjust.goal')}</AppText>
+      <ChipRow wrap>
+        {GOALS.map((value) => (
+          <Chip
+            key={value}
+            label={t(`plan.goals.${value}`)}
+            selected={value === goal}
+            onPress={() => change({ goal: value })}
+          />
+        ))}
+      </ChipRow>
+      <AppText variant="label">{t('plan.adjust.level')}</AppText>
+      <SegmentedControl
+        label={t('plan.adjust.level')}
+        options={LEVELS.map((value) => ({ value, label: t(`plan.levels.${value}`) }))}
+        value={level}
+        onChange={(value) => change({ level: value })}
+      />
+      <SettingGroup footer={t('plan.adjust.note')}>
+        <SettingRow
+          label={t('plan.adjust.lowImpact')}
+          description={t('plan.adjust.lowImpactDescription')}
+          checked={lowImpact}
+          onCheckedChange={(value) => change({ lowImpact: value })}
+        />
+      </SettingGroup>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+const TIME_UPDATE_INTERVAL_SEC = 0.25;
+
+interface PlaybackOptions {
+  /** Only the first value is used: a refetched URL must not restart the video. */
+  uri: string;
+  shouldPlay: boolean;
+  isMuted: boolean;
+  fetchFreshUri: () => Promise<string>;
+  getPositionSec: () => number;
+  onTimeUpdate: (positionSec: number, playbackRate: number) => void;
+  onEnd: () => void;
+}
+
+export interface Playback {
+  player: VideoPlayer;
+  status: VideoPlayerStatus;
+  seek: (positionSec: number) => void;
+  retry: () => void;
+}
+
+function setPlayerProperties(player: VideoPlayer, properties: Partial<VideoPlayer>): void {
+  Object.assign(player, properties);
+}
+
+/** Plays one video from her position. After an error it reloads once by itself, which renews an expired URL. */
+export function usePlayback(options: PlaybackOptions): Playback {
+  const { shouldPlay, isMuted } = options;
+  const [initialUri] = useState(options.uri);
+  const player = useVideoPlayer(initialUri, (newPlayer) =>
+    // The default mixing mode would stop her own music.
+    setPlayerProperties(newPlayer, {
+      audioMixingMode: 'mixWithOthers',
+      timeUpdateEventInterval: TIME_UPDATE_INTERVAL_SEC,
+    }),
+  );
+  const [status, setStatus] = useState(player.status);
+  // Until a new source has been moved to her position, the player's own time is meaningless.
+  const isPositioned = useRef(false);
+  const lastErrorPositionSec = useRef<number | null>(null);
+  const seek = (currentTime: number): void => setPlayerProperties(player, { currentTime });
+
+  function retry(): void {
+    setStatus('loading');
+    options
+      .fetchFreshUri()
+      .then((uri) => player.replaceAsync(uri))
+      .catch(() => setStatus('error'));
+  }
+
+  const moveToPosition = useEffectEvent(() => {
+    if (!isPositioned.current) seek(options.getPositionSec());
+    isPositioned.current = true;
+  });
+  useEffect(() => {
+    if (status === 'readyToPlay') moveToPosition();
+    if (!shouldPlay) player.pause();
+    else if (status === 'readyToPlay') player.play();
+  }, [player, shouldPlay, status]);
+
+  useEffect(() => setPlayerProperties(player, { muted: isMuted }), [player, isMuted]);
+
+  useEventListener(player, 'statusChange', (event) => {
+    setStatus(event.status);
+    if (event.status !== 'error') return;
+    isPositioned.current = false;
+    if (lastErrorPositionSec.current !== options.getPositionSec()) retry();
+    lastErrorPositionSec.current = options.getPositionSec();
+  });
+  useEventListener(player, 'timeUpdate', ({ currentTime }) => {
+    if (isPositioned.current) options.onTimeUpdate(currentTime, player.playbackRate);
+  });
+  useEventListener(player, 'playToEnd', () => {
+    if (!isPositioned.current) return;
+    options.onTimeUpdate(player.currentTime, player.playbackRate);
+    options.onEnd();
+  });
+
+  return { player, status, retry, seek };
+}
