@@ -1,0 +1,65 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import type { VideoDetail } from '@/api/generated';
+import { buildTenMinuteVideo, servePlan } from '@test/factories/plan';
+import { FakeVideoPlayer } from '@test/fakeExpoVideo';
+import { renderScreen } from '@test/renderScreen';
+import { TestPhone } from '@test/TestPhone';
+
+import { PlayerScreen } from './PlayerScreen';
+
+async function renderPlayer(overrides: Partial<VideoDetail> = {}) {
+  const phone = new TestPhone();
+  servePlan(phone.server);
+  phone.server.respond('GET /videos/video-1', buildTenMinuteVideo(overrides));
+  const view = await renderScreen(PlayerScreen, {
+    phone,
+    params: { videoId: 'video-1', planDayId: 'day-1' },
+  });
+  await screen.findByText('Get ready');
+  return { ...view, player: FakeVideoPlayer.latest };
+}
+
+const playTo = (endSec: number) => act(async () => FakeVideoPlayer.latest.playTo(endSec));
+
+it('leaves her own music playing', async () => {
+  const { player } = await renderPlayer();
+  expect(player.audioMixingMode).toBe('mixWithOthers');
+});
+
+it('speaks each cue once as it falls due', async () => {
+  const { phone } = await renderPlayer();
+  await playTo(70);
+  expect(phone.listCalls('speech.speak')).toEqual(['Move 1. Go.', 'Move 2. Go.']);
+});
+
+it('speaks nothing while muted', async () => {
+  const { phone } = await renderPlayer();
+  fireEvent.press(screen.getByRole('button', { name: 'Mute the voice' }));
+  await playTo(5);
+  expect(phone.listCalls('speech.speak')).toEqual([]);
+});
+
+it("never speaks over the coach's own voice", async () => {
+  const { phone } = await renderPlayer({ hasOwnAudio: true });
+  await playTo(5);
+  expect(phone.listCalls('speech.speak')).toEqual([]);
+});
+
+it('offers to continue later or skip the day when she leaves short of 80%', async () => {
+  await renderPlayer();
+  await playTo(60);
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(await screen.findAllByRole('button', { name: /^(Continue later|Skip this day)$/ })).toHaveLength(2);
+});
+
+it('resumes from a fresh URL after the stream fails', async () => {
+  const { phone, player } = await renderPlayer();
+  await playTo(30);
+  phone.server.respond(
+    'GET /videos/video-1',
+    buildTenMinuteVideo({ streamUrl: 'http://api.test/fresh.mp4' }),
+  );
+  await act(async () => player.emit('statusChange', { status: 'error' }));
+  await waitFor(() => expect([player.source, player.currentTime]).toEqual(['http://api.test/fresh.mp4', 30]));
+});
