@@ -18,7 +18,7 @@ export function FreeWorkoutRow(): ReactNode {
   const navigation = useRootNavigation();
   const today = useToday();
   const { level, lowImpact } = useProfile();
-  const videos = useListVideosQuery({ level, lowImpact, freeOnly: true, limit: 20 }).data?.items ?? [];
+  const videos = useListVideosQuery({ level, lowImpact, premium: false, limit: 20 }).data?.items ?? [];
   const video = videos[getDayOfYear(parseLocalDate(today)) % videos.length];
   if (!video) return null;
   return (
