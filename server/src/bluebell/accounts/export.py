@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZipFile
 
-from sqlalchemy import Column, Row, Table, select
+from sqlalchemy import Column, Executable, Row, Table, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.accounts.export_formats import encode_csv, encode_route_gpx, encode_walk_gpx
@@ -61,7 +61,7 @@ def find_owner_column(table: Table) -> Column[Any] | None:
     return None
 
 
-async def _read_rows(context: Context, statement: Any) -> Sequence[Row[Any]]:
+async def _read_rows(context: Context, statement: Executable) -> Sequence[Row[*tuple[Any, ...]]]:
     # One transaction per read, so that a slow download holds no connection.
     async with context.begin() as session:
         return (await session.execute(statement)).all()

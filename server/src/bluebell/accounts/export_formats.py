@@ -36,14 +36,15 @@ def encode_csv(column_names: Sequence[str], rows: Iterable[Iterable[object]]) ->
 
 
 def encode_walk_gpx(track: Sequence[StoredPoint]) -> bytes:
-    points = [
-        GPXTrackPoint(
-            point["lat"], point["lng"], point.get("ele"), datetime.fromtimestamp(point["t"] / 1000, UTC)
-        )
-        for point in track
-    ]
+    """Start a new segment after each pause or signal gap, so that no line is drawn across it."""
     gpx_track = GPXTrack()
-    gpx_track.segments.append(GPXTrackSegment(points))
+    for point in track:
+        if point.get("break_before") or not gpx_track.segments:
+            gpx_track.segments.append(GPXTrackSegment())
+        time = datetime.fromtimestamp(point["t"] / 1000, UTC)
+        gpx_track.segments[-1].points.append(
+            GPXTrackPoint(point["lat"], point["lng"], point.get("ele"), time)
+        )
     gpx = GPX()
     gpx.tracks.append(gpx_track)
     return gpx.to_xml().encode()
