@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, type Tone } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
@@ -8,6 +8,8 @@ import { spacing } from '@/constants/layout';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { OptionalTouchable } from './OptionalTouchable';
+import { ToggleIndicator } from './ToggleIndicator';
+import { Touchable } from './Touchable';
 
 interface SettingRowProps {
   label: string;
@@ -37,8 +39,8 @@ export function SettingRow({
   disabled = false,
   testID,
 }: SettingRowProps) {
-  return (
-    <OptionalTouchable onPress={disabled ? undefined : onPress} style={styles.row} testID={testID}>
+  const content = (
+    <>
       {icon && <IconTile icon={icon} tone={destructive ? 'destructive' : tone} size={32} />}
       <View style={styles.text}>
         <View style={styles.labelRow}>
@@ -53,23 +55,37 @@ export function SettingRow({
         </View>
         {description ? <AppText variant="caption">{description}</AppText> : null}
       </View>
-      {onCheckedChange && (
-        <Switch
-          aria-label={label}
-          value={checked}
-          onValueChange={onCheckedChange}
-          disabled={disabled}
-          trackColor={{ false: colors.outline, true: colors.primary }}
-          thumbColor={colors.card}
-        />
-      )}
-      {onPress && !destructive && <ChevronRight size={18} color={colors.secondary} />}
+    </>
+  );
+
+  if (onCheckedChange) {
+    return (
+      <Touchable
+        role="switch"
+        aria-label={label}
+        aria-checked={checked}
+        accessibilityHint={description}
+        disabled={disabled}
+        onPress={() => onCheckedChange(!checked)}
+        style={[styles.row, disabled && styles.disabled]}
+        testID={testID}
+      >
+        {content}
+        <ToggleIndicator checked={checked} />
+      </Touchable>
+    );
+  }
+  return (
+    <OptionalTouchable onPress={disabled ? undefined : onPress} style={styles.row} testID={testID}>
+      {content}
+      {onPress && !destructive && !disabled && <ChevronRight size={18} color={colors.secondary} />}
     </OptionalTouchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { minHeight: 54, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 10 },
+  disabled: { opacity: 0.45 },
   text: { flex: 1 },
   labelRow: {
     flexDirection: 'row',

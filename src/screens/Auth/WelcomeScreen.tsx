@@ -18,7 +18,7 @@ import welcomeImage from '@assets/illustrations/welcome.webp';
 import { SocialButtons } from './components/SocialButtons';
 
 /** The panel's height at the default text size. The picture takes the rest of the window. */
-const PANEL_HEIGHT = 370;
+const PANEL_HEIGHT = 332;
 const MIN_PICTURE_RATIO = 0.3;
 
 export function WelcomeScreen() {

@@ -1,0 +1,62 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { FakeError } from '@test/FakeServer';
+import { renderScreen } from '@test/renderScreen';
+import { TestPhone } from '@test/TestPhone';
+
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { ExportScreen } from './ExportScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+const pressText = (text: string) => act(async () => fireEvent.press(screen.getByText(text)));
+
+async function renderOfflineSettings() {
+  const { phone } = await renderScreen(SettingsScreen);
+  await act(() => phone.setOnline(false));
+  return phone;
+}
+
+it('shows a calorie target that was changed offline', async () => {
+  await renderOfflineSettings();
+
+  await pressText('Daily calories');
+  fireEvent.changeText(screen.getByLabelText('Daily calories'), '1,500');
+  await pressText('Save');
+
+  expect(screen.getByText('1,500 kcal')).toBeOnTheScreen();
+});
+
+it('warns about unsynced changes before signing out', async () => {
+  await renderOfflineSettings();
+
+  await pressText('Low impact');
+  await pressText('Sign out');
+
+  expect(screen.getByText(/^1 change hasn't synced yet/)).toBeOnTheScreen();
+});
+
+it('stays signed in when the server cannot delete the account', async () => {
+  const phone = new TestPhone();
+  phone.server.respond('DELETE /me', new FakeError(503, 'service_unavailable'));
+  await renderScreen(DeleteAccountScreen, { phone });
+
+  await pressText('Delete my account');
+  await pressText('Delete for good');
+
+  expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+  expect(phone.sessions.member).not.toBeNull();
+});
+
+it('shares the downloaded archive', async () => {
+  const phone = new TestPhone();
+  phone.server.respond('POST /me/export', { url: 'http://api.test/exports/1' });
+  await renderScreen(ExportScreen, { phone });
+
+  await pressText('Export');
+
+  await waitFor(() =>
+    expect(phone.listCalls('sharing.shareFile')).toEqual([
+      { uri: expect.stringContaining('bluebell-2027-01-11.zip'), contentType: 'application/zip' },
+    ]),
+  );
+});
