@@ -19,8 +19,8 @@ export function DateTimeInputStandIn({
   const parts = { date: toLocalDate(value), time: lightFormat(value, 'HH:mm') };
 
   function changePart(text: string): void {
-    const { date, time } = { ...parts, [mode]: text };
-    const nextValue = parseISO(`${date}T${time}`);
+    const nextParts = { ...parts, [mode]: text };
+    const nextValue = parseISO(`${nextParts.date}T${nextParts.time}`);
     if (text && isValid(nextValue)) onChange(nextValue);
   }
 
