@@ -10,6 +10,7 @@ from bluebell.errors import ConflictError
 from bluebell.profiles.models import Goal, Level
 from bluebell.profiles.service import PlanPreferences
 from bluebell.videos.models import Category
+from bluebell.videos.schemas import VideoSummary
 
 DAY_INDEXES = range(1, 31)
 FREE_DAY_COUNT = 3
@@ -31,7 +32,7 @@ GOAL_CATEGORIES = {
 SECONDARY_CATEGORY_WEEKDAYS = (2, 4)
 
 # A candidate's cost is its distance in minutes from the day's target length, plus these penalties.
-OTHER_CATEGORY_PENALTY = 4.0
+OTHER_CATEGORY_PENALTY = 6.0
 REUSE_PENALTY = 1.5
 MAX_RANDOM_PENALTY = 1.0
 
@@ -77,6 +78,11 @@ def is_premium_day(day_index: int) -> bool:
     return day_index > FREE_DAY_COUNT
 
 
+def is_allowed(video: Candidate | VideoSummary, day_index: int, preferences: PlanPreferences) -> bool:
+    """The strict rules: low impact when the member asked for it, and free videos on the free days."""
+    return (video.low_impact or not preferences.low_impact) and (is_premium_day(day_index) or not video.premium)
+
+
 def derive_day_states(outcomes: Sequence[DayOutcome | None]) -> list[DayState]:
     """An unfinished day is available when it is the first or follows a done or skipped day."""
     states = []
@@ -119,13 +125,8 @@ def _choose_video(
     scheduled_video_ids: Mapping[int, UUID],
     random: Random,
 ) -> Candidate:
-    """Low impact and the free days are strict. Other rules yield only when no candidate meets them."""
-    allowed_candidates = [
-        candidate
-        for candidate in candidates
-        if (candidate.low_impact or not preferences.low_impact)
-        and (is_premium_day(day_index) or not candidate.premium)
-    ]
+    """Every rule but `is_allowed` yields when no candidate meets it."""
+    allowed_candidates = [item for item in candidates if is_allowed(item, day_index, preferences)]
     if not allowed_candidates:
         raise ConflictError("no_suitable_video", f"No video fits day_index={day_index} with {preferences}")
 

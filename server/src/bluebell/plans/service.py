@@ -14,6 +14,7 @@ from bluebell.plans.rules import Candidate, DayOutcome
 from bluebell.profiles.models import Profile
 from bluebell.profiles.service import PlanPreferences, get_plan_preferences, get_profile
 from bluebell.videos.models import Video, VideoStatus
+from bluebell.videos.schemas import VideoSummary
 from bluebell.videos.service import Viewer, get_summaries
 
 
@@ -25,7 +26,10 @@ async def _list_current_days(session: AsyncSession, user_id: UUID) -> Sequence[P
     is_owned = PlanDay.user_id == user_id
     current_cycle = select(func.max(PlanDay.cycle)).where(is_owned).scalar_subquery()
     days = await session.scalars(
-        select(PlanDay).where(is_owned, PlanDay.cycle == current_cycle).order_by(PlanDay.day_index)
+        select(PlanDay)
+        .where(is_owned, PlanDay.cycle == current_cycle)
+        .order_by(PlanDay.day_index)
+        .execution_options(populate_existing=True)
     )
     return days.all()
 
@@ -55,17 +59,21 @@ async def _create_cycle(session: AsyncSession, profile: Profile, cycle: int) -> 
     session.add_all(days)
 
 
+async def _regenerate_days(session: AsyncSession, profile: Profile) -> None:
+    await _lock_plan(session, profile.user_id)
+    await _assign_videos(session, await _list_current_days(session, profile.user_id), profile)
+
+
 async def apply_profile(
     session: AsyncSession, profile: Profile, previous: PlanPreferences | None, now: datetime
 ) -> None:
     """Generate the plan when `previous` is None, or its remaining days when the preferences changed."""
     if previous == get_plan_preferences(profile):
         return
-    await _lock_plan(session, profile.user_id)
     if previous is None:
         await _create_cycle(session, profile, cycle=1)
     else:
-        await _assign_videos(session, await _list_current_days(session, profile.user_id), profile)
+        await _regenerate_days(session, profile)
 
 
 async def start_next_cycle(session: AsyncSession, user_id: UUID) -> None:
@@ -77,10 +85,23 @@ async def start_next_cycle(session: AsyncSession, user_id: UUID) -> None:
     await _create_cycle(session, profile, last_day.cycle + 1)
 
 
+async def _load_days(
+    session: AsyncSession, viewer: Viewer
+) -> tuple[Sequence[PlanDay], dict[UUID, VideoSummary]]:
+    days = await _list_current_days(session, viewer.user.id)
+    return days, await get_summaries(session, viewer, {day.video_id for day in days if day.video_id})
+
+
 async def read_plan(session: AsyncSession, viewer: Viewer) -> schemas.Plan:
     profile = await get_profile(session, viewer.user.id)
-    days = await _list_current_days(session, viewer.user.id)
-    videos = await get_summaries(session, viewer, {day.video_id for day in days if day.video_id})
+    preferences = get_plan_preferences(profile)
+    days, videos = await _load_days(session, viewer)
+    # An admin may have made a scheduled video premium or high impact since the plan was generated.
+    open_videos = {day.day_index: videos[day.video_id] for day in days if day.video_id and not day.outcome}
+    if not all(rules.is_allowed(video, index, preferences) for index, video in open_videos.items()):
+        await _regenerate_days(session, profile)
+        days, videos = await _load_days(session, viewer)
+
     states = rules.derive_day_states([day.outcome for day in days])
     return schemas.Plan(
         cycle=days[0].cycle,

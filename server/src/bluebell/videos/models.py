@@ -1,4 +1,3 @@
-from datetime import datetime
 from enum import StrEnum
 from typing import TypedDict
 from uuid import UUID
@@ -79,13 +78,17 @@ class Video(Base):
     met: Mapped[float]
     # Space-separated, for search.
     exercise_names: Mapped[str]
+    is_filmed: Mapped[bool] = mapped_column(default=False)
 
     # The remaining columns apply to filmed videos only.
     has_own_audio: Mapped[bool] = mapped_column(default=False)
     cues: Mapped[list[StoredCue]] = mapped_column(JSONB, default=list)
     failure: Mapped[TranscodeFailure | None]
-    uploaded_at: Mapped[datetime | None]
     transcode_attempt_count: Mapped[int] = mapped_column(default=0)
+
+    @property
+    def is_playable(self) -> bool:
+        return self.status not in (VideoStatus.PROCESSING, VideoStatus.FAILED)
 
 
 class Favourite(Base):

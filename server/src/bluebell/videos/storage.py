@@ -1,5 +1,6 @@
 """Where the files of starter and filmed videos are."""
 
+import shutil
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
@@ -29,13 +30,17 @@ class FilmedFiles:
     def thumbnail_path(self) -> Path:
         return self.directory / "thumbnail.webp"
 
+    def delete(self) -> None:
+        shutil.rmtree(self.directory, ignore_errors=True)
 
-def get_filmed_directory(settings: Settings) -> Path:
-    return settings.media_directory / "videos"
+
+def get_upload_directory(settings: Settings) -> Path:
+    """Return the directory of uploads that are still being received."""
+    return settings.media_directory / "video_uploads"
 
 
 def get_filmed_files(settings: Settings, video_id: UUID) -> FilmedFiles:
-    return FilmedFiles(get_filmed_directory(settings) / video_id.hex)
+    return FilmedFiles(settings.media_directory / "videos" / video_id.hex)
 
 
 def list_clip_intervals(workout: StarterWorkout) -> list[ClipInterval]:
