@@ -431,6 +431,74 @@ const injectedRtkApi = api
         }),
         providesTags: ["videos"],
       }),
+      listAdminVideos: build.query<
+        ListAdminVideosApiResponse,
+        ListAdminVideosApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/videos`,
+          params: {
+            statuses: queryArg.statuses,
+            query: queryArg.query,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["videos"],
+      }),
+      getAdminVideo: build.query<GetAdminVideoApiResponse, GetAdminVideoApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/admin/videos/${encodeURIComponent(String(queryArg.videoId))}`,
+          }),
+          providesTags: ["videos"],
+        },
+      ),
+      updateVideo: build.mutation<UpdateVideoApiResponse, UpdateVideoApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/videos/${encodeURIComponent(String(queryArg.videoId))}`,
+          method: "PUT",
+          body: queryArg.videoInput,
+        }),
+        invalidatesTags: ["videos"],
+      }),
+      deleteVideo: build.mutation<DeleteVideoApiResponse, DeleteVideoApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/videos/${encodeURIComponent(String(queryArg.videoId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["videos"],
+      }),
+      uploadVideo: build.mutation<UploadVideoApiResponse, UploadVideoApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/videos/${encodeURIComponent(String(queryArg.videoId))}/file`,
+          method: "PUT",
+          body: queryArg.body,
+          params: {
+            title: queryArg.title,
+          },
+        }),
+        invalidatesTags: ["videos"],
+      }),
+      publishVideo: build.mutation<PublishVideoApiResponse, PublishVideoApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/admin/videos/${encodeURIComponent(String(queryArg.videoId))}/publish`,
+            method: "POST",
+          }),
+          invalidatesTags: ["videos"],
+        },
+      ),
+      unpublishVideo: build.mutation<
+        UnpublishVideoApiResponse,
+        UnpublishVideoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/videos/${encodeURIComponent(String(queryArg.videoId))}/unpublish`,
+          method: "POST",
+        }),
+        invalidatesTags: ["videos"],
+      }),
       searchFoods: build.query<SearchFoodsApiResponse, SearchFoodsApiArg>({
         query: (queryArg) => ({
           url: `/foods`,
@@ -809,6 +877,46 @@ export type GetVideoThumbnailApiArg = {
 export type GetExerciseStillApiResponse = unknown;
 export type GetExerciseStillApiArg = {
   slug: string;
+};
+export type ListAdminVideosApiResponse =
+  /** status 200 Successful Response */ AdminVideoPage;
+export type ListAdminVideosApiArg = {
+  statuses?: VideoStatus[] | null;
+  query?: string;
+  limit?: number;
+  cursor?: string | null;
+};
+export type GetAdminVideoApiResponse =
+  /** status 200 Successful Response */ AdminVideo;
+export type GetAdminVideoApiArg = {
+  videoId: string;
+};
+export type UpdateVideoApiResponse =
+  /** status 200 Successful Response */ AdminVideo;
+export type UpdateVideoApiArg = {
+  videoId: string;
+  videoInput: VideoInput;
+};
+export type DeleteVideoApiResponse = unknown;
+export type DeleteVideoApiArg = {
+  videoId: string;
+};
+export type UploadVideoApiResponse =
+  /** status 202 Successful Response */ AdminVideo;
+export type UploadVideoApiArg = {
+  videoId: string;
+  title: string;
+  body: Blob;
+};
+export type PublishVideoApiResponse =
+  /** status 200 Successful Response */ AdminVideo;
+export type PublishVideoApiArg = {
+  videoId: string;
+};
+export type UnpublishVideoApiResponse =
+  /** status 200 Successful Response */ AdminVideo;
+export type UnpublishVideoApiArg = {
+  videoId: string;
 };
 export type SearchFoodsApiResponse =
   /** status 200 Successful Response */ FoodPage;
@@ -1446,6 +1554,53 @@ export type VideoDetail = {
   /** Contiguous from 0 to `durationSec`, or empty. */
   segments: VideoSegment[];
 };
+export type TimedCue = {
+  atSec: number;
+  name: string;
+  tip: string;
+};
+export type VideoStatus =
+  "processing" | "failed" | "draft" | "published" | "unpublished";
+export type TranscodeFailure =
+  "unreadable" | "incomplete" | "too_long" | "interrupted";
+export type AdminVideo = {
+  title: string;
+  description: string;
+  category: Category;
+  level: Level;
+  focus: Focus;
+  premium: boolean;
+  lowImpact: boolean;
+  /** Ignored for a starter workout. */
+  hasOwnAudio: boolean;
+  /** Ignored for a starter workout. */
+  cues: TimedCue[];
+  id: string;
+  status: VideoStatus;
+  failure: TranscodeFailure | null;
+  isFilmed: boolean;
+  /** 0 until the transcode has finished. */
+  durationSec: number;
+  thumbUrl: string | null;
+  streamUrl: string | null;
+};
+export type AdminVideoPage = {
+  items: AdminVideo[];
+  nextCursor: string | null;
+};
+export type VideoInput = {
+  title: string;
+  description: string;
+  category: Category;
+  level: Level;
+  focus: Focus;
+  premium: boolean;
+  lowImpact: boolean;
+  /** Ignored for a starter workout. */
+  hasOwnAudio: boolean;
+  /** Ignored for a starter workout. */
+  cues: TimedCue[];
+};
 export type Portion = {
   label: string;
   grams: number;
@@ -1615,6 +1770,15 @@ export const {
   useLazyGetVideoThumbnailQuery,
   useGetExerciseStillQuery,
   useLazyGetExerciseStillQuery,
+  useListAdminVideosQuery,
+  useLazyListAdminVideosQuery,
+  useGetAdminVideoQuery,
+  useLazyGetAdminVideoQuery,
+  useUpdateVideoMutation,
+  useDeleteVideoMutation,
+  useUploadVideoMutation,
+  usePublishVideoMutation,
+  useUnpublishVideoMutation,
   useSearchFoodsQuery,
   useLazySearchFoodsQuery,
   useGetEntitlementQuery,

@@ -8,6 +8,7 @@ import numpy as np
 WIDTH, HEIGHT = 128, 64
 SAMPLE_RATE = 44_100
 LOCATION = "+51.5007-000.1246/"
+ENCODER_OPTIONS = {"libx264": {}, "libx265": {"x265-params": "log-level=none:pools=none"}}
 
 
 def _mux_tone(container, stream, duration_sec):
@@ -26,9 +27,9 @@ def create_footage(
     buffer = io.BytesIO()
     with av.open(buffer, "w", format=container_format) as container:
         container.metadata["location"] = LOCATION
-        video = container.add_stream(codec, 24, options={"x265-params": "log-level=none:pools=none"})
-        video.width, video.height = WIDTH, HEIGHT
-        video.pix_fmt = "yuv420p10le" if is_hdr else "yuv420p"
+        video = container.add_stream(codec, 24, options=ENCODER_OPTIONS[codec])
+        video.cctx.width, video.cctx.height = WIDTH, HEIGHT
+        video.cctx.pix_fmt = "yuv420p10le" if is_hdr else "yuv420p"
         if is_hdr:
             # BT.2020 with the HLG transfer function, as an iPhone records.
             video.cctx.colorspace, video.cctx.color_primaries, video.cctx.color_trc = 9, 9, 18

@@ -142,7 +142,9 @@ async def test_upload_memory_does_not_grow_with_the_file(admin):
 
 async def test_an_upload_over_2_gb_is_refused_and_leaves_nothing(admin, context):
     response = await admin.put(
-        f"/admin/videos/{uuid4()}/file?title=Large", content=b"x", headers={"Content-Length": str(2 * 1024**3 + 1)}
+        f"/admin/videos/{uuid4()}/file?title=Large",
+        content=b"x",
+        headers={"Content-Length": str(2 * 1024**3 + 1)},
     )
 
     assert response.status_code == 413

@@ -53,7 +53,9 @@ async def test_streamed_mp4_shows_the_named_exercise_after_every_join(client, sa
             slug = SLUGS_BY_NAME[segment["name"]] if segment["kind"] == "work" else REST_SLUG
             frame = decode_join(container, segment["startSec"])
             assert frame.time == pytest.approx(segment["startSec"])
-            assert np.array_equal(frame.to_ndarray(), read_first_picture(get_clip_path(slug, segment["side"])))
+            assert np.array_equal(
+                frame.to_ndarray(), read_first_picture(get_clip_path(slug, segment["side"]))
+            )
 
 
 def test_longest_workout_has_the_stated_duration_and_is_faststart(tmp_path):

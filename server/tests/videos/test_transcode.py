@@ -34,7 +34,9 @@ def find_blue_corner(frame):
 
 
 @pytest.mark.parametrize(
-    "footage_options", [{}, {"codec": "libx265", "container_format": "mov", "is_hdr": True}], ids=["h264", "hevc"]
+    "footage_options",
+    [{}, {"codec": "libx265", "container_format": "mov", "is_hdr": True}],
+    ids=["h264", "hevc"],
 )
 def test_output_is_faststart_8_bit_h264(convert, output_path, footage_options):
     result = convert(create_footage(**footage_options))

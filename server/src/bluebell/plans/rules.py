@@ -80,7 +80,9 @@ def is_premium_day(day_index: int) -> bool:
 
 def is_allowed(video: Candidate | VideoSummary, day_index: int, preferences: PlanPreferences) -> bool:
     """The strict rules: low impact when the member asked for it, and free videos on the free days."""
-    return (video.low_impact or not preferences.low_impact) and (is_premium_day(day_index) or not video.premium)
+    return (video.low_impact or not preferences.low_impact) and (
+        is_premium_day(day_index) or not video.premium
+    )
 
 
 def derive_day_states(outcomes: Sequence[DayOutcome | None]) -> list[DayState]:

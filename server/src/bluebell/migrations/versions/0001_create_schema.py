@@ -164,6 +164,7 @@ def upgrade() -> None:
         sa.Column("duration_sec", sa.Integer(), nullable=False),
         sa.Column("met", sa.Double(), nullable=False),
         sa.Column("exercise_names", sa.Text(), nullable=False),
+        sa.Column("is_filmed", sa.Boolean(), nullable=False),
         sa.Column("has_own_audio", sa.Boolean(), nullable=False),
         sa.Column("cues", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
@@ -179,7 +180,6 @@ def upgrade() -> None:
             ),
             nullable=True,
         ),
-        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("transcode_attempt_count", sa.Integer(), nullable=False),
         sa.CheckConstraint(
             "duration_sec > 0 OR status IN ('processing', 'failed')", name=op.f("ck_videos_playable_duration")

@@ -28,7 +28,9 @@ class VideoInput(Schema):
     premium: bool
     low_impact: bool
     has_own_audio: Annotated[bool, Field(description="Ignored for a starter workout.")]
-    cues: Annotated[list[TimedCue], Field(max_length=MAX_CUE_COUNT, description="Ignored for a starter workout.")]
+    cues: Annotated[
+        list[TimedCue], Field(max_length=MAX_CUE_COUNT, description="Ignored for a starter workout.")
+    ]
 
 
 class AdminVideo(VideoInput):

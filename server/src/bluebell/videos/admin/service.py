@@ -17,7 +17,12 @@ from bluebell.signing import UrlBuilder
 from bluebell.videos.admin.schemas import AdminVideo, AdminVideoPage, TimedCue, VideoInput
 from bluebell.videos.admin.tasks import transcode_upload
 from bluebell.videos.models import RELEASED_STATUSES, Category, Focus, StoredCue, Video, VideoStatus
-from bluebell.videos.service import build_search, build_stream_url, build_thumbnail_url, create_not_found_error
+from bluebell.videos.service import (
+    build_search,
+    build_stream_url,
+    build_thumbnail_url,
+    create_not_found_error,
+)
 from bluebell.videos.storage import get_filmed_files, get_upload_directory
 
 FILMED_FIELD_NAMES = {"has_own_audio", "cues"}
@@ -150,6 +155,8 @@ async def delete_video(context: Context, video_id: UUID) -> None:
     async with context.begin() as session:
         video = await get_video(session, video_id, lock=True)
         if video.status in RELEASED_STATUSES:
-            raise ConflictError("video_released", f"Video id={video_id} has been published; unpublish it instead")
+            raise ConflictError(
+                "video_released", f"Video id={video_id} has been published; unpublish it instead"
+            )
         await session.delete(video)
     await asyncio.to_thread(get_filmed_files(context.settings, video_id).delete)

@@ -38,8 +38,12 @@ async def _run_transcode(context: Context, video_id: UUID, files: FilmedFiles) -
         return
     try:
         if video.transcode_attempt_count > MAX_TRANSCODE_ATTEMPTS:
-            raise TranscodeError(TranscodeFailure.INTERRUPTED, f"{MAX_TRANSCODE_ATTEMPTS} attempts did not finish")
-        result = await context.cpu.run(transcode_video, files.source_path, files.video_path, files.thumbnail_path)
+            raise TranscodeError(
+                TranscodeFailure.INTERRUPTED, f"{MAX_TRANSCODE_ATTEMPTS} attempts did not finish"
+            )
+        result = await context.cpu.run(
+            transcode_video, files.source_path, files.video_path, files.thumbnail_path
+        )
     except TranscodeError as error:
         logger.warning("transcode_failed", video_id=str(video_id), reason=str(error))
         files.video_path.unlink(missing_ok=True)

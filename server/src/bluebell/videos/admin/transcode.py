@@ -119,7 +119,7 @@ def _encode(source_path: Path, output_path: Path) -> TranscodeResult:
         # An iPhone adds a spatial audio stream, for which there is no decoder.
         audio_sources = [stream for stream in source.streams.audio if stream.cctx][:1]
         audio_stream = output.add_stream("aac", AUDIO_SAMPLE_RATE, layout="stereo") if audio_sources else None
-        source.streams.video[0].thread_type = "AUTO"
+        source.streams.video[0].cctx.thread_type = "AUTO"
         # Muxing writes the header, which needs the picture size, so audio waits for the first picture.
         audio_packets = []
         for frame in source.decode(source.streams.video[0], *audio_sources):
@@ -144,7 +144,7 @@ def _write_thumbnail(video_path: Path, thumbnail_path: Path, duration_sec: int) 
     position_sec = duration_sec * THUMBNAIL_POSITION
     with av.open(video_path) as video:
         video.seek(int(position_sec * av.time_base))
-        image = next(frame for frame in video.decode(video=0) if frame.time >= position_sec).to_image()
+        image = next(frame for frame in video.decode(video=0) if (frame.time or 0) >= position_sec).to_image()
     image.thumbnail(THUMBNAIL_SIZE)
     image.save(thumbnail_path)
 
