@@ -16,3 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
 jest.mock('expo-video', () => jest.requireActual('./fakeExpoVideo'));
+
+// Screens run against the real store and outbox, which update on their own schedule. Tests wait with
+// `findBy` and `waitFor`, so React need not warn about updates outside `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});

@@ -70,6 +70,11 @@ export function usePlayback(options: PlaybackOptions): Playback {
     if (lastErrorPositionSec.current !== options.getPositionSec()) retry();
     lastErrorPositionSec.current = options.getPositionSec();
   });
+  // A saved video can become ready between the first render and the subscription above.
+  useEffect(() => {
+    const timer = setTimeout(() => setStatus(player.status));
+    return () => clearTimeout(timer);
+  }, [player]);
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     if (isPositioned.current) options.onTimeUpdate(currentTime, player.playbackRate);
   });
