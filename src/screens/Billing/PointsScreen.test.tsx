@@ -1,0 +1,43 @@
+import { createBillingPhone, PREMIUM } from '@test/billingPhone';
+import { buildLedgerEntry, buildPointsSummary } from '@test/factories/billing';
+import { renderScreen } from '@test/renderScreen';
+import { screen } from '@testing-library/react-native';
+
+import { PointsHistoryScreen } from './PointsHistoryScreen';
+import { PointsScreen } from './PointsScreen';
+
+describe('PointsScreen', () => {
+  it.each([
+    [9, true, '5 more active days for +20 points'],
+    [7, true, 'You earned +20 points. Keep it going!'],
+    [7, false, '7 more active days for +20 points'],
+  ])('shows the progress of a %i-day streak (active today: %s)', async (streakDays, isActiveToday, expectedText) => {
+    const { phone, server } = createBillingPhone();
+    server.respond('GET /points', buildPointsSummary({ streakDays, isActiveToday }));
+
+    await renderScreen(PointsScreen, { phone });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('tells a Premium member that packages are included before she buys points', async () => {
+    const { phone, server } = createBillingPhone();
+    server.respond('GET /me/entitlement', PREMIUM);
+
+    await renderScreen(PointsScreen, { phone });
+
+    expect(await screen.findByText(/Your Premium already includes every package/)).toBeOnTheScreen();
+  });
+});
+
+describe('PointsHistoryScreen', () => {
+  it('shows a deduction with its reason', async () => {
+    const { phone, server } = createBillingPhone();
+    server.respond('GET /points/ledger', { items: [buildLedgerEntry({ reason: 'redeem', delta: -150 })], nextCursor: null });
+
+    await renderScreen(PointsHistoryScreen, { phone });
+
+    expect(await screen.findByText('Package discount')).toBeOnTheScreen();
+    expect(screen.getByText('−150')).toBeOnTheScreen();
+  });
+});
