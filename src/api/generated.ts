@@ -8,6 +8,7 @@ export const addTagTypes = [
   "recipeFavourites",
   "analyser",
   "plan",
+  "packages",
   "videos",
   "foods",
   "billing",
@@ -358,6 +359,43 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/plan/cycles`, method: "POST" }),
         invalidatesTags: ["plan"],
+      }),
+      listPackages: build.query<ListPackagesApiResponse, ListPackagesApiArg>({
+        query: (queryArg) => ({
+          url: `/packages`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["packages"],
+      }),
+      getPackage: build.query<GetPackageApiResponse, GetPackageApiArg>({
+        query: (queryArg) => ({
+          url: `/packages/${encodeURIComponent(String(queryArg.packageId))}`,
+        }),
+        providesTags: ["packages"],
+      }),
+      listAdminPackages: build.query<
+        ListAdminPackagesApiResponse,
+        ListAdminPackagesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/packages`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["packages"],
+      }),
+      savePackage: build.mutation<SavePackageApiResponse, SavePackageApiArg>({
+        query: (queryArg) => ({
+          url: `/admin/packages/${encodeURIComponent(String(queryArg.packageId))}`,
+          method: "PUT",
+          body: queryArg.packageInput,
+        }),
+        invalidatesTags: ["packages"],
       }),
       listVideos: build.query<ListVideosApiResponse, ListVideosApiArg>({
         query: (queryArg) => ({
@@ -833,6 +871,29 @@ export type GetPlanApiArg = void;
 export type StartPlanCycleApiResponse =
   /** status 200 Successful Response */ Plan;
 export type StartPlanCycleApiArg = void;
+export type ListPackagesApiResponse =
+  /** status 200 Successful Response */ PackagePage;
+export type ListPackagesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type GetPackageApiResponse =
+  /** status 200 Successful Response */ PackageDetail;
+export type GetPackageApiArg = {
+  packageId: string;
+};
+export type ListAdminPackagesApiResponse =
+  /** status 200 Successful Response */ PackagePage;
+export type ListAdminPackagesApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type SavePackageApiResponse =
+  /** status 200 Successful Response */ PackageSummary;
+export type SavePackageApiArg = {
+  packageId: string;
+  packageInput: PackageInput;
+};
 export type ListVideosApiResponse =
   /** status 200 Successful Response */ VideoPage;
 export type ListVideosApiArg = {
@@ -1511,6 +1572,48 @@ export type Plan = {
   isFinished: boolean;
   days: PlanDay[];
 };
+export type PriceTier = "small" | "medium" | "large";
+export type PackageSummary = {
+  id: string;
+  title: string;
+  description: string;
+  coverUrl: string | null;
+  videoIds: string[];
+  priceTier: PriceTier;
+  fullProductId: string;
+  discountProductId: string;
+  pointsCost: number;
+  isPublished: boolean;
+};
+export type PackagePage = {
+  items: PackageSummary[];
+  nextCursor: string | null;
+};
+export type PackageDetail = {
+  id: string;
+  title: string;
+  description: string;
+  coverUrl: string | null;
+  videoIds: string[];
+  priceTier: PriceTier;
+  fullProductId: string;
+  discountProductId: string;
+  pointsCost: number;
+  isPublished: boolean;
+  videos: VideoSummary[];
+  /** The member's balance, less `reservedPoints`. */
+  availablePoints: number;
+  /** Held for her redemptions of other packages. */
+  reservedPoints: number;
+};
+export type PackageInput = {
+  title: string;
+  description: string;
+  videoIds: string[];
+  priceTier: PriceTier;
+  pointsCost: number;
+  isPublished: boolean;
+};
 export type VideoPage = {
   items: VideoSummary[];
   nextCursor: string | null;
@@ -1628,7 +1731,6 @@ export type PointsPack = {
   productId: string;
   points: number;
 };
-export type PriceTier = "small" | "medium" | "large";
 export type TierProducts = {
   tier: PriceTier;
   fullProductId: string;
@@ -1758,6 +1860,13 @@ export const {
   useGetPlanQuery,
   useLazyGetPlanQuery,
   useStartPlanCycleMutation,
+  useListPackagesQuery,
+  useLazyListPackagesQuery,
+  useGetPackageQuery,
+  useLazyGetPackageQuery,
+  useListAdminPackagesQuery,
+  useLazyListAdminPackagesQuery,
+  useSavePackageMutation,
   useListVideosQuery,
   useLazyListVideosQuery,
   useGetVideoQuery,

@@ -9,6 +9,7 @@ from bluebell.foods.domain import domain as foods
 from bluebell.live_sessions.domain import domain as live_sessions
 from bluebell.meals.domain import domain as meals
 from bluebell.media.domain import domain as media
+from bluebell.packages.domain import domain as packages
 from bluebell.plans.domain import domain as plans
 from bluebell.points.domain import domain as points
 from bluebell.profiles.domain import domain as profiles
@@ -32,6 +33,7 @@ _FEATURE_DOMAINS = (
     walks,
     trackers,
     plans,
+    packages,
     videos,
     foods,
     billing,

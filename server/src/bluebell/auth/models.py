@@ -35,6 +35,10 @@ class User(Base):
     suspended_at: Mapped[datetime | None]
     deleted_at: Mapped[datetime | None]
 
+    @property
+    def is_admin(self) -> bool:
+        return self.role is Role.ADMIN
+
 
 Index("ix_users_deleted_at", User.deleted_at, postgresql_where=User.deleted_at.is_not(None))
 

@@ -1,4 +1,4 @@
-"""What a member may access."""
+"""What a member may access. `now` may be a past instant, to judge a record that synced late."""
 
 from dataclasses import dataclass
 from datetime import datetime
@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from bluebell.auth.models import User
 from bluebell.auth.sessions import AuthenticatedUser
 from bluebell.billing.models import MemberEntitlement, Package
 from bluebell.billing.schemas import Entitlement
@@ -27,7 +28,9 @@ class VideoAccess:
         return not is_premium or self.has_premium or video_id in self.owned_video_ids
 
 
-async def get_entitlement(session: AsyncSession, user: AuthenticatedUser, now: datetime) -> Entitlement:
+async def get_entitlement(
+    session: AsyncSession, user: AuthenticatedUser | User, now: datetime
+) -> Entitlement:
     result = await session.execute(_SELECT_ENTITLEMENT, {"user_id": user.id})
     expires_at, owned_package_ids = result.first() or (None, [])
     return Entitlement(
@@ -37,11 +40,13 @@ async def get_entitlement(session: AsyncSession, user: AuthenticatedUser, now: d
     )
 
 
-async def has_premium(session: AsyncSession, user: AuthenticatedUser, now: datetime) -> bool:
+async def has_premium(session: AsyncSession, user: AuthenticatedUser | User, now: datetime) -> bool:
     return (await get_entitlement(session, user, now)).premium_active
 
 
-async def get_video_access(session: AsyncSession, user: AuthenticatedUser, now: datetime) -> VideoAccess:
+async def get_video_access(
+    session: AsyncSession, user: AuthenticatedUser | User, now: datetime
+) -> VideoAccess:
     entitlement = await get_entitlement(session, user, now)
     owned_video_ids: set[UUID] = set()
     if entitlement.owned_package_ids:

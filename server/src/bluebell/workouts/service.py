@@ -1,13 +1,11 @@
 """Turns synced records into finished plan days and points. A record that earns nothing is still stored."""
 
 from datetime import datetime, timedelta
-from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bluebell.auth.models import Role
+from bluebell.auth.models import User
 from bluebell.auth.service import get_user
-from bluebell.auth.sessions import AuthenticatedUser
 from bluebell.billing.service import get_video_access, has_premium
 from bluebell.plans import service as plans
 from bluebell.plans.models import PlanDay
@@ -26,23 +24,14 @@ def is_completed(completed_sec: int, duration_sec: int) -> bool:
     return completed_sec * 100 >= duration_sec * COMPLETION_PERCENT
 
 
-async def _load_user(session: AsyncSession, user_id: UUID) -> AuthenticatedUser:
-    user = await get_user(session, user_id)
-    return AuthenticatedUser(user.id, UUID(int=0), is_admin=user.role is Role.ADMIN, is_suspended=False)
-
-
 # Both checks take the instant of the activity, so a record that syncs after Premium ends still counts.
-async def _was_video_unlocked(
-    session: AsyncSession, user: AuthenticatedUser, video: Video, at: datetime
-) -> bool:
+async def _was_video_unlocked(session: AsyncSession, user: User, video: Video, at: datetime) -> bool:
     if not video.premium:
         return True
     return (await get_video_access(session, user, at)).can_access_video(video.id, is_premium=True)
 
 
-async def _was_day_unlocked(
-    session: AsyncSession, user: AuthenticatedUser, day: PlanDay, at: datetime
-) -> bool:
+async def _was_day_unlocked(session: AsyncSession, user: User, day: PlanDay, at: datetime) -> bool:
     return not is_premium_day(day.day_index) or await has_premium(session, user, at)
 
 
@@ -57,7 +46,7 @@ async def apply_workouts(session: AsyncSession, changes: RecordChanges[WorkoutRe
     if not completed_records:
         return
 
-    user = await _load_user(session, changes.user_id)
+    user = await get_user(session, changes.user_id)
     day_ids = {record.plan_day_id for record in completed_records if record.plan_day_id}
     days = await plans.lock_days(session, user.id, day_ids)
     activities = []
@@ -73,7 +62,7 @@ async def apply_workouts(session: AsyncSession, changes: RecordChanges[WorkoutRe
 
 
 async def apply_plan_days(session: AsyncSession, changes: RecordChanges[PlanDayRecord]) -> None:
-    user = await _load_user(session, changes.user_id)
+    user = await get_user(session, changes.user_id)
     days = await plans.lock_days(session, user.id, {record.id for record in changes.records})
     activities = []
     for record in changes.records:

@@ -1,0 +1,87 @@
+"""The package catalogue. It is above `videos` because it shows them; `billing` sells the packages."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from bluebell.billing.models import Package
+from bluebell.billing.reservations import create_package_not_found_error, sum_other_reservations
+from bluebell.billing.service import get_entitlement
+from bluebell.database import acquire_lock
+from bluebell.errors import create_field_error
+from bluebell.packages.schemas import PackageDetail, PackageInput, PackagePage, PackageSummary
+from bluebell.pagination import PageRequest, fetch_page
+from bluebell.points.ledger import get_balance
+from bluebell.signing import UrlBuilder
+from bluebell.videos import service as videos
+
+
+def build_summary(package: Package, urls: UrlBuilder) -> PackageSummary:
+    return PackageSummary(
+        id=package.id,
+        title=package.title,
+        description=package.description,
+        cover_url=videos.build_thumbnail_url(urls, package.video_ids[0]) if package.video_ids else None,
+        video_ids=package.video_ids,
+        price_tier=package.price_tier,
+        full_product_id=package.price_tier.full_product_id,
+        discount_product_id=package.price_tier.discount_product_id,
+        points_cost=package.points_cost,
+        is_published=package.is_published,
+    )
+
+
+async def list_packages(
+    session: AsyncSession, page: PageRequest, urls: UrlBuilder, *conditions: ColumnElement[bool]
+) -> PackagePage:
+    packages, next_cursor = await fetch_page(
+        session, select(Package).where(*conditions), page, [Package.created_at, Package.id], descending=True
+    )
+    return PackagePage(items=[build_summary(package, urls) for package in packages], next_cursor=next_cursor)
+
+
+async def get_detail(
+    session: AsyncSession, viewer: videos.Viewer, package_id: UUID, now: datetime
+) -> PackageDetail:
+    """Return a published package. Its owners and admins can also read an unpublished one."""
+    user = viewer.user
+    package = await session.get(Package, package_id)
+    if package is None or not (
+        package.is_published
+        or user.is_admin
+        or package_id in (await get_entitlement(session, user, now)).owned_package_ids
+    ):
+        raise create_package_not_found_error(package_id)
+
+    summaries = await videos.get_summaries(session, viewer, package.video_ids)
+    reserved_points = await sum_other_reservations(session, user.id, package_id, now)
+    return PackageDetail(
+        **dict(build_summary(package, viewer.urls)),
+        videos=[summaries[video_id] for video_id in package.video_ids if video_id in summaries],
+        available_points=max(0, await get_balance(session, user.id) - reserved_points),
+        reserved_points=reserved_points,
+    )
+
+
+async def save_package(
+    session: AsyncSession, package_id: UUID, package_input: PackageInput, now: datetime
+) -> Package:
+    released_videos = await videos.find_released_videos(session, package_input.video_ids)
+    for video_id in package_input.video_ids:
+        if video_id not in released_videos:
+            raise create_field_error(
+                "video_not_found", "videoIds", f"video {video_id} has never been published"
+            )
+
+    await acquire_lock(session, f"package:{package_id}")
+    package = await session.get(Package, package_id)
+    if package is None:
+        package = Package(id=package_id, created_at=now)
+        session.add(package)
+    elif package.is_published and package.price_tier != package_input.price_tier:
+        package.previous_price_tiers = sorted({*package.previous_price_tiers, package.price_tier})
+    for name, value in package_input:
+        setattr(package, name, value)
+    return package
