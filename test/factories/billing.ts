@@ -9,11 +9,26 @@ export function buildPointsSummary(overrides: Partial<PointsSummary> = {}): Poin
     balance: 200,
     streakDays: 0,
     isActiveToday: false,
-    rules: { workoutPoints: 10, walkPoints: 5, minWalkDistanceM: 1000, streakPoints: 20, streakLengthDays: 7, maxActivityPointsPerDate: 100 },
+    rules: {
+      workoutPoints: 10,
+      walkPoints: 5,
+      minWalkDistanceM: 1000,
+      streakPoints: 20,
+      streakLengthDays: 7,
+      maxActivityPointsPerDate: 100,
+    },
     ...overrides,
   };
 }
 
 export function buildLedgerEntry(overrides: Partial<PointsLedgerEntry> = {}): PointsLedgerEntry {
-  return { id: 'entry', delta: 10, reason: 'workout', refId: null, date: '2027-01-11', createdAt: '2027-01-11T09:00:00Z', ...overrides };
+  return {
+    id: 'entry',
+    delta: 10,
+    reason: 'workout',
+    refId: null,
+    date: '2027-01-11',
+    createdAt: '2027-01-11T09:00:00Z',
+    ...overrides,
+  };
 }

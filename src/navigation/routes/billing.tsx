@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { AdminPackageEditorScreen } from '@/screens/Billing/admin/AdminPackageEditorScreen';
+import { AdminPackagesScreen } from '@/screens/Billing/admin/AdminPackagesScreen';
+import { PackageScreen } from '@/screens/Billing/PackageScreen';
 import { PaywallScreen } from '@/screens/Billing/PaywallScreen';
 import { PointsHistoryScreen } from '@/screens/Billing/PointsHistoryScreen';
 import { PointsScreen } from '@/screens/Billing/PointsScreen';
@@ -12,7 +15,9 @@ export type BillingParamList = {
   Points: undefined;
   PointsHistory: undefined;
   Subscription: undefined;
+  Package: { packageId: string };
   AdminPackages: undefined;
+  AdminPackageEditor: { packageId?: string };
 };
 
 export const billingRoutes: ReactNode = (
@@ -21,7 +26,13 @@ export const billingRoutes: ReactNode = (
     <Stack.Screen name="Points" component={PointsScreen} />
     <Stack.Screen name="PointsHistory" component={PointsHistoryScreen} />
     <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+    <Stack.Screen name="Package" component={PackageScreen} />
   </Stack.Group>
 );
 
-export const billingAdminRoutes: ReactNode = null;
+export const billingAdminRoutes: ReactNode = (
+  <Stack.Group>
+    <Stack.Screen name="AdminPackages" component={AdminPackagesScreen} />
+    <Stack.Screen name="AdminPackageEditor" component={AdminPackageEditorScreen} />
+  </Stack.Group>
+);

@@ -1,11 +1,11 @@
-import { createBillingPhone, PREMIUM } from '@test/billingPhone';
-import { MEMBER_ID, OTHER_MEMBER_ID } from '@test/factories/account';
-import { FakeError } from '@test/FakeServer';
-import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 
 import { createBilling } from '@/services/native/billing';
+import { createBillingPhone, PREMIUM } from '@test/billingPhone';
+import { MEMBER_ID, OTHER_MEMBER_ID } from '@test/factories/account';
+import { FakeError } from '@test/FakeServer';
+import { renderScreen } from '@test/renderScreen';
 
 import { useBillingEffects } from './hooks/useBillingEffects';
 import { PaywallScreen } from './PaywallScreen';

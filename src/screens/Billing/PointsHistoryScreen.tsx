@@ -1,13 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLedgerPagesInfiniteQuery } from '@/api/billing';
-import { flattenPages } from '@/api/paging';
+import { Card } from '@/components/Card';
+import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { useToday } from '@/hooks/useClock';
-import { useRefresh } from '@/hooks/useRefresh';
 
 import { LedgerPlaceholder } from './components/LedgerPlaceholder';
 import { LedgerRow } from './components/LedgerRow';
@@ -16,24 +16,20 @@ export function PointsHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const ledger = useLedgerPagesInfiniteQuery();
-  const { isRefreshing, refresh } = useRefresh(ledger.refetch);
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('billing.history.screenTitle')} />}
-      scroll={false}
-      background="card"
-    >
-      <FlashList
-        data={flattenPages(ledger.data)}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <LedgerRow entry={item} today={today} divider />}
-        ListEmptyComponent={<LedgerPlaceholder query={ledger} />}
-        showsVerticalScrollIndicator={false}
-        onEndReached={() => ledger.hasNextPage && void ledger.fetchNextPage()}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+    <Screen header={<ScreenHeader title={t('billing.history.screenTitle')} />} scroll={false} padded={false}>
+      <PagedList
+        query={ledger}
+        renderItem={(entry) => (
+          <Card style={styles.card}>
+            <LedgerRow entry={entry} today={today} />
+          </Card>
+        )}
+        empty={<LedgerPlaceholder query={ledger} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingVertical: 0 } });

@@ -1,7 +1,8 @@
+import { screen } from '@testing-library/react-native';
+
 import { createBillingPhone, PREMIUM } from '@test/billingPhone';
 import { buildLedgerEntry, buildPointsSummary } from '@test/factories/billing';
 import { renderScreen } from '@test/renderScreen';
-import { screen } from '@testing-library/react-native';
 
 import { PointsHistoryScreen } from './PointsHistoryScreen';
 import { PointsScreen } from './PointsScreen';
@@ -11,14 +12,17 @@ describe('PointsScreen', () => {
     [9, true, '5 more active days for +20 points'],
     [7, true, 'You earned +20 points. Keep it going!'],
     [7, false, '7 more active days for +20 points'],
-  ])('shows the progress of a %i-day streak (active today: %s)', async (streakDays, isActiveToday, expectedText) => {
-    const { phone, server } = createBillingPhone();
-    server.respond('GET /points', buildPointsSummary({ streakDays, isActiveToday }));
+  ])(
+    'shows the progress of a %i-day streak (active today: %s)',
+    async (streakDays, isActiveToday, expectedText) => {
+      const { phone, server } = createBillingPhone();
+      server.respond('GET /points', buildPointsSummary({ streakDays, isActiveToday }));
 
-    await renderScreen(PointsScreen, { phone });
+      await renderScreen(PointsScreen, { phone });
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('tells a Premium member that packages are included before she buys points', async () => {
     const { phone, server } = createBillingPhone();
@@ -33,7 +37,10 @@ describe('PointsScreen', () => {
 describe('PointsHistoryScreen', () => {
   it('shows a deduction with its reason', async () => {
     const { phone, server } = createBillingPhone();
-    server.respond('GET /points/ledger', { items: [buildLedgerEntry({ reason: 'redeem', delta: -150 })], nextCursor: null });
+    server.respond('GET /points/ledger', {
+      items: [buildLedgerEntry({ reason: 'redeem', delta: -150 })],
+      nextCursor: null,
+    });
 
     await renderScreen(PointsHistoryScreen, { phone });
 

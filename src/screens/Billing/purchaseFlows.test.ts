@@ -1,8 +1,8 @@
-import { createBillingPhone } from '@test/billingPhone';
-import { FakeError } from '@test/FakeServer';
 import { firstValueFrom, takeUntil, timer, toArray } from 'rxjs';
 
 import type { Member } from '@/session/Member';
+import { createBillingPhone } from '@test/billingPhone';
+import { FakeError } from '@test/FakeServer';
 
 import { buyProduct, redeemPackage, restorePurchases } from './purchaseFlows';
 

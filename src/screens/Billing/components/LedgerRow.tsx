@@ -11,10 +11,9 @@ import { PointsDelta } from './PointsDelta';
 interface LedgerRowProps {
   entry: PointsLedgerEntry;
   today: LocalDate;
-  divider?: boolean;
 }
 
-export function LedgerRow({ entry, today, divider }: LedgerRowProps): ReactNode {
+export function LedgerRow({ entry, today }: LedgerRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ListRow
@@ -22,7 +21,6 @@ export function LedgerRow({ entry, today, divider }: LedgerRowProps): ReactNode 
       title={t(`billing.history.reasons.${entry.reason}`)}
       subtitle={formatDayLabel(entry.date ?? toLocalDate(new Date(entry.createdAt)), today)}
       trailing={<PointsDelta delta={entry.delta} />}
-      divider={divider}
     />
   );
 }
