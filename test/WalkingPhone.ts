@@ -16,6 +16,7 @@ class ManualLocationTracker implements LocationTracker {
   readonly heading$ = new Subject<number>();
   getAccess = async () => this.access;
   requestAccess = async () => this.access;
+  openSettings = jest.fn(async () => undefined);
   getPosition = async () => TRACK_ORIGIN;
   startTracking = async () => void (this.isTracking = true);
   stopTracking = async () => void (this.isTracking = false);

@@ -13,7 +13,12 @@ const REPLAY_INDEX_KEY = 'standIn/location/replayIndex';
 const TICK_MS = 1000;
 
 /** Replays a synthetic track. A faster replay moves the dev clock, so the fixes keep a walking speed. */
-export function createLocationTrackerStandIn({ settings, storage, clock }: DevContext): LocationTracker {
+export function createLocationTrackerStandIn({
+  settings,
+  storage,
+  clock,
+  calls,
+}: DevContext): LocationTracker {
   const fixBatches$ = new Subject<FixBatch>();
   let replay: Subscription | null = null;
 
@@ -44,6 +49,7 @@ export function createLocationTrackerStandIn({ settings, storage, clock }: DevCo
       await storage.write([[HAS_ASKED_KEY, true]]);
       return getAccess();
     },
+    openSettings: async () => void calls.push({ name: 'locationTracker.openSettings' }),
     getPosition: async () => TRACK_ORIGIN,
     async startTracking() {
       replay ??= interval(TICK_MS).pipe(exhaustMap(replayTick)).subscribe();

@@ -14,6 +14,8 @@ export interface FixBatch {
 export interface LocationTracker {
   getAccess(): Promise<LocationAccess>;
   requestAccess(): Promise<LocationAccess>;
+  /** Opens the system settings in which she can give access. */
+  openSettings(): Promise<void>;
   /** Returns a position that is good enough to centre a map, or null when there is none. */
   getPosition(): Promise<Coordinate | null>;
   /** Starts updates that continue in the background. Android requires the app to be in the foreground. */

@@ -45,18 +45,20 @@ export function PlatformMap(props: MapViewProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const hasZoomedRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
+  // Google Maps throws when it is asked to fit bounds before it has a size.
+  const [hasLayout, setHasLayout] = useState(false);
   const [initialRegion] = useState(() => focus[0] && createStreetRegion(focus[0]));
 
   useEffect(() => {
     const [map, center] = [mapRef.current, focus[0]];
-    if (!isReady || !map || !center) return;
+    if (!isReady || !hasLayout || !map || !center) return;
     if (focus.length > 1)
       map.fitToCoordinates(focus.map(toLatLng), { edgePadding: EDGE_PADDING, animated: false });
     else if (hasZoomedRef.current) map.animateCamera({ center: toLatLng(center) });
     // The camera jumps: a following animation would interrupt an animated zoom.
     else map.animateToRegion(createStreetRegion(center), 0);
     hasZoomedRef.current = true;
-  }, [focus, isReady]);
+  }, [focus, isReady, hasLayout]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== 'marker-press') onPress?.(toCoordinate(nativeEvent.coordinate));
@@ -78,6 +80,7 @@ export function PlatformMap(props: MapViewProps): ReactNode {
         moveOnMarkerPress={false}
         poiClickEnabled={false}
         onMapReady={() => setIsReady(true)}
+        onLayout={() => setHasLayout(true)}
         onPress={handlePress}
         onPanDrag={onPan}
       >

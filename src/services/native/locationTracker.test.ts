@@ -50,6 +50,7 @@ it.each([
   },
   { expected: 'denied', isEnabled: true, permission: { granted: false, status: 'denied' } },
   { expected: 'undetermined', isEnabled: true, permission: { granted: false, status: 'undetermined' } },
+  { expected: 'undetermined', isEnabled: true, permission: { status: 'denied', canAskAgain: true } },
   { expected: 'servicesOff', isEnabled: false, permission: { granted: true } },
 ])('reports $expected access for $permission', async ({ expected, isEnabled, permission }) => {
   jest.mocked(Location.hasServicesEnabledAsync).mockResolvedValue(isEnabled);

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { Linking, Platform } from 'react-native';
 import { Observable } from 'rxjs';
 
 import { colors } from '@/constants/colors';
@@ -29,6 +30,21 @@ async function resolveAccess(permission: Location.LocationPermissionResponse): P
   if (!permission.granted) return 'denied';
   const isApproximate = permission.ios?.accuracy === 'reduced' || permission.android?.accuracy === 'coarse';
   return isApproximate ? 'approximate' : 'granted';
+}
+
+async function getAccess(): Promise<LocationAccess> {
+  const permission = await Location.getForegroundPermissionsAsync();
+  const access = await resolveAccess(permission);
+  // Android reports an expired "Only this time" grant as denied.
+  return access === 'denied' && permission.canAskAgain ? 'undetermined' : access;
+}
+
+async function openSettings(): Promise<void> {
+  // Android's location switch is not on the app's own settings page.
+  const needsSwitch = Platform.OS === 'android' && !(await Location.hasServicesEnabledAsync());
+  await (needsSwitch
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : Linking.openSettings());
 }
 
 async function getPosition(): Promise<LocationFix | null> {
@@ -85,8 +101,9 @@ const heading$ = new Observable<number>((subscriber) => {
 
 export function createLocationTracker(): LocationTracker {
   return {
-    getAccess: async () => resolveAccess(await Location.getForegroundPermissionsAsync()),
+    getAccess,
     requestAccess: async () => resolveAccess(await Location.requestForegroundPermissionsAsync()),
+    openSettings,
     getPosition,
     startTracking,
     stopTracking,

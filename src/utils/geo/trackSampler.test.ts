@@ -171,7 +171,7 @@ describe('breaks', () => {
 });
 
 describe('elevation gain', () => {
-  it('is zero on level ground with 6 m of noise', () => {
+  it('stays under 6 m on level ground with 6 m of noise', () => {
     expect(measureFixes(addElevationNoise(fixes, 6)).elevationGainM).toBeLessThan(6);
   });
 

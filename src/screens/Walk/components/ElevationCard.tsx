@@ -15,13 +15,7 @@ import { formatLength } from '@/utils/units';
 
 const MAX_SAMPLE_COUNT = 100;
 
-export function ElevationCard({
-  track,
-  badge,
-}: {
-  track: readonly TrackPoint[];
-  badge: ReactNode;
-}): ReactNode {
+export function ElevationCard({ track }: { track: readonly TrackPoint[] }): ReactNode {
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
   const samples = useMemo(() => {
@@ -37,10 +31,9 @@ export function ElevationCard({
     <Card>
       <View style={styles.header}>
         <Mountain size={16} color={colors.primary} />
-        <AppText variant="label" role="heading" style={styles.title}>
+        <AppText variant="label" role="heading">
           {t('walks.summary.elevation')}
         </AppText>
-        {badge}
       </View>
       {samples.length > 1 ? (
         <>
@@ -60,6 +53,5 @@ export function ElevationCard({
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,5 +1,5 @@
 import SatelliteDish from 'lucide-react-native/icons/satellite-dish';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
@@ -11,7 +11,9 @@ import { useLocationAccess } from '../hooks/useLocationAccess';
 /** The most serious problem of the walk in progress, if it has one. */
 export function LiveNotice({ walk, nowMs }: { walk: ActiveWalk; nowMs: number }): ReactNode {
   const { t } = useTranslation();
-  const { problem } = useLocationAccess();
+  const { problem, requestAccess } = useLocationAccess();
+  // A one-time grant expires when the app is terminated mid-walk.
+  useEffect(() => void requestAccess(), [requestAccess]);
 
   if (problem) return <LocationNotice problem={problem} />;
   if (isTrackFull(walk)) return <Notice variant="warning" message={t('walks.live.trackFull')} />;

@@ -91,7 +91,7 @@ export function RouteEditor({ savedRoute, initialPath }: RouteEditorProps): Reac
             { label: t('walks.stats.distance'), value: formatDistance(distanceM, unitSystem) },
             {
               label: t('walks.builder.estimatedTime'),
-              value: t('walks.builder.minutes', { minutes: estimateWalkingMinutes(distanceM) }),
+              value: t('walks.minutes', { minutes: estimateWalkingMinutes(distanceM) }),
             },
           ]}
         />

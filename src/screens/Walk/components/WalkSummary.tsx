@@ -16,7 +16,6 @@ import { ElevationCard } from './ElevationCard';
 import { ShareCard } from './ShareCard';
 import { TrackMapCard } from './TrackMapCard';
 import { WalkActions } from './WalkActions';
-import { WalkPointsBadge } from './WalkPointsBadge';
 import { SHARE_IMAGE_SIZE, useShareImage } from '../hooks/useShareImage';
 
 const MAX_CARD_WIDTH = 440;
@@ -46,12 +45,14 @@ export function WalkSummary({ walk, header }: { walk: WalkRecord; header: ReactN
           <ShareCard walk={walk} publicSegments={publicSegments} width={cardWidth} />
         </View>
         <View style={styles.privacy}>
-          <ShieldCheck size={16} color={colors.success} />
+          <View>
+            <ShieldCheck size={16} color={colors.success} />
+          </View>
           <AppText variant="caption" style={styles.privacyText}>
             {t(publicSegments.length > 0 ? 'walks.summary.privacy' : 'walks.summary.privacyAll')}
           </AppText>
         </View>
-        <ElevationCard track={walk.track} badge={<WalkPointsBadge walk={walk} />} />
+        <ElevationCard track={walk.track} />
         <TrackMapCard track={walk.track} />
         <WalkActions walk={walk} />
       </Screen>

@@ -19,18 +19,22 @@ export function useLocationAccess(): LocationAccessState {
 
   useFocusEffect(
     useCallback(() => {
-      const refreshAccess = (): void => void locationTracker.getAccess().then(setAccess);
+      const refreshAccess = (): void =>
+        void locationTracker.getAccess().then((current) =>
+          // Android allows another prompt after a first refusal; the explanation stays on screen.
+          setAccess((previous) => (previous === 'denied' && current === 'undetermined' ? previous : current)),
+        );
       refreshAccess();
       const subscription = AppState.addEventListener('change', refreshAccess);
       return () => subscription.remove();
     }, [locationTracker]),
   );
 
-  async function requestAccess(): Promise<boolean> {
+  const requestAccess = useCallback(async (): Promise<boolean> => {
     const answer = await locationTracker.requestAccess();
     setAccess(answer);
     return answer === 'granted';
-  }
+  }, [locationTracker]);
 
   return { problem: access === 'granted' || access === 'undetermined' ? null : access, requestAccess };
 }
