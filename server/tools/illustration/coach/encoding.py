@@ -33,7 +33,7 @@ def open_clip(path: Path) -> Iterator[Callable[[Image.Image], None]]:
     """Yield a function that appends one frame to the clip at `path`."""
     with av.open(path, "w", options=CONTAINER_OPTIONS) as container:
         stream = container.add_stream("libx264", rate=FRAME_RATE, options=ENCODER_OPTIONS)
-        stream.width, stream.height, stream.pix_fmt = CLIP_WIDTH, CLIP_HEIGHT, "yuv420p"
+        stream.cctx.width, stream.cctx.height, stream.cctx.pix_fmt = CLIP_WIDTH, CLIP_HEIGHT, "yuv420p"
 
         def write_frame(image: Image.Image) -> None:
             frame = av.VideoFrame.from_image(image).reformat(
