@@ -26,6 +26,11 @@ CARD_SLUGS = {
     "goal-core": "bird_dog",
     "goal-full-body": "squat",
     "goal-mobility": "cat_cow",
+    "level-beginner": "march",
+    "level-intermediate": "reverse_lunge",
+    "level-advanced": "push_up",
+    "impact-low": "glute_bridge",
+    "impact-high": "high_knees",
 }
 
 RELAXED_STANCE = rest_front_hands_on_hips(
