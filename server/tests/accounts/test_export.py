@@ -80,6 +80,19 @@ async def test_deleted_record_is_left_out(member):
     assert [row["id"] for row in rows] == [kept["id"]]
 
 
+@pytest.mark.parametrize("table_name", ["walks", "routes"])
+async def test_each_walk_and_route_has_a_gpx_file_named_by_its_id(create_member, context, table_name):
+    member = await create_member(onboard=False)
+    await fill_tables(context, member.id, "member")
+
+    archive = await download_archive(member)
+
+    (row,) = parse_csv(archive.read(f"{table_name}.csv"))
+    gpx = gpxpy.parse(archive.read(f"{table_name}/{row['id']}.gpx").decode())
+    point = gpx.routes[0].points[0] if gpx.routes else gpx.tracks[0].segments[0].points[0]
+    assert (point.latitude, point.longitude) == (51.5, -0.1)
+
+
 async def test_export_has_her_photos(member, upload_photo):
     photo = await upload_photo(member)
 
