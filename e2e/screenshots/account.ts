@@ -30,6 +30,14 @@ test('welcome, legal pages and sign-in', async ({ app }) => {
   await captureScreen(app, 'auth-code-wrong');
 });
 
+test('welcome after a revoked session', async ({ app }) => {
+  const account = await createAccount();
+  await account.api.post('/auth/sign-out');
+  await app.launch(account);
+  await expect(app.getText(/signed out/)).toBeVisible();
+  await captureScreen(app, 'auth-welcome-expired');
+});
+
 test('onboarding', async ({ app }) => {
   await app.launch(await createAccount('free', { onboard: false }));
   await answerOnboarding(app, async (step) => {
@@ -38,6 +46,13 @@ test('onboarding', async ({ app }) => {
       await chooseOption(app, 'No calorie deficit');
       await captureScreen(app, 'onboarding-pregnancy-advice');
       await chooseOption(app, 'rather not say');
+    }
+    if (step === 'notifications') {
+      await app.setOnline(false);
+      await app.pressButton('Not now');
+      await expect(app.page.getByRole('alert')).toBeVisible();
+      await captureScreen(app, 'onboarding-save-offline');
+      await app.setOnline(true);
     }
     if (step === 'height') {
       await chooseOption(app, 'Imperial');

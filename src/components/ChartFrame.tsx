@@ -10,6 +10,7 @@ export const CHART_THEME = {
   axis: colors.inputBorder,
   text: colors.body,
   mutedText: colors.secondary,
+  typography: { fontFamily: 'System, Helvetica, sans-serif', axisLabelSize: 11 },
 };
 
 interface ChartFrameProps {

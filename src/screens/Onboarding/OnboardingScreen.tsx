@@ -26,7 +26,7 @@ function createInitialAnswers(): ProfileAnswers {
 
 export function OnboardingScreen({ onFinish }: OnboardingScreenProps) {
   const { clock } = useServices();
-  const providerName = useUser()?.displayName;
+  const providerName = useUser()?.displayName ?? '';
   const [answers, setAnswers] = useState(createInitialAnswers);
   const [saveProfile, { data: profile, error }] = useSaveProfileMutation();
   const addAnswers = (patch: ProfilePatch) => setAnswers((previous) => ({ ...previous, ...patch }));
@@ -44,6 +44,8 @@ export function OnboardingScreen({ onFinish }: OnboardingScreenProps) {
         <StepStack.Screen key={step} name={step}>
           {({ navigation }) => (
             <QuestionStep
+              // The name from Apple or Google can load after the first step has mounted.
+              key={providerName}
               step={step}
               answers={{ displayName: providerName, ...answers }}
               onAnswer={(patch) => {

@@ -1,31 +1,38 @@
 import Baby from 'lucide-react-native/icons/baby';
-import Feather from 'lucide-react-native/icons/feather';
-import Flame from 'lucide-react-native/icons/flame';
-import Flower from 'lucide-react-native/icons/flower-2';
-import Sprout from 'lucide-react-native/icons/sprout';
 import UserRound from 'lucide-react-native/icons/user-round';
-import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
+import coreImage from '@assets/illustrations/goal-core.webp';
+import fatBurnImage from '@assets/illustrations/goal-fat-burn.webp';
+import fullBodyImage from '@assets/illustrations/goal-full-body.webp';
+import mobilityImage from '@assets/illustrations/goal-mobility.webp';
+import highImpactImage from '@assets/illustrations/impact-high.webp';
+import lowImpactImage from '@assets/illustrations/impact-low.webp';
+import advancedImage from '@assets/illustrations/level-advanced.webp';
+import beginnerImage from '@assets/illustrations/level-beginner.webp';
+import intermediateImage from '@assets/illustrations/level-intermediate.webp';
 
-import { GOAL_IMAGES } from '../goalImages';
 import type { AnswerForm } from '../useAnswerForm';
 import { OptionGroup } from './OptionGroup';
 
-const GOALS = ['fat_burn', 'core', 'full_body', 'mobility'] as const;
+const GOALS = [
+  { value: 'fat_burn', image: fatBurnImage },
+  { value: 'core', image: coreImage },
+  { value: 'full_body', image: fullBodyImage },
+  { value: 'mobility', image: mobilityImage },
+] as const;
 const LEVELS = [
-  { value: 'beginner', icon: Sprout },
-  { value: 'intermediate', icon: Flower },
-  { value: 'advanced', icon: Flame },
+  { value: 'beginner', image: beginnerImage },
+  { value: 'intermediate', image: intermediateImage },
+  { value: 'advanced', image: advancedImage },
 ] as const;
 
 export function GoalField({ draft, error, updateDraft }: AnswerForm) {
   const { t } = useTranslation();
-  const options = GOALS.map((value) => ({
-    value,
-    image: GOAL_IMAGES[value],
-    ...t(`onboarding.goal.options.${value}`, { returnObjects: true }),
+  const options = GOALS.map((goal) => ({
+    ...goal,
+    ...t(`onboarding.goal.options.${goal.value}`, { returnObjects: true }),
   }));
   return (
     <OptionGroup
@@ -58,8 +65,8 @@ export function LevelField({ draft, error, updateDraft }: AnswerForm) {
 export function LowImpactField({ draft, error, updateDraft }: AnswerForm) {
   const { t } = useTranslation();
   const options = [
-    { value: true, icon: Feather, ...t('onboarding.lowImpact.yes', { returnObjects: true }) },
-    { value: false, icon: Zap, ...t('onboarding.lowImpact.no', { returnObjects: true }) },
+    { value: true, image: lowImpactImage, ...t('onboarding.lowImpact.yes', { returnObjects: true }) },
+    { value: false, image: highImpactImage, ...t('onboarding.lowImpact.no', { returnObjects: true }) },
   ];
   return (
     <OptionGroup

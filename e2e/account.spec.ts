@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { createAccount, createApi, createEmail } from './support/accounts';
+import { expect, test } from './support/fixtures';
+import {
+  answerOnboarding,
+  chooseOption,
+  fillField,
+  signInWithEmail,
+  waitForCode,
+} from './support/onboarding';
+
+/** Starts a second session for `email`, to read and write her data on the server. */
+async function openApi(email: string) {
+  const { data } = await createApi().post('/dev/login', { kind: 'free', email, onboard: false });
+  return createApi(data.token);
+}
+
+test('a new member gets a plan, and starts again from Onboarding after deleting her account', async ({
+  app,
+}) => {
+  const email = createEmail();
+  await app.launch();
+
+  const firstCode = await signInWithEmail(app, email);
+  await answerOnboarding(app);
+  await expect(app.getText('1,953')).toBeVisible();
+  await app.pressButton("Let's go");
+  await expect(app.getText(/^Day 1 of 30/)).toBeVisible();
+  await expect(app.getText(/1,953 kcal/).first()).toBeVisible();
+
+  const at = new Date().toISOString();
+  const waterLog = { id: randomUUID(), updatedAt: at, at, date: at.slice(0, 10), ml: 250 };
+  await (await openApi(email)).put('/sync/water', { records: [waterLog] });
+
+  await app.pressButton('Profile and settings');
+  await app.pressButton('Delete account');
+  await app.pressButton('Delete my account');
+  await app.pressButton('Delete for good');
+  await expect(app.getText('Your account has been deleted.')).toBeVisible();
+  await expect
+    .poll(() =>
+      app.page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('members/'))),
+    )
+    .toEqual([]);
+
+  await signInWithEmail(app, email, firstCode);
+  await expect(app.getText('What should we call you?')).toBeVisible();
+  await expect(app.page.getByRole('textbox', { name: 'Name' })).toHaveValue('');
+  expect((await (await openApi(email)).get('/sync/water')).data.items).toEqual([]);
+});
+
+test("after a 401, the next member sees and uploads nothing of the previous one's", async ({ app }) => {
+  const [first, second] = await Promise.all([createAccount(), createAccount()]);
+  await first.api.patch('/me/profile', { displayName: 'Ada' });
+  await second.api.patch('/me/profile', { displayName: 'Grace' });
+  await app.launch(first, { socialEmail: second.email });
+  await app.navigate('Settings');
+  await app.setOnline(false);
+  await app.pressButton(/^Target weight/);
+  await fillField(app, 'Target weight', '61,5');
+  await app.pressButton('Save');
+  await expect(app.getText('61.5 kg')).toBeVisible();
+
+  await first.api.post('/auth/sign-out');
+  await app.setOnline(true);
+  await expect(app.getText(/You've been signed out/)).toBeVisible();
+  await app.pressButton('Apple');
+  await app.navigate('Settings');
+
+  await expect(app.getText(second.email)).toBeVisible();
+  await expect(app.page.getByText(/\bAda\b|61\.5 kg/)).toHaveCount(0);
+  expect((await second.api.get('/me/profile')).data.targetWeightKg).not.toBe(61.5);
+
+  await app.pressButton('Sign out');
+  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await app.setDevSetting('socialEmail', first.email);
+  await app.pressButton('Google');
+  const firstApi = await openApi(first.email);
+  await expect.poll(async () => (await firstApi.get('/me/profile')).data.targetWeightKg).toBe(61.5);
+});
+
+test('a member edits her profile, changes her email address and exports her data', async ({ app }) => {
+  const account = await createAccount();
+  const newEmail = createEmail();
+  await app.launch(account);
+  await app.navigate('Settings');
+
+  await chooseOption(app, 'Imperial');
+  await app.pressButton(/^Target weight/);
+  await fillField(app, 'Target weight', '153');
+  await app.pressButton('Save');
+  const fileChooser = app.page.waitForEvent('filechooser');
+  await app.pressButton('Change profile photo');
+  await (
+    await fileChooser
+  ).setFiles({
+    name: 'me.png',
+    mimeType: 'image/png',
+    buffer: await readFile('assets/notification-icon.png'),
+  });
+  await expect
+    .poll(async () => (await account.api.get('/me/profile')).data)
+    .toMatchObject({ unitSystem: 'imperial', targetWeightKg: 69.4, avatarUrl: expect.any(String) });
+  await expect(app.getText('153 lb')).toBeVisible();
+
+  await app.pressButton(/^Email address/);
+  await fillField(app, 'Email address', ` ${newEmail.toUpperCase()} `);
+  await app.pressButton('Send code');
+  await fillField(app, '6-digit code', await waitForCode(newEmail));
+  await expect(app.getText(newEmail)).toBeVisible();
+
+  await app.pressButton('Export my data');
+  await app.pressButton('Export');
+  await expect.poll(() => app.listCalls('sharing.shareFile')).toHaveLength(1);
+  const [sharedFile] = await app.listCalls<{ uri: string }>('sharing.shareFile');
+  const archiveText = await app.page.evaluate(async (uri) => (await fetch(uri)).text(), sharedFile!.uri);
+  expect(archiveText).toMatch(/^PK.*profiles\.csv.*photos\/avatar\//s);
+});
