@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { colors } from '@/constants/colors';
 
 export const CHART_THEME = {
-  background: colors.transparent,
-  plotBackground: colors.transparent,
+  background: colors.card,
+  plotBackground: colors.card,
   grid: colors.cardBorder,
   axis: colors.inputBorder,
   text: colors.body,

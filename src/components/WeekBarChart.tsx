@@ -66,6 +66,7 @@ export function WeekBarChart({
           theme={CHART_THEME}
           yDomain={{ min: 0, max: maxValue, nice: true }}
           yTickCount={3}
+          showYAxisLabels={data.some(({ value }) => value > 0)}
           formatXLabel={(index) => data[Number(index)]?.label ?? ''}
           formatYLabel={(value) => formatValue(value)}
           renderBar={({ bar }) => {
