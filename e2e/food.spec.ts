@@ -9,10 +9,14 @@ import {
   listServerEntries,
   saveReviewAt200Grams,
   setAnalyserOutcome,
+  swipeLeft,
   takePhoto,
 } from './support/food';
 
-test('a photographed meal is saved with edited grams, and reaches a new phone', async ({ app, secondApp }) => {
+test('a photographed meal is saved with edited grams, and reaches a new phone', async ({
+  app,
+  secondApp,
+}) => {
   const account = await createAccount();
   await setAnalyserOutcome(account, 'dish');
   await app.launch(account);
@@ -105,11 +109,7 @@ test('a searched food is logged by portion, repeated the next day, edited and de
   await app.pressButton('Save');
   await expect(app.page.getByTestId('day-summary')).toContainText('89 of');
 
-  const row = await app.page.getByRole('button', { name: /^Banana, 100 g/ }).boundingBox();
-  await app.page.mouse.move(row!.x + row!.width - 20, row!.y + 20);
-  await app.page.mouse.down();
-  await app.page.mouse.move(row!.x + 40, row!.y + 20, { steps: 8 });
-  await app.page.mouse.up();
+  await swipeLeft(app.page.getByRole('button', { name: /^Banana, 100 g/ }));
   await app.pressButton('Delete Banana');
   await expect(app.page.getByTestId('day-summary')).toContainText(/^0 of/);
   await app.pressButton('Undo');

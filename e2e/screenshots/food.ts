@@ -8,7 +8,13 @@ import type { Food, Meal } from '@/api/generated';
 import { type Account, createAccount } from '../support/accounts';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { choosePhoto, discardPhoto, expectManualEntryOffered, getField, setAnalyserOutcome } from '../support/food';
+import {
+  choosePhoto,
+  discardPhoto,
+  expectManualEntryOffered,
+  getField,
+  setAnalyserOutcome,
+} from '../support/food';
 import type { Preview } from '../support/Preview';
 
 const STRANDS = Array.from(
@@ -52,9 +58,20 @@ async function seedWeek({ api }: Account): Promise<void> {
       if (foodIndex >= foodCount) continue;
       const at = subDays(Date.now() - 60_000 + foodIndex, dayIndex);
       records.push({
-        id: randomUUID(), updatedAt: at, at, meal, source: 'manual',
-        name, foodGroup: group, grams, portionLabel: label, portionCount: 1,
-        kcal: scale(kcal), proteinG: scale(proteinG), carbG: scale(carbG), fatG: scale(fatG),
+        id: randomUUID(),
+        updatedAt: at,
+        at,
+        meal,
+        source: 'manual',
+        name,
+        foodGroup: group,
+        grams,
+        portionLabel: label,
+        portionCount: 1,
+        kcal: scale(kcal),
+        proteinG: scale(proteinG),
+        carbG: scale(carbG),
+        fatG: scale(fatG),
         date: at.toLocaleDateString('sv', { timeZone: 'Europe/London' }),
       });
     }
@@ -113,7 +130,9 @@ test('snap meal', async ({ app }) => {
   await captureScreen(app, 'food-diary-empty');
 
   await setAnalyserOutcome(account, 'dish');
-  const heldAnalysis = new Promise<Route>((resolve) => void app.page.route('**/food/analyse', resolve, { times: 1 }));
+  const heldAnalysis = new Promise<Route>(
+    (resolve) => void app.page.route('**/food/analyse', resolve, { times: 1 }),
+  );
   await app.pressButton('Snap meal');
   await expect(app.page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   await captureScreen(app, 'food-camera');

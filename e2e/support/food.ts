@@ -63,3 +63,17 @@ export async function expectManualEntryOffered(app: Preview): Promise<void> {
   await expect(app.page.getByRole('heading', { name: NOT_RECOGNISED })).toBeVisible();
   await expect(getField(app, 'Calories')).toBeVisible();
 }
+
+/** Swipes with a finger. A mouse drag would end in a click on `row`. */
+export async function swipeLeft(row: Locator): Promise<void> {
+  await row.hover();
+  const { x, y, width, height } = (await row.boundingBox())!;
+  const devtools = await row.page().context().newCDPSession(row.page());
+  for (let step = 0; step <= 8; step += 1) {
+    await devtools.send('Input.dispatchTouchEvent', {
+      type: step === 0 ? 'touchStart' : 'touchMove',
+      touchPoints: [{ x: x + width * (0.9 - step * 0.08), y: y + height / 2 }],
+    });
+  }
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+}

@@ -34,3 +34,8 @@ export function changeGramsText({ item }: Amount, gramsText: string): Amount {
 export function changePortionCount({ item }: Amount, portionCount: number): Amount {
   return createAmount({ ...scaleItem(item, portionCount / (item.portionCount ?? 1)), portionCount });
 }
+
+/** Returns the one household portion that `item` is a multiple of, if it has one. */
+export function listUnitPortions(item: FoodItem): FoodItem[] {
+  return item.portionLabel ? [changePortionCount(createAmount(item), 1).item] : [];
+}

@@ -19,12 +19,12 @@ const HALF_STEP_LIMIT = 2;
 
 interface AmountEditorProps {
   amount: Amount;
-  portions?: FoodItem[];
+  portions: FoodItem[];
   onChange: (amount: Amount) => void;
 }
 
 /** Household portion, count and weight, with the nutrients that they add up to. */
-export function AmountEditor({ amount, portions = [], onChange }: AmountEditorProps): ReactNode {
+export function AmountEditor({ amount, portions, onChange }: AmountEditorProps): ReactNode {
   const { t } = useTranslation();
   const { item } = amount;
   const count = item.portionCount ?? 1;

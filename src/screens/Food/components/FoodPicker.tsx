@@ -47,6 +47,8 @@ export function FoodPicker({ slot, submitLabel, focusSearch, onPick }: FoodPicke
   }
 
   async function pickItem(item: FoodItem): Promise<boolean> {
+    // The keyboard would cover the confirmation and its Undo.
+    Keyboard.dismiss();
     const isSaved = await onPick(item);
     if (isSaved) setText('');
     return isSaved;

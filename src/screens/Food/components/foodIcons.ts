@@ -6,6 +6,7 @@ import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Croissant from 'lucide-react-native/icons/croissant';
 import CupSoda from 'lucide-react-native/icons/cup-soda';
 import Drumstick from 'lucide-react-native/icons/drumstick';
+import Fish from 'lucide-react-native/icons/fish';
 import Milk from 'lucide-react-native/icons/milk';
 import Soup from 'lucide-react-native/icons/soup';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -25,9 +26,10 @@ const ICONS_BY_GROUP: Record<FoodGroup, FoodIcon> = {
   dairy_and_eggs: { icon: Milk, tone: 'primary' },
   dishes: { icon: Soup, tone: 'fat' },
   drinks: { icon: CupSoda, tone: 'water' },
+  fish: { icon: Fish, tone: 'water' },
   fruit_and_nuts: { icon: Apple, tone: 'success' },
   grains_and_pulses: { icon: Wheat, tone: 'carbs' },
-  meat_and_fish: { icon: Drumstick, tone: 'protein' },
+  meat: { icon: Drumstick, tone: 'protein' },
   snacks_and_sweets: { icon: Candy, tone: 'fasting' },
   store_cupboard: { icon: Utensils, tone: 'neutral' },
   vegetables: { icon: Carrot, tone: 'success' },

@@ -15,6 +15,7 @@ import { type FoodItem, getServingItem, listPortionItems } from '@/utils/food/fo
 const RECENT_DAY_COUNT = 60;
 const MAX_OWN_MATCHES = 5;
 const MAX_TABLE_MATCHES = 50;
+const PLURAL_SUFFIX = /(.{3})s$/i;
 
 /** A row of the food picker. */
 export interface FoodOption {
@@ -74,11 +75,14 @@ export function useFoodSearch(query: string, { recentFoods, myFoods }: OwnFoods)
     const options = [...myFoods, ...recentFoods.filter(({ item }) => !myFoodNames.has(item.name))];
     const index = new Fuse(options, {
       keys: ['item.name'],
-      threshold: 0.25,
+      // One typo in five letters.
+      threshold: 0.2,
       ignoreLocation: true,
       ignoreDiacritics: true,
     });
-    const wordQueries = query.split(/\s+/).map((word) => ({ 'item.name': word }));
+    const wordQueries = query
+      .split(/\s+/)
+      .map((word) => ({ 'item.name': word.replace(PLURAL_SUFFIX, '$1') }));
     return query
       ? index.search({ $and: wordQueries }, { limit: MAX_OWN_MATCHES }).map(({ item }) => item)
       : [];

@@ -1,12 +1,19 @@
 import { useEffect, useState } from 'react';
 
 import type { PictureSource } from '@/components/Picture';
+import { useJobs } from '@/hooks/useJobs';
 import { useMediaUrl } from '@/hooks/useMediaUrl';
 import { useSave } from '@/hooks/useSave';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useMember } from '@/session/hooks';
 import { useAppSelector } from '@/store/hooks';
-import { getMealPhotoPath, type MealPhoto, mealPhotos, updateMealPhoto } from '@/sync/mealPhotos';
+import {
+  getMealPhotoPath,
+  type MealPhoto,
+  mealPhotoJob,
+  mealPhotos,
+  updateMealPhoto,
+} from '@/sync/mealPhotos';
 
 /** Returns the photo under review. After it is saved or discarded, the closing screen keeps its last state. */
 export function useMealPhoto(id: string): MealPhoto | undefined {
@@ -29,18 +36,19 @@ export function useIsAnalysisDelayed(): boolean {
   return useAppSelector(({ outbox }) => !outbox.isOnline || outbox.hasLastSyncFailed);
 }
 
-/** Returns a meal photo from this phone while its file is here, and from the server afterwards. */
+/** Returns a meal photo from this phone until it is reviewed and uploaded, and from the server afterwards. */
 export function useMealPhotoSource(mediaId: string | null): PictureSource {
   const { files } = useMember();
-  // `uri` is null when there is no local file.
-  const [localFile, setLocalFile] = useState<{ mediaId: string; uri: string | null }>();
+  const [photos] = useStoredValue(mealPhotos);
+  const jobs = useJobs(mealPhotoJob);
+  const isOnPhone = [...photos, ...jobs].some(({ id }) => id === mediaId);
+  const [localUri, setLocalUri] = useState<string | null>(null);
 
   useEffect(() => {
-    if (mediaId) void files.getUri(getMealPhotoPath(mediaId)).then((uri) => setLocalFile({ mediaId, uri }));
-  }, [files, mediaId]);
+    if (mediaId && isOnPhone) void files.getUri(getMealPhotoPath(mediaId)).then(setLocalUri);
+  }, [files, mediaId, isOnPhone]);
 
-  const localUri = localFile?.mediaId === mediaId ? localFile.uri : undefined;
-  const uri = useMediaUrl(localUri === null ? mediaId : null) ?? localUri;
+  const uri = useMediaUrl(isOnPhone ? null : mediaId) ?? localUri;
   // The cache key outlives the signed URL, so a thumbnail that was seen once also shows offline.
   return mediaId && uri ? { uri, cacheKey: mediaId } : undefined;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { createAmount, isAmountValid } from '@/utils/food/amount';
+import { createAmount, isAmountValid, listUnitPortions } from '@/utils/food/amount';
 import type { FoodItem } from '@/utils/food/foodItem';
 
 import { AmountEditor } from '../components/AmountEditor';
@@ -21,7 +21,7 @@ interface AmountSheetProps {
 }
 
 export function AmountSheet(props: AmountSheetProps): ReactNode {
-  const { item, portions, submitLabel, onSubmit, onClose, renderControls } = props;
+  const { item, portions = listUnitPortions(item), submitLabel, onSubmit, onClose, renderControls } = props;
   const { t } = useTranslation();
   const [amount, setAmount] = useState(() => createAmount(item));
   const [status, setStatus] = useState<'editing' | 'saving' | 'failed'>('editing');
