@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 
 import type { Route } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
+import { randomUUID } from 'node:crypto';
 
 import type { Food, Meal } from '@/api/generated';
 
@@ -97,6 +97,14 @@ test('diary and adding food', async ({ app }) => {
   await app.pressButton(/^Blueberries,/);
   await captureScreen(app, 'food-entry');
   await app.pressButton('Close');
+
+  await app.pressButton('Choose a date');
+  await captureScreen(app, 'food-choose-date');
+  await app.page.locator('input[type=date]').fill('2024-09-30');
+  await app.pressButton('Show this day');
+  await expect(app.getText('30 Sep 2024')).toBeVisible();
+  await captureScreen(app, 'food-diary-past');
+  await app.pressButton('Today');
 
   await app.pressButton('Add to dinner');
   await app.pressButton('Add Salmon');

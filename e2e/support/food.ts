@@ -2,10 +2,10 @@ import type { FileChooser, Locator } from '@playwright/test';
 
 import type { FoodRecord, Meal } from '@/api/generated';
 
-import type { AnalyserOutcome } from '../../dev/panel/FoodSection';
 import type { Account } from './accounts';
 import { expect } from './fixtures';
 import type { Preview } from './Preview';
+import type { AnalyserOutcome } from '../../dev/panel/FoodSection';
 
 export const NOT_RECOGNISED = "Couldn't recognise this meal";
 

@@ -79,6 +79,21 @@ it('offers Retry when the search fails', async () => {
   expect(await screen.findByText('Banana')).toBeOnTheScreen();
 });
 
+it('edits one of My foods without changing the diary', async () => {
+  const { id, name, grams, kcal, proteinG, carbG, fatG } = buildEntry();
+  await phone.member.records.save(myFoodRecords, { id, name, grams, kcal, proteinG, carbG, fatG });
+  await renderAddFood();
+  fireEvent.press(screen.getByText('My foods'));
+  fireEvent.press(screen.getByText('Porridge'));
+  fireEvent.press(screen.getByText('Edit details'));
+
+  fireEvent.changeText(screen.getByLabelText('Calories'), '175');
+  fireEvent.press(screen.getByText('Save to My foods'));
+
+  expect(await screen.findByText('1 serving · 200 g · 175 kcal')).toBeOnTheScreen();
+  expect(await phone.member.records.list(foodRecords)).toMatchObject([{ kcal: 150 }]);
+});
+
 describe('quick entry', () => {
   beforeEach(async () => {
     await renderAddFood();
@@ -88,7 +103,7 @@ describe('quick entry', () => {
   });
 
   it('is also saved to My foods with its serving size', async () => {
-    fireEvent(screen.getByLabelText('Save to My foods'), 'valueChange', true);
+    fireEvent.press(screen.getByLabelText('Save to My foods'));
     fireEvent.changeText(screen.getByLabelText('Serving size (optional)'), '55');
     fireEvent.press(screen.getByText('Add to lunch'));
 
@@ -99,6 +114,7 @@ describe('quick entry', () => {
   });
 
   it('keeps her text and says so when the phone cannot save', async () => {
+    jest.spyOn(phone.services.crashReporter, 'reportError').mockReturnValue();
     jest.spyOn(phone.storage, 'write').mockRejectedValueOnce(new Error('disk full'));
 
     fireEvent.press(screen.getByText('Add to lunch'));

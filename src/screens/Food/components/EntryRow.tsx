@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FoodRecord } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { SwipeToDelete } from '@/components/SwipeToDelete';
+import { useServices } from '@/services/ServicesContext';
 import { describeAmount, formatKcal } from '@/utils/food/foodItem';
 import { formatNumber } from '@/utils/numbers';
 
@@ -18,7 +19,9 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
+  const { apiUrl } = useServices();
   const photo = useMealPhotoSource(entry.mediaId);
+  const recipeCover = entry.recipeId ? { uri: `${apiUrl}/recipes/${entry.recipeId}/image` } : undefined;
   const prefix = entry.source === 'photo' ? t('food.diary.fromPhoto') : '';
   const subtitle = describeAmount(entry, { prefix }) || t('food.picker.quickEntry');
 
@@ -27,7 +30,7 @@ export function EntryRow({ entry, onPress, onDelete }: EntryRowProps): ReactNode
       <ListRow
         title={entry.name}
         subtitle={subtitle}
-        image={photo}
+        image={photo ?? recipeCover}
         {...getFoodIcon(entry)}
         value={formatNumber(entry.kcal)}
         aria-label={`${entry.name}, ${subtitle}, ${formatKcal(entry.kcal)}`}

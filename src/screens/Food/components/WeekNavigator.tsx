@@ -1,6 +1,7 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +11,8 @@ import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/constants/layout';
 import { addLocalDays, formatDayLabel, type LocalDate } from '@/utils/dates';
 
+import { DateSheet } from '../modals/DateSheet';
+
 interface WeekNavigatorProps {
   selectedDate: LocalDate;
   today: LocalDate;
@@ -18,6 +21,8 @@ interface WeekNavigatorProps {
 
 export function WeekNavigator({ selectedDate, today, onSelect }: WeekNavigatorProps): ReactNode {
   const { t } = useTranslation();
+  const [isChoosingDate, setIsChoosingDate] = useState(false);
+
   return (
     <View style={styles.row}>
       <AppText variant="section" role="heading" style={styles.label}>
@@ -32,6 +37,12 @@ export function WeekNavigator({ selectedDate, today, onSelect }: WeekNavigatorPr
         />
       )}
       <IconButton
+        icon={CalendarDays}
+        label={t('food.diary.chooseDate')}
+        size={36}
+        onPress={() => setIsChoosingDate(true)}
+      />
+      <IconButton
         icon={ChevronLeft}
         label={t('food.diary.previousWeek')}
         size={36}
@@ -44,6 +55,9 @@ export function WeekNavigator({ selectedDate, today, onSelect }: WeekNavigatorPr
         disabled={selectedDate === today}
         onPress={() => onSelect(addLocalDays(selectedDate, 7))}
       />
+      {isChoosingDate && (
+        <DateSheet initialDate={selectedDate} onSelect={onSelect} onClose={() => setIsChoosingDate(false)} />
+      )}
     </View>
   );
 }
