@@ -13,8 +13,8 @@ export function useWorkoutPoints(workout: WorkoutRecord, recentWorkouts: Workout
   const isPending = useIsRecordPending(workoutRecords, workout.id);
   const rules = useGetPointsQuery().data?.rules;
   const ledger = useListLedgerEntriesQuery({});
-  const entries = ledger.data?.items.filter(({ date }) => date === workout.date) ?? [];
-  const award = entries.find(({ reason, refId }) => reason === 'workout' && refId === workout.videoId);
+  const entries = ledger.data?.items ?? [];
+  const award = entries.find(({ date, refId }) => date === workout.date && refId === workout.videoId);
   const isRepeat = recentWorkouts.some(
     ({ id, completed, date, videoId }) =>
       id !== workout.id && completed && date === workout.date && videoId === workout.videoId,
@@ -25,7 +25,9 @@ export function useWorkoutPoints(workout: WorkoutRecord, recentWorkouts: Workout
     return {
       points: award.delta,
       status: 'awarded',
-      streakPoints: entries.find(({ reason }) => reason === 'streak')?.delta ?? 0,
+      streakPoints:
+        entries.find(({ reason, createdAt }) => reason === 'streak' && createdAt === award.createdAt)
+          ?.delta ?? 0,
     };
   if (isPending || ledger.isFetching || ledger.isError)
     return { points: rules?.workoutPoints, status: 'pending', streakPoints: 0 };
