@@ -194,6 +194,30 @@ const injectedRtkApi = api
         }),
         providesTags: ["sync"],
       }),
+      pushWeightRecords: build.mutation<
+        PushWeightRecordsApiResponse,
+        PushWeightRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/weight`,
+          method: "PUT",
+          body: queryArg.weightRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullWeightRecords: build.query<
+        PullWeightRecordsApiResponse,
+        PullWeightRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/weight`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me/profile` }),
         providesTags: ["profile"],
@@ -782,6 +806,17 @@ export type PullWaterRecordsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type PushWeightRecordsApiResponse =
+  /** status 200 Successful Response */ WeightRecordBatch;
+export type PushWeightRecordsApiArg = {
+  weightRecordBatch: WeightRecordBatch;
+};
+export type PullWeightRecordsApiResponse =
+  /** status 200 Successful Response */ WeightRecordPage;
+export type PullWeightRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
 export type GetProfileApiResponse =
   /** status 200 Successful Response */ MemberProfile;
 export type GetProfileApiArg = void;
@@ -1268,6 +1303,22 @@ export type WaterRecordBatch = {
 };
 export type WaterRecordPage = {
   items: (WaterRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type WeightRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  at: string;
+  date: string;
+  weightKg: number;
+};
+export type WeightRecordBatch = {
+  records: (WeightRecord | Tombstone)[];
+};
+export type WeightRecordPage = {
+  items: (WeightRecord | Tombstone)[];
   nextCursor: string;
   hasMore: boolean;
 };
@@ -1833,6 +1884,9 @@ export const {
   usePushWaterRecordsMutation,
   usePullWaterRecordsQuery,
   useLazyPullWaterRecordsQuery,
+  usePushWeightRecordsMutation,
+  usePullWeightRecordsQuery,
+  useLazyPullWeightRecordsQuery,
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useSaveProfileMutation,

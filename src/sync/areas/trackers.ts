@@ -1,4 +1,4 @@
-import type { WaterRecord } from '@/api/generated';
+import type { WaterRecord, WeightRecord } from '@/api/generated';
 
 import type { RecordType } from '../RecordType';
 import type { SyncArea } from '../SyncArea';
@@ -9,4 +9,10 @@ export const waterRecords: RecordType<WaterRecord> = {
   describe: ({ ml }) => `${ml} ml`,
 };
 
-export const trackersArea: SyncArea = { recordTypes: [waterRecords] };
+export const weightRecords: RecordType<WeightRecord> = {
+  name: 'weight',
+  partitionBy: 'month',
+  describe: ({ weightKg }) => `${weightKg} kg`,
+};
+
+export const trackersArea: SyncArea = { recordTypes: [waterRecords, weightRecords] };

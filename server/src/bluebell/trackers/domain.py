@@ -1,4 +1,4 @@
 from bluebell.domain import Domain
-from bluebell.trackers.records import WATER
+from bluebell.trackers.records import WATER, WEIGHT
 
-domain = Domain(record_types=[WATER])
+domain = Domain(record_types=[WATER, WEIGHT])

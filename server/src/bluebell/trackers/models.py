@@ -11,3 +11,11 @@ class WaterLog(RecordModel):
     at: Mapped[dt.datetime | None]
     date: Mapped[dt.date | None]
     ml: Mapped[int | None]
+
+
+class WeightEntry(RecordModel):
+    __tablename__ = "weight_entries"
+
+    at: Mapped[dt.datetime | None]
+    date: Mapped[dt.date | None]
+    weight_kg: Mapped[float | None]

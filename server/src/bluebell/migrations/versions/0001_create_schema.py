@@ -587,6 +587,24 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_water_logs_user_id_version"), "water_logs", ["user_id", "version"], unique=False)
     op.create_table(
+        "weight_entries",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("weight_kg", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_weight_entries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_weight_entries")),
+    )
+    op.create_index(
+        op.f("ix_weight_entries_user_id_version"), "weight_entries", ["user_id", "version"], unique=False
+    )
+    op.create_table(
         "workout_sessions",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -683,6 +701,7 @@ def downgrade() -> None:
     op.drop_table("recipe_favourites")
     op.drop_table("recipes")
     op.drop_table("workout_sessions")
+    op.drop_table("weight_entries")
     op.drop_table("water_logs")
     op.drop_table("walks")
     op.drop_table("user_sessions")
