@@ -36,7 +36,9 @@ export function buildLedgerEntry(overrides: Partial<PointsLedgerEntry> = {}): Po
 }
 
 export function buildPackageDetail(overrides: Partial<PackageDetail> = {}): PackageDetail {
-  const videos = ['First', 'Second'].map((title) => buildTenMinuteVideo({ id: title.toLowerCase(), title, isLocked: true }));
+  const videos = ['First', 'Second'].map((title) =>
+    buildTenMinuteVideo({ id: title.toLowerCase(), title, isLocked: true }),
+  );
   return {
     id: 'abs',
     title: 'Abs',

@@ -1,7 +1,8 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
 import { createBillingPhone, PREMIUM } from '@test/billingPhone';
 import { buildEntitlement, buildPackageDetail } from '@test/factories/billing';
 import { renderScreen } from '@test/renderScreen';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { AdminPackageEditorScreen } from './admin/AdminPackageEditorScreen';
 import { AdminPackagesScreen } from './admin/AdminPackagesScreen';
@@ -12,11 +13,13 @@ function setUp(detail = buildPackageDetail()) {
   const billing = createBillingPhone();
   billing.server.respond('GET /packages/abs', detail);
   billing.server.respond('PUT /admin/packages/abs', detail);
-  for (const route of ['GET /packages', 'GET /admin/packages']) billing.server.respond(route, { items: [detail], nextCursor: null });
+  for (const route of ['GET /packages', 'GET /admin/packages'])
+    billing.server.respond(route, { items: [detail], nextCursor: null });
   return { ...billing, params: { packageId: 'abs' } };
 }
 
-const pressButton = async (name: string) => fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+const pressButton = async (name: string) =>
+  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
 
 describe('PackagesSection', () => {
   it.each([
@@ -61,7 +64,11 @@ describe('AdminPackageEditorScreen', () => {
     await pressButton('Move Second up');
     await pressButton('Save');
 
-    await waitFor(() => expect(listRequests('PUT', '/admin/packages/abs')[0]?.body).toMatchObject({ videoIds: ['second', 'first'] }));
+    await waitFor(() =>
+      expect(listRequests('PUT', '/admin/packages/abs')[0]?.body).toMatchObject({
+        videoIds: ['second', 'first'],
+      }),
+    );
   });
 
   it('names what a new package lacks', async () => {

@@ -16,29 +16,32 @@ import { PaywallFooter } from './components/PaywallFooter';
 import { PremiumBenefits } from './components/PremiumBenefits';
 import { useCheckout } from './hooks/useCheckout';
 
-const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_HEIGHT = 780;
+const LARGE_FONT_SCALE = 1.3;
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { premiumActive } = useEntitlement();
   const checkout = useCheckout();
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height < SHORT_WINDOW_HEIGHT;
+  // With large text a fixed footer would fill the screen, so the actions scroll with the content.
+  const isTextLarge = fontScale > LARGE_FONT_SCALE;
+  const actions = premiumActive ? (
+    <Button label={t('common.continue')} onPress={navigation.goBack} />
+  ) : (
+    <PaywallFooter checkout={checkout} />
+  );
 
   return (
     <View style={styles.screen}>
       <HeroScreen
         image={premiumActive ? celebrateImage : premiumImage}
-        heightRatio={isShortWindow && !premiumActive ? 0.33 : 0.43}
+        heightRatio={isShortWindow && !premiumActive ? 0.36 : 0.44}
         leading="close"
-        footer={
-          premiumActive ? (
-            <Button label={t('common.continue')} onPress={navigation.goBack} />
-          ) : (
-            <PaywallFooter checkout={checkout} />
-          )
-        }
+        footer={isTextLarge ? undefined : actions}
       >
-        <View style={styles.heading}>
+        <View style={[styles.heading, !isShortWindow && styles.spaciousHeading]}>
           <AppText variant="label" color="primary">
             {t('billing.premiumName')}
           </AppText>
@@ -47,6 +50,7 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
           </AppText>
         </View>
         <PremiumBenefits />
+        {isTextLarge && actions}
       </HeroScreen>
       {premiumActive && checkout.status === 'granted' && <Celebration />}
     </View>
@@ -56,4 +60,5 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   heading: { gap: spacing.xs },
+  spaciousHeading: { marginBottom: spacing.sm },
 });

@@ -13,6 +13,7 @@ import { FeaturedCard } from '@/components/FeaturedCard';
 import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
 import { SettingGroup } from '@/components/SettingGroup';
 import { SettingRow } from '@/components/SettingRow';
 import { Skeleton } from '@/components/Skeleton';
@@ -72,6 +73,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
         </FeaturedCard>
       )}
       <CheckoutNotice checkout={checkout} />
+      <SectionHeader title={t('billing.subscription.benefits')} />
       <Card>
         <PremiumBenefits />
       </Card>

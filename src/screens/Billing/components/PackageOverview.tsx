@@ -1,15 +1,20 @@
 import Lock from 'lucide-react-native/icons/lock';
+import Package from 'lucide-react-native/icons/package';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { PackageDetail } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Heading';
-import { HeroScreen } from '@/components/HeroScreen';
 import { ListCard } from '@/components/ListCard';
 import { Notice } from '@/components/Notice';
+import { Picture } from '@/components/Picture';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
 import { colors } from '@/constants/colors';
+import { radii, spacing } from '@/constants/layout';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
@@ -64,11 +69,12 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
   } as const;
 
   return (
-    <HeroScreen
-      image={detail.coverUrl}
-      leading="back"
+    <Screen
+      header={<ScreenHeader title={t('billing.packages.screenTitle')} />}
+      background="card"
       footer={access === 'locked' ? lockedFooter : unlockedFooter}
     >
+      <Picture image={detail.coverUrl} fallbackIcon={Package} style={styles.cover} />
       <AppText variant="label" color="primary">
         {`${t('billing.packages.workoutCount', { count: detail.videos.length })} · ${t('billing.packages.minutes', { minutes })}`}
       </AppText>
@@ -96,6 +102,10 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
         onClose={() => setIsSheetOpen(false)}
         onGetPoints={openPoints}
       />
-    </HeroScreen>
+    </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 4 / 3, marginBottom: spacing.xs, borderRadius: radii.featured },
+});
