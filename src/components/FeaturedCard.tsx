@@ -8,6 +8,9 @@ import { AppText } from './AppText';
 import { Badge } from './Badge';
 import { Picture, type PictureSource } from './Picture';
 
+// A 4:3 still loses a little floor here, and never the coach's head.
+const PICTURE_POSITION = { left: '50%', top: '20%' };
+
 interface FeaturedCardProps {
   title: string;
   eyebrow?: string;
@@ -31,7 +34,7 @@ export function FeaturedCard({
 }: FeaturedCardProps) {
   return (
     <View style={styles.card} testID={testID}>
-      {image ? <Picture image={image} style={styles.picture} /> : null}
+      {image ? <Picture image={image} position={PICTURE_POSITION} style={styles.picture} /> : null}
       <View style={styles.body}>
         <View style={styles.row}>
           <View style={styles.text}>
@@ -60,7 +63,7 @@ export function FeaturedCard({
 
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.featured, backgroundColor: colors.primary },
-  picture: { width: '100%', aspectRatio: 16 / 9 },
+  picture: { width: '100%', aspectRatio: 3 / 2 },
   body: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },

@@ -12,10 +12,12 @@ interface PictureProps {
   fallbackIcon?: LucideIcon;
   /** Without a label the picture is decorative and hidden from screen readers. */
   label?: string;
+  /** Which part stays visible when the picture is cropped. Centred by default. */
+  position?: ImageProps['contentPosition'];
   style?: StyleProp<ViewStyle>;
 }
 
-export function Picture({ image, fallbackIcon: FallbackIcon, label, style }: PictureProps) {
+export function Picture({ image, fallbackIcon: FallbackIcon, label, position, style }: PictureProps) {
   return (
     <View aria-hidden={!label} style={[styles.frame, style]}>
       {FallbackIcon && <FallbackIcon size={22} color={colors.secondary} />}
@@ -25,6 +27,7 @@ export function Picture({ image, fallbackIcon: FallbackIcon, label, style }: Pic
           accessible={Boolean(label)}
           accessibilityLabel={label}
           contentFit="cover"
+          contentPosition={position}
           style={StyleSheet.absoluteFill}
         />
       ) : null}
