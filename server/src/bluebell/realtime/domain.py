@@ -1,3 +1,5 @@
 from bluebell.domain import Domain
+from bluebell.realtime.hub import HUB
+from bluebell.realtime.router import router
 
-domain = Domain()
+domain = Domain(routers=[router], resources=[HUB])

@@ -1,0 +1,122 @@
+"""Reports, automatic hiding and the admin's review."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import Uuid, func, literal, null, select, union_all, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from bluebell.auth.models import Role, User
+from bluebell.auth.service import get_user, set_suspension
+from bluebell.errors import InvalidInputError
+from bluebell.feed.content import erase_content, get_report_column, lock_content, publish_change
+from bluebell.feed.members import build_member, get_member
+from bluebell.feed.models import Comment, Content, ContentState, Post, Report
+from bluebell.feed.schemas import ModerationAction, ModerationItem, ModerationItemPage, ReasonCount
+from bluebell.feed.visibility import is_user_visible
+from bluebell.pagination import PageRequest, fetch_row_page
+from bluebell.signing import UrlBuilder
+
+AUTO_HIDE_REPORT_COUNT = 3
+
+
+async def _hide_content(session: AsyncSession, content: Content, now: datetime) -> None:
+    content.state, content.flagged_at = ContentState.HIDDEN, content.flagged_at or now
+    await publish_change(session, content)
+
+
+async def report_content(
+    session: AsyncSession, model: type[Content], content_id: UUID, user_id: UUID, reason: str, now: datetime
+) -> None:
+    """Record one report per member. The row lock makes concurrent reports count each other."""
+    content = await lock_content(
+        session, model, content_id, model.state != ContentState.DELETED, is_user_visible(user_id)
+    )
+    if content.user_id == user_id:
+        raise InvalidInputError("own_content", f"A member cannot report her own {model.__name__}")
+
+    column = get_report_column(content)
+    values = {column.key: content_id, "user_id": user_id, "reason": reason, "created_at": now}
+    if await session.scalar(insert(Report).values(values).on_conflict_do_nothing().returning(Report.id)) is None:
+        return
+    content.flagged_at = content.flagged_at or now
+    open_count = await session.execute(select(func.count()).where(column == content_id, ~Report.is_reviewed))
+    author = await get_user(session, content.user_id)
+    if open_count.scalar_one() >= AUTO_HIDE_REPORT_COUNT and author.role is not Role.ADMIN:
+        await _hide_content(session, content, now)
+
+
+async def moderate_content(
+    session: AsyncSession, model: type[Content], content_id: UUID, action: ModerationAction, now: datetime
+) -> None:
+    content = await lock_content(session, model, content_id, model.state != ContentState.DELETED)
+    match action:
+        case ModerationAction.HIDE:
+            await _hide_content(session, content, now)
+        case ModerationAction.REMOVE:
+            await erase_content(session, content)
+        case ModerationAction.RESTORE:
+            content.state, content.flagged_at = ContentState.VISIBLE, None
+            column = get_report_column(content)
+            await session.execute(update(Report).where(column == content_id).values(is_reviewed=True))
+
+
+async def _count_open_reasons(session: AsyncSession, ids: Sequence[UUID]) -> dict[UUID, list[ReasonCount]]:
+    content_id = func.coalesce(Report.post_id, Report.comment_id, type_=Uuid)
+    rows = await session.execute(
+        select(content_id, Report.reason, func.count())
+        .where(Report.post_id.in_(ids) | Report.comment_id.in_(ids), ~Report.is_reviewed)
+        .group_by(content_id, Report.reason)
+        .order_by(func.count().desc(), Report.reason)
+    )
+    reasons = defaultdict(list)
+    for reported_id, reason, count in rows:
+        reasons[reported_id].append(ReasonCount(reason=reason, count=count))
+    return reasons
+
+
+async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest) -> ModerationItemPage:
+    """Return the reported and the hidden posts and comments, the longest waiting first."""
+    queue = union_all(
+        *(
+            select(
+                literal(type_name).label("type"),
+                photo_media_id.label("photo_media_id"),
+                *(model.id, model.user_id, model.text, model.state, model.created_at, model.flagged_at),
+            ).where(model.flagged_at.is_not(None))
+            for type_name, model, photo_media_id in (("post", Post, Post.photo_media_id), ("comment", Comment, null()))
+        )
+    ).subquery()
+    columns = queue.c
+    statement = (
+        select(User, *columns["type", "id", "text", "photo_media_id", "state", "created_at"])
+        .join_from(queue, User, User.id == columns.user_id)
+        .where(User.deleted_at.is_(None))
+    )
+    rows, next_cursor = await fetch_row_page(session, statement, page, [columns.flagged_at, columns.id])
+    reasons = await _count_open_reasons(session, [content_id for _, _, content_id, *_ in rows])
+    items = [
+        ModerationItem(
+            type=type_name,
+            id=content_id,
+            author=build_member(author, urls),
+            is_author_suspended=author.suspended_at is not None,
+            text=text,
+            photo_url=urls.build_media_url(photo_media_id) if photo_media_id else None,
+            hidden=state is ContentState.HIDDEN,
+            reasons=reasons[content_id],
+            created_at=created_at,
+        )
+        for author, type_name, content_id, text, photo_media_id, state, created_at in rows
+    ]
+    return ModerationItemPage(items=items, next_cursor=next_cursor)
+
+
+async def suspend_member(session: AsyncSession, member_id: UUID, suspended_at: datetime | None) -> None:
+    member = await get_member(session, member_id)
+    if suspended_at and member.role is Role.ADMIN:
+        raise InvalidInputError("member_is_admin", "An admin cannot be suspended")
+    await set_suspension(session, member_id, suspended_at)
