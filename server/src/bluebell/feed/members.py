@@ -13,7 +13,7 @@ from bluebell.auth.service import build_avatar_url
 from bluebell.database import acquire_lock
 from bluebell.errors import InvalidInputError, NotFoundError
 from bluebell.feed.models import Block, ContentState, Follow, Post
-from bluebell.feed.schemas import CommunityMember, CommunityMemberPage, MemberProfile
+from bluebell.feed.schemas import CommunityMember, CommunityMemberPage, CommunityProfile
 from bluebell.feed.visibility import is_user_visible, select_blocked_ids
 from bluebell.pagination import PageRequest, fetch_page
 from bluebell.signing import UrlBuilder
@@ -50,7 +50,7 @@ async def list_blocked_members(
     return await list_members(session, urls, page, is_blocked)
 
 
-async def get_profile(session: AsyncSession, urls: UrlBuilder, viewer_id: UUID, member_id: UUID) -> MemberProfile:
+async def get_profile(session: AsyncSession, urls: UrlBuilder, viewer_id: UUID, member_id: UUID) -> CommunityProfile:
     user = await get_member(session, member_id, is_user_visible(viewer_id))
 
     def count_follows(column: QueryableAttribute[UUID]) -> ColumnElement[int]:
@@ -63,7 +63,7 @@ async def get_profile(session: AsyncSession, urls: UrlBuilder, viewer_id: UUID, 
         exists().where(Follow.user_id == viewer_id, Follow.followed_id == member_id).label("is_followed"),
     )
     counts = (await session.execute(statement)).mappings().one()
-    return MemberProfile.model_validate({**dict(build_member(user, urls)), **counts, "joined_at": user.created_at})
+    return CommunityProfile.model_validate({**dict(build_member(user, urls)), **counts, "joined_at": user.created_at})
 
 
 async def _lock_pair(session: AsyncSession, user_id: UUID, member_id: UUID) -> None:

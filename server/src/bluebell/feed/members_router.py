@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from bluebell.auth.dependencies import CurrentUser, UnsuspendedUser
 from bluebell.dependencies import SessionDependency
 from bluebell.feed import members
-from bluebell.feed.schemas import CommunityMemberPage, MemberProfile
+from bluebell.feed.schemas import CommunityMemberPage, CommunityProfile
 from bluebell.pagination import PageRequestDependency
 from bluebell.signing import UrlBuilderDependency
 
@@ -13,7 +13,7 @@ router = APIRouter(tags=["members"])
 
 
 @router.get("/members/{member_id}")
-async def get_member_profile(member_id: UUID, user: CurrentUser, session: SessionDependency, urls: UrlBuilderDependency) -> MemberProfile:
+async def get_member_profile(member_id: UUID, user: CurrentUser, session: SessionDependency, urls: UrlBuilderDependency) -> CommunityProfile:
     return await members.get_profile(session, urls, user.id, member_id)
 
 

@@ -28,7 +28,7 @@ class CommunityMemberPage(Page[CommunityMember]):
     pass
 
 
-class MemberProfile(CommunityMember):
+class CommunityProfile(CommunityMember):
     """What other members see of her. It holds nothing from her health profile."""
 
     joined_at: Instant
