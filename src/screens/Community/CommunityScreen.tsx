@@ -1,5 +1,115 @@
-import type { ReactNode } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import Plus from 'lucide-react-native/icons/plus';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { communityApi } from '@/api/community';
+import { api, type FeedPost, type FeedScope } from '@/api/generated';
+import { flattenPages } from '@/api/paging';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { ScreenTitle } from '@/components/ScreenTitle';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useJobs } from '@/hooks/useJobs';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useMember } from '@/session/hooks';
+import { postJob } from '@/sync/areas/community';
+
+import { LiveSessionSummary } from './components/LiveSessionSummary';
+import { NewPostsPill } from './components/NewPostsPill';
+import { OfflineNotice } from './components/OfflineNotice';
+import { PostCard } from './components/PostCard';
+import { QueuedPostCard } from './components/QueuedPostCard';
+import { useNewPostCount } from './hooks/useNewPostCount';
+import { useContentMenu } from './modals/ContentMenu';
+
+const SCOPES = ['everyone', 'following'] as const;
 
 export function CommunityScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { store, userId } = useMember();
+  const listRef = useRef<FlashListRef<FeedPost>>(null);
+  const [scope, setScope] = useState<FeedScope>('everyone');
+  const feed = communityApi.useFeedPagesInfiniteQuery({ scope });
+  const posts = flattenPages(feed.currentData);
+  const newPosts = useNewPostCount(scope, posts);
+  const queuedPosts = useJobs(postJob).filter((job) => !posts.some(({ id }) => id === job.id));
+  const { menu, openMenu } = useContentMenu();
+
+  const scrollToTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: true });
+
+  function openCompose(): void {
+    navigation.navigate('Compose');
+    // Her post will appear at the top.
+    scrollToTop();
+  }
+
+  async function showNewPosts(): Promise<void> {
+    scrollToTop();
+    const { isSuccess } = await feed.refetch({ refetchCachedPages: false });
+    if (isSuccess) newPosts.reset();
+  }
+
+  const header = (
+    <ScreenTitle
+      title={t('community.title')}
+      action={
+        <>
+          <IconButton icon={CircleUser} label={t('community.member.own')} onPress={() => navigation.navigate('MemberProfile', { memberId: userId })} />
+          <Button size="small" icon={Plus} label={t('community.compose.post')} aria-label={t('community.compose.title')} onPress={openCompose} />
+        </>
+      }
+    />
+  );
+  const empty =
+    scope === 'everyone' ? (
+      <EmptyState icon={MessagesSquare} title={t('community.feed.empty')} message={t('community.feed.emptyMessage')} actionLabel={t('community.feed.emptyAction')} onAction={openCompose} />
+    ) : (
+      <EmptyState
+        icon={UserPlus}
+        title={t('community.feed.emptyFollowing')}
+        message={t('community.feed.emptyFollowingMessage')}
+        actionLabel={t('community.feed.emptyFollowingAction')}
+        onAction={() => setScope('everyone')}
+      />
+    );
+
+  return (
+    <Screen header={header} scroll={false} padded={false}>
+      <PagedList
+        ref={listRef}
+        query={feed}
+        skeletonHeight={160}
+        // Holds her place when a post above it leaves or arrives, unless she is near the top.
+        maintainVisibleContentPosition={{ autoscrollToTopThreshold: 400 }}
+        onRefresh={() => store.dispatch(api.util.invalidateTags(['liveSessions']))}
+        header={
+          <>
+            <OfflineNotice />
+            <LiveSessionSummary />
+            <SegmentedControl
+              label={t('community.feed.scope')}
+              options={SCOPES.map((value) => ({ value, label: t(`community.feed.${value}`) }))}
+              value={scope}
+              onChange={setScope}
+            />
+            {queuedPosts.map((job) => (
+              <QueuedPostCard key={job.id} job={job} />
+            ))}
+          </>
+        }
+        empty={empty}
+        renderItem={(post) => <PostCard post={post} onOpen={() => navigation.navigate('Post', { postId: post.id })} onOpenMenu={openMenu} />}
+      />
+      <NewPostsPill count={newPosts.count} onPress={() => void showNewPosts()} />
+      {menu}
+    </Screen>
+  );
 }

@@ -17,6 +17,7 @@ from bluebell.feed.members import build_member, get_member
 from bluebell.feed.models import Comment, Content, ContentState, Post, Report
 from bluebell.feed.schemas import ModerationAction, ModerationItem, ModerationItemPage, ReasonCount
 from bluebell.feed.visibility import is_user_visible
+from bluebell.media.models import Media
 from bluebell.pagination import PageRequest, fetch_row_page
 from bluebell.signing import UrlBuilder
 
@@ -92,8 +93,9 @@ async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest)
     ).subquery()
     columns = queue.c
     statement = (
-        select(User, *columns["type", "id", "text", "photo_media_id", "state", "created_at"])
+        select(User, Media, *columns["id", "type", "text", "state", "created_at"])
         .join_from(queue, User, User.id == columns.user_id)
+        .outerjoin(Media, Media.id == columns.photo_media_id)
         .where(User.deleted_at.is_(None))
     )
     rows, next_cursor = await fetch_row_page(session, statement, page, [columns.flagged_at, columns.id])
@@ -105,12 +107,13 @@ async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest)
             author=build_member(author, urls),
             is_author_suspended=author.suspended_at is not None,
             text=text,
-            photo_url=urls.build_media_url(photo_media_id) if photo_media_id else None,
+            photo_url=urls.build_media_url(photo.id) if photo else None,
+            photo_aspect_ratio=photo.width / photo.height if photo else None,
             hidden=state is ContentState.HIDDEN,
             reasons=reasons[content_id],
             created_at=created_at,
         )
-        for author, type_name, content_id, text, photo_media_id, state, created_at in rows
+        for author, photo, content_id, type_name, text, state, created_at in rows
     ]
     return ModerationItemPage(items=items, next_cursor=next_cursor)
 

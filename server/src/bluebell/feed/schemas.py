@@ -40,10 +40,12 @@ class CommunityProfile(CommunityMember):
 
 class WorkoutAchievement(Schema):
     type: Literal["workout"] = "workout"
+    video_id: UUID
     title: str
     duration_sec: int
     kcal_burned: int
-    thumb_url: str | None
+    # Not in the snapshot: it depends on the address by which the API is reached.
+    thumb_url: str | None = None
 
 
 class WalkAchievement(Schema):
@@ -150,6 +152,7 @@ class ModerationItem(Schema):
     is_author_suspended: bool
     text: str
     photo_url: str | None
+    photo_aspect_ratio: float | None
     hidden: bool
     reasons: list[ReasonCount]
     created_at: Instant

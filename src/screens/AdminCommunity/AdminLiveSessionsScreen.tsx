@@ -1,0 +1,68 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Radio from 'lucide-react-native/icons/radio';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { communityApi } from '@/api/community';
+import { Button } from '@/components/Button';
+import { EmptyState } from '@/components/EmptyState';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { PagedList } from '@/components/PagedList';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import type { ScreenProps } from '@/navigation/types';
+import { useSocketEvents } from '@/screens/Community/hooks/useSocketEvents';
+import { useServices } from '@/services/ServicesContext';
+import { formatSessionStart } from '@/utils/community/times';
+
+import { SessionBadge } from './components/SessionBadge';
+
+const PERIODS = ['upcoming', 'past'] as const;
+
+export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSessions'>): ReactNode {
+  const { t } = useTranslation();
+  const { clock } = useServices();
+  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const sessions = communityApi.useLiveSessionPagesInfiniteQuery({ period });
+  useSocketEvents();
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('community.sessions.title')} />}
+      footer={<Button icon={Plus} label={t('community.sessions.schedule')} onPress={() => navigation.navigate('AdminLiveSessionEditor')} />}
+      scroll={false}
+      padded={false}
+    >
+      <PagedList
+        query={sessions}
+        header={
+          <SegmentedControl
+            label={t('community.sessions.title')}
+            options={PERIODS.map((value) => ({ value, label: t(`community.sessions.${value}`) }))}
+            value={period}
+            onChange={setPeriod}
+          />
+        }
+        empty={<EmptyState icon={Radio} title={t(`community.sessions.empty.${period}`)} message={t(`community.sessions.emptyMessage.${period}`)} />}
+        renderItem={({ id, startsAt, topic, questionCount, state }) => (
+          <ListCard>
+            <ListRow
+              title={formatSessionStart(new Date(startsAt), clock.now())}
+              subtitle={[topic, t('community.sessions.questionCount', { count: questionCount })].filter(Boolean).join(' · ')}
+              trailing={
+                <View>
+                  <SessionBadge state={state} />
+                </View>
+              }
+              chevron
+              onPress={() => navigation.navigate('AdminLiveSession', { sessionId: id })}
+            />
+          </ListCard>
+        )}
+      />
+    </Screen>
+  );
+}

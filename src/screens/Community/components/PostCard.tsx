@@ -1,0 +1,79 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Heart from 'lucide-react-native/icons/heart';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { FeedPost } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+import { Notice } from '@/components/Notice';
+import { OptionalTouchable } from '@/components/OptionalTouchable';
+import { Touchable } from '@/components/Touchable';
+import { colors } from '@/constants/colors';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
+import { formatNumber } from '@/utils/numbers';
+
+import { useToggleLike } from '../hooks/useToggleLike';
+import type { MenuTarget } from '../modals/ContentMenu';
+import { AchievementTile } from './AchievementTile';
+import { AuthorRow } from './AuthorRow';
+import { PostPhoto } from './PostPhoto';
+
+const FEED_LINE_COUNT = 8;
+
+interface PostCardProps {
+  post: FeedPost;
+  /** Without it the card is the post's own screen, and shows the whole text. */
+  onOpen?: () => void;
+  onOpenMenu: (target: MenuTarget) => void;
+}
+
+export function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode {
+  const { t } = useTranslation();
+  const toggleLike = useToggleLike();
+  const heartColor = post.isLiked ? colors.proteinText : colors.body;
+  return (
+    <Card style={styles.card} testID={`post-${post.id}`}>
+      <AuthorRow
+        author={post.author}
+        createdAt={post.createdAt}
+        onOpenMenu={() => onOpenMenu({ type: 'post', id: post.id, postId: post.id, author: post.author })}
+      />
+      {post.hidden && <Notice variant="warning" icon={EyeOff} message={t('community.post.hidden')} />}
+      <OptionalTouchable onPress={onOpen} style={styles.content}>
+        {post.text ? <AppText numberOfLines={onOpen && FEED_LINE_COUNT}>{post.text}</AppText> : null}
+        {post.photoUrl ? <PostPhoto uri={post.photoUrl} aspectRatio={post.photoAspectRatio} isUncropped={!onOpen} /> : null}
+        {post.attachment && <AchievementTile achievement={post.attachment} />}
+      </OptionalTouchable>
+      <View style={styles.actions}>
+        <Touchable
+          role="checkbox"
+          aria-checked={post.isLiked}
+          aria-label={t('community.post.like', { count: post.likeCount })}
+          onPress={() => toggleLike(post)}
+          style={styles.action}
+        >
+          <Heart size={21} color={heartColor} fill={post.isLiked ? heartColor : 'none'} />
+          <AppText variant="smallStrong" color="body">
+            {formatNumber(post.likeCount)}
+          </AppText>
+        </Touchable>
+        <OptionalTouchable aria-label={t('community.post.comments', { count: post.commentCount })} onPress={onOpen} style={styles.action}>
+          <MessageCircle size={21} color={colors.body} />
+          <AppText variant="smallStrong" color="body">
+            {formatNumber(post.commentCount)}
+          </AppText>
+        </OptionalTouchable>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  content: { gap: 10 },
+  actions: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.xs },
+  action: { minWidth: 60, minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },
+});

@@ -1,0 +1,109 @@
+import Ban from 'lucide-react-native/icons/ban';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Flag from 'lucide-react-native/icons/flag';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getPostTag, removeCachedPost } from '@/api/community';
+import { api, type CommunityMember, useDeleteCommentMutation, useDeletePostMutation } from '@/api/generated';
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useUser } from '@/hooks/useUser';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useMember } from '@/session/hooks';
+import { useAppDispatch } from '@/store/hooks';
+
+import { useModerateContent } from '../hooks/useModerateContent';
+import { useRequestToast } from '../hooks/useRequestToast';
+import { BlockDialog } from './BlockDialog';
+import { ReportSheet } from './ReportSheet';
+
+export interface MenuTarget {
+  type: 'post' | 'comment';
+  id: string;
+  postId: string;
+  author: CommunityMember;
+}
+
+type Step = 'menu' | 'report' | 'block' | 'delete' | 'closed';
+
+interface ContentMenuProps {
+  target: MenuTarget;
+  /** Runs after she deletes the post or blocks its author. */
+  onPostRemoved?: () => void;
+}
+
+function ContentMenu({ target, onPostRemoved }: ContentMenuProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const dispatch = useAppDispatch();
+  const runRequest = useRequestToast();
+  const moderateContent = useModerateContent();
+  const isOwn = target.author.id === useMember().userId;
+  const isAdmin = useUser()?.role === 'admin';
+  const [deletePost] = useDeletePostMutation();
+  const [deleteComment] = useDeleteCommentMutation();
+  const [step, setStep] = useState<Step>('menu');
+  const { type, id, postId, author } = target;
+  const closeMenu = (): void => setStep('closed');
+
+  async function confirmDelete(): Promise<void> {
+    closeMenu();
+    const request = type === 'post' ? deletePost({ postId }) : deleteComment({ commentId: id });
+    if (!(await runRequest(request, t(`community.delete.done.${type}`)))) return;
+    if (type === 'comment') {
+      dispatch(api.util.invalidateTags([getPostTag(postId)]));
+    } else {
+      dispatch(removeCachedPost(postId));
+      onPostRemoved?.();
+    }
+  }
+
+  const ownActions: SheetAction[] = [
+    { label: t(`community.menu.delete.${type}`), icon: Trash, destructive: true, onPress: () => setStep('delete') },
+  ];
+  const otherActions: SheetAction[] = [
+    isAdmin
+      ? { label: t(`community.menu.hide.${type}`), icon: EyeOff, onPress: () => void moderateContent(target, 'hide') }
+      : { label: t(`community.menu.report.${type}`), icon: Flag, onPress: () => setStep('report') },
+    { label: t('community.menu.block', { name: author.displayName }), icon: Ban, destructive: true, onPress: () => setStep('block') },
+  ];
+  const guidelinesAction: SheetAction = {
+    label: t('community.guidelines.title'),
+    icon: BookOpen,
+    onPress: () => navigation.navigate('Guidelines'),
+  };
+
+  return (
+    <>
+      <ActionSheet
+        visible={step === 'menu'}
+        title={t(`community.menu.title.${type}`)}
+        actions={[guidelinesAction, ...(isOwn ? ownActions : otherActions)]}
+        onClose={closeMenu}
+      />
+      <ReportSheet visible={step === 'report'} type={type} id={id} onClose={closeMenu} />
+      <BlockDialog visible={step === 'block'} member={author} onClose={closeMenu} onBlocked={type === 'post' ? onPostRemoved : undefined} />
+      <ConfirmDialog
+        visible={step === 'delete'}
+        title={t(`community.delete.title.${type}`)}
+        message={t(`community.delete.message.${type}`)}
+        confirmLabel={t('common.delete')}
+        destructive
+        onConfirm={() => void confirmDelete()}
+        onCancel={closeMenu}
+      />
+    </>
+  );
+}
+
+/** Returns the menu of a post or a comment, and its opener. Render it once, outside the recycled rows. */
+export function useContentMenu(onPostRemoved?: () => void): { menu: ReactNode; openMenu: (target: MenuTarget) => void } {
+  const [opening, setOpening] = useState<{ target: MenuTarget; count: number }>();
+  return {
+    menu: opening && <ContentMenu key={opening.count} target={opening.target} onPostRemoved={onPostRemoved} />,
+    openMenu: (target) => setOpening({ target, count: (opening?.count ?? 0) + 1 }),
+  };
+}
