@@ -29,7 +29,8 @@ export const communityApi = api.injectEndpoints({
     }),
     commentPages: build.infiniteQuery<PostCommentPage, string, Cursor>({
       infiniteQueryOptions: cursorPaging,
-      query: ({ queryArg, pageParam }) => createPageRequest(`/posts/${queryArg}/comments`)({ queryArg: {}, pageParam }),
+      query: ({ queryArg, pageParam }) =>
+        createPageRequest(`/posts/${queryArg}/comments`)({ queryArg: {}, pageParam }),
       providesTags: (_result, _error, postId) => [getPostTag(postId)],
     }),
     blockedMemberPages: build.infiniteQuery<CommunityMemberPage, void, Cursor>({
@@ -47,7 +48,11 @@ export const communityApi = api.injectEndpoints({
       query: createPageRequest('/admin/live-sessions'),
       providesTags: ['liveSessions'],
     }),
-    sessionQuestionPages: build.infiniteQuery<QuestionPage, { sessionId: string; state: QuestionState }, Cursor>({
+    sessionQuestionPages: build.infiniteQuery<
+      QuestionPage,
+      { sessionId: string; state: QuestionState },
+      Cursor
+    >({
       infiniteQueryOptions: cursorPaging,
       query: ({ queryArg: { sessionId, state }, pageParam }) =>
         createPageRequest(`/admin/live-sessions/${sessionId}/questions`)({ queryArg: { state }, pageParam }),

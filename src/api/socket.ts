@@ -1,5 +1,16 @@
 import { AppState } from 'react-native';
-import { combineLatest, defer, distinctUntilChanged, EMPTY, map, Observable, repeat, switchMap, tap, timer } from 'rxjs';
+import {
+  combineLatest,
+  defer,
+  distinctUntilChanged,
+  EMPTY,
+  map,
+  Observable,
+  repeat,
+  switchMap,
+  tap,
+  timer,
+} from 'rxjs';
 
 import type { Member } from '@/session/Member';
 import { calculateRetryDelayMs } from '@/utils/backoff';
@@ -10,7 +21,9 @@ const SESSION_INVALID_CLOSE_CODE = 4401;
 
 const isInForeground$ = new Observable<boolean>((subscriber) => {
   subscriber.next(AppState.currentState !== 'background');
-  const subscription = AppState.addEventListener('change', (state) => subscriber.next(state !== 'background'));
+  const subscription = AppState.addEventListener('change', (state) =>
+    subscriber.next(state !== 'background'),
+  );
   return () => subscription.remove();
 });
 
@@ -22,7 +35,9 @@ function openConnection({ services, store, token }: Member): Observable<SocketEv
     socket.onclose = ({ code }) => {
       // The HTTP client decides what a refused session means: it tells expiry from a deleted account.
       if (code === SESSION_INVALID_CLOSE_CODE) {
-        void store.dispatch(api.endpoints.getAccount.initiate(undefined, { forceRefetch: true, subscribe: false }));
+        void store.dispatch(
+          api.endpoints.getAccount.initiate(undefined, { forceRefetch: true, subscribe: false }),
+        );
       }
       subscriber.complete();
     };

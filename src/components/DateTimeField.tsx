@@ -13,7 +13,13 @@ interface DateTimeFieldProps extends Omit<DateTimeInputProps, 'mode'> {
 }
 
 /** A date and a time of day. `minimumDate` and `maximumDate` limit only the day: validate the instant. */
-export function DateTimeField({ label, error, minimumDate, maximumDate, ...inputProps }: DateTimeFieldProps): ReactNode {
+export function DateTimeField({
+  label,
+  error,
+  minimumDate,
+  maximumDate,
+  ...inputProps
+}: DateTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const { DateTimeInput } = useServices();
   return (
@@ -22,7 +28,13 @@ export function DateTimeField({ label, error, minimumDate, maximumDate, ...input
         {label}
       </AppText>
       <View style={styles.inputs}>
-        <DateTimeInput mode="date" label={t('community.time.dateOf', { label })} minimumDate={minimumDate} maximumDate={maximumDate} {...inputProps} />
+        <DateTimeInput
+          mode="date"
+          label={t('community.time.dateOf', { label })}
+          minimumDate={minimumDate}
+          maximumDate={maximumDate}
+          {...inputProps}
+        />
         <DateTimeInput mode="time" label={t('community.time.timeOf', { label })} {...inputProps} />
       </View>
       {error ? (

@@ -16,3 +16,8 @@ async def post_id(author):
 @pytest.fixture
 async def three_members(create_member):
     return [await create_member() for _ in range(3)]
+
+
+@pytest.fixture
+async def other_author(context, other_member):
+    return await accept_guidelines(context, other_member)

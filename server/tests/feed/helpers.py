@@ -7,7 +7,9 @@ from bluebell.profiles.models import Profile
 
 async def accept_guidelines(context, member):
     async with context.begin() as session:
-        await session.execute(update(Profile).where(Profile.user_id == member.id).values(accepted_guidelines=True))
+        await session.execute(
+            update(Profile).where(Profile.user_id == member.id).values(accepted_guidelines=True)
+        )
     return member
 
 

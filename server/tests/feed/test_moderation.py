@@ -2,7 +2,15 @@ import asyncio
 
 import pytest
 
-from tests.feed.helpers import accept_guidelines, create_comment, create_post, get_error, list_ids, list_items, send_post
+from tests.feed.helpers import (
+    accept_guidelines,
+    create_comment,
+    create_post,
+    get_error,
+    list_ids,
+    list_items,
+    send_post,
+)
 
 
 async def report_content(reporters, path):
@@ -38,7 +46,10 @@ async def test_three_reports_by_one_member_hide_nothing(member, post_id):
 
 
 async def test_author_cannot_report_her_own_post(author, post_id):
-    assert get_error(await author.post(f"/posts/{post_id}/reports", json={"reason": "spam"})) == (422, "own_content")
+    assert get_error(await author.post(f"/posts/{post_id}/reports", json={"reason": "spam"})) == (
+        422,
+        "own_content",
+    )
 
 
 async def test_author_sees_her_hidden_post_only_on_her_profile(author, admin, post_id):
@@ -76,7 +87,11 @@ async def test_reports_by_three_members_hide_a_comment(author, admin, member, po
     await report_content(three_members, f"/comments/{comment_id}")
 
     [item] = await list_items(admin, "/admin/moderation")
-    assert (item["type"], item["hidden"], item["reasons"]) == ("comment", True, [{"reason": "spam", "count": 3}])
+    assert (item["type"], item["hidden"], item["reasons"]) == (
+        "comment",
+        True,
+        [{"reason": "spam", "count": 3}],
+    )
     assert await list_ids(author, f"/posts/{post_id}/comments") == []
 
 
@@ -89,7 +104,9 @@ async def test_removed_post_is_gone_for_its_author_and_from_the_queue(author, ad
     assert await list_ids(admin, "/admin/moderation") == []
 
 
-async def test_suspension_hides_her_posts_and_stops_new_ones_until_it_is_lifted(author, admin, member, post_id):
+async def test_suspension_hides_her_posts_and_stops_new_ones_until_it_is_lifted(
+    author, admin, member, post_id
+):
     await admin.put(f"/admin/members/{author.id}/suspension", json={"isSuspended": True})
 
     assert get_error(await send_post(author)) == (403, "account_suspended")
@@ -108,4 +125,6 @@ async def test_admin_cannot_be_suspended(admin):
 
 
 async def test_member_cannot_moderate(member, post_id):
-    assert (await member.post(f"/admin/posts/{post_id}/moderation", json={"action": "hide"})).status_code == 403
+    assert (
+        await member.post(f"/admin/posts/{post_id}/moderation", json={"action": "hide"})
+    ).status_code == 403

@@ -82,7 +82,9 @@ async def test_concurrent_posts_cannot_pass_the_daily_limit(author):
 
 @pytest.mark.real_commits
 async def test_concurrent_and_repeated_likes_count_each_member_once(post_id, three_members, event_bus):
-    await asyncio.gather(*(liker.put(f"/posts/{post_id}/like", json={"isLiked": True}) for liker in three_members * 2))
+    await asyncio.gather(
+        *(liker.put(f"/posts/{post_id}/like", json={"isLiked": True}) for liker in three_members * 2)
+    )
 
     [post] = await list_items(three_members[0], "/posts")
     assert (post["likeCount"], post["isLiked"]) == (3, True)
@@ -147,7 +149,9 @@ async def test_posts_of_a_deleted_account_leave_before_the_purge(author, member,
 
 async def test_query_count_of_a_page_does_not_depend_on_its_size(author, context):
     for _ in range(5):
-        await create_comment(author, await create_post(author, photoMediaId=await upload_photo(author, "post")))
+        await create_comment(
+            author, await create_post(author, photoMediaId=await upload_photo(author, "post"))
+        )
     statements = []
 
     def record_statement(_connection, _cursor, statement, *_):

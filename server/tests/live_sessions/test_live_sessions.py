@@ -53,7 +53,11 @@ async def test_stream_link_is_returned_only_while_live(admin, member, session_id
 
     await change_state(admin, session_id, "end")
     assert await get_next_session(member) is None
-    assert [event["type"] for event in event_bus.events] == ["session.updated", "session.live", "session.ended"]
+    assert [event["type"] for event in event_bus.events] == [
+        "session.updated",
+        "session.live",
+        "session.ended",
+    ]
 
 
 async def test_next_session_is_the_earliest_that_is_not_cancelled(admin, member, session_id):
@@ -68,7 +72,11 @@ async def test_next_session_is_the_earliest_that_is_not_cancelled(admin, member,
 
 @pytest.mark.parametrize(
     "fields",
-    [{"streamUrl": "http://stream.example"}, {"streamUrl": "javascript:alert(1)"}, {"startsAt": "2027-01-10T19:00:00Z"}],
+    [
+        {"streamUrl": "http://stream.example"},
+        {"streamUrl": "javascript:alert(1)"},
+        {"startsAt": "2027-01-10T19:00:00Z"},
+    ],
 )
 async def test_insecure_link_or_past_start_is_refused(admin, fields):
     assert (await save_session(admin, uuid4(), **fields)).status_code == 422
@@ -89,7 +97,9 @@ async def test_only_one_session_is_live(admin, session_id):
     assert get_error(await change_state(admin, session_id, "start")) == (409, "another_session_live")
 
 
-async def test_session_ends_by_itself_three_hours_after_it_is_started(admin, member, session_id, clock, context, event_bus):
+async def test_session_ends_by_itself_three_hours_after_it_is_started(
+    admin, member, session_id, clock, context, event_bus
+):
     await change_state(admin, session_id, "start")
 
     clock.advance(timedelta(hours=3))
@@ -127,7 +137,9 @@ async def test_eleventh_question_for_a_session_is_refused(member, session_id):
 
 
 async def test_written_answer_reaches_her_and_leaves_the_queue(admin, member, session_id, question_id):
-    await admin.put(f"/admin/questions/{question_id}", json={"state": "answered", "answer": "March on the spot."})
+    await admin.put(
+        f"/admin/questions/{question_id}", json={"state": "answered", "answer": "March on the spot."}
+    )
 
     [question] = await list_items(member, "/me/questions")
     assert (question["state"], question["answer"]) == ("answered", "March on the spot.")

@@ -23,12 +23,16 @@ async def deliver_to_users(context, event, *users):
     return [None if each.messages.empty() else json.loads(each.messages.get_nowait()) for each in connections]
 
 
-async def test_new_post_is_marked_for_followers_and_withheld_from_blocked_members(context, member, other_member, admin):
+async def test_new_post_is_marked_for_followers_and_withheld_from_blocked_members(
+    context, member, other_member, admin
+):
     await other_member.put(f"/me/follows/{member.id}")
     await member.put(f"/me/blocks/{admin.id}")
     event = PostNewEvent(post_id=uuid4(), author_id=member.id)
 
-    messages = await deliver_to_users(context, event, create_user(other_member.id), create_user(), create_user(admin.id))
+    messages = await deliver_to_users(
+        context, event, create_user(other_member.id), create_user(), create_user(admin.id)
+    )
 
     assert [message and message["isAuthorFollowed"] for message in messages] == [True, False, None]
 

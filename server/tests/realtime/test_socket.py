@@ -54,7 +54,10 @@ def other_process(context, listener):
 @asynccontextmanager
 async def open_socket(listener, **options):
     url = f"ws://127.0.0.1:{listener.getsockname()[1]}/ws"
-    async with asyncio.timeout(TIMEOUT_SEC), connect(url, proxy=None, open_timeout=None, **options) as websocket:
+    async with (
+        asyncio.timeout(TIMEOUT_SEC),
+        connect(url, proxy=None, open_timeout=None, **options) as websocket,
+    ):
         yield websocket
 
 
@@ -75,7 +78,9 @@ async def test_missing_or_invalid_token_is_closed_with_4401(server, listener, su
 
 
 async def test_bearer_header_is_accepted(server, listener, member):
-    async with open_socket(listener, additional_headers={"Authorization": f"Bearer {member.token}"}) as websocket:
+    async with open_socket(
+        listener, additional_headers={"Authorization": f"Bearer {member.token}"}
+    ) as websocket:
         assert await receive_event(websocket) == {"type": "ready"}
 
 

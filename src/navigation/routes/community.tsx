@@ -24,7 +24,8 @@ export type CommunityParamList = {
   AdminLiveSessions: undefined;
   AdminLiveSession: { sessionId: string };
   /** With `sessionId` it edits that session. `values` fills the form. */
-  AdminLiveSessionEditor: { sessionId?: string; values?: Required<LiveSessionInput>; isLive?: boolean } | undefined;
+  AdminLiveSessionEditor:
+    { sessionId?: string; values?: Required<LiveSessionInput>; isLive?: boolean } | undefined;
   AdminModeration: undefined;
 };
 
@@ -45,7 +46,11 @@ export const communityAdminRoutes: ReactNode = (
   <Stack.Group>
     <Stack.Screen name="AdminLiveSessions" component={AdminLiveSessionsScreen} />
     <Stack.Screen name="AdminLiveSession" component={AdminLiveSessionScreen} />
-    <Stack.Screen name="AdminLiveSessionEditor" component={AdminLiveSessionEditorScreen} options={editorOptions} />
+    <Stack.Screen
+      name="AdminLiveSessionEditor"
+      component={AdminLiveSessionEditorScreen}
+      options={editorOptions}
+    />
     <Stack.Screen name="AdminModeration" component={AdminModerationScreen} />
   </Stack.Group>
 );

@@ -18,17 +18,27 @@ import type { ScreenProps } from '@/navigation/types';
 import { describeCommunityError } from '@/screens/Community/describeCommunityError';
 import { useServices } from '@/services/ServicesContext';
 import { MAX_LENGTHS } from '@/utils/community/limits';
-import { createSessionForm, normaliseStreamUrl, type SessionForm, validateSessionForm } from '@/utils/community/sessionForm';
+import {
+  createSessionForm,
+  normaliseStreamUrl,
+  type SessionForm,
+  validateSessionForm,
+} from '@/utils/community/sessionForm';
 import { createId } from '@/utils/ids';
 
-export function AdminLiveSessionEditorScreen({ navigation, route }: ScreenProps<'AdminLiveSessionEditor'>): ReactNode {
+export function AdminLiveSessionEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'AdminLiveSessionEditor'>): ReactNode {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { sessionId, values, isLive = false } = route.params ?? {};
   // Fixed for the life of the screen, so that saving again after a failure creates no duplicate.
   const [ids] = useState(() => ({ session: sessionId ?? createId(), repeat: createId() }));
   const [initialForm] = useState<SessionForm>(() =>
-    values ? { ...values, startsAt: new Date(values.startsAt), isRepeated: false } : createSessionForm(clock.now()),
+    values
+      ? { ...values, startsAt: new Date(values.startsAt), isRepeated: false }
+      : createSessionForm(clock.now()),
   );
   const [form, setForm] = useState(initialForm);
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -41,7 +51,11 @@ export function AdminLiveSessionEditorScreen({ navigation, route }: ScreenProps<
   const changeForm = (changes: Partial<SessionForm>): void => setForm({ ...form, ...changes });
 
   async function saveAt(id: string, startsAt: Date): Promise<boolean> {
-    const liveSessionInput = { topic: form.topic, startsAt: startsAt.toISOString(), streamUrl: normaliseStreamUrl(form.streamUrl) };
+    const liveSessionInput = {
+      topic: form.topic,
+      startsAt: startsAt.toISOString(),
+      streamUrl: normaliseStreamUrl(form.streamUrl),
+    };
     return !(await saveSession({ sessionId: id, liveSessionInput })).error;
   }
 
@@ -57,11 +71,20 @@ export function AdminLiveSessionEditorScreen({ navigation, route }: ScreenProps<
 
   return (
     <Screen
-      header={<ScreenHeader title={t(sessionId ? 'community.editor.editTitle' : 'community.editor.newTitle')} leading="close" />}
+      header={
+        <ScreenHeader
+          title={t(sessionId ? 'community.editor.editTitle' : 'community.editor.newTitle')}
+          leading="close"
+        />
+      }
       footer={
         <>
           {error ? <Notice variant="error" message={describeCommunityError(error)} /> : null}
-          <Button label={t(sessionId ? 'common.save' : 'community.editor.schedule')} loading={isLoading} onPress={() => void submitForm()} />
+          <Button
+            label={t(sessionId ? 'common.save' : 'community.editor.schedule')}
+            loading={isLoading}
+            onPress={() => void submitForm()}
+          />
         </>
       }
     >

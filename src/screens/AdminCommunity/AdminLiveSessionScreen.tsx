@@ -3,7 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community';
-import { type QuestionDetails, type QuestionState, useGetLiveSessionQuery, useReviewQuestionMutation } from '@/api/generated';
+import {
+  type QuestionDetails,
+  type QuestionState,
+  useGetLiveSessionQuery,
+  useReviewQuestionMutation,
+} from '@/api/generated';
 import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
@@ -61,7 +66,10 @@ export function AdminLiveSessionScreen({ route }: ScreenProps<'AdminLiveSession'
             <SectionHeader title={t('community.queue.title')} />
             <SegmentedControl
               label={t('community.queue.title')}
-              options={QUESTION_STATES.map((value) => ({ value, label: t(`community.queue.states.${value}`) }))}
+              options={QUESTION_STATES.map((value) => ({
+                value,
+                label: t(`community.queue.states.${value}`),
+              }))}
               value={state}
               onChange={setState}
             />
@@ -69,7 +77,10 @@ export function AdminLiveSessionScreen({ route }: ScreenProps<'AdminLiveSession'
         }
         empty={<EmptyState icon={MessageCircleQuestionMark} title={t(`community.queue.empty.${state}`)} />}
         renderItem={(question) => (
-          <QuestionCard question={question} caption={`${question.authorName} · ${formatAge(new Date(question.createdAt), clock.now())}`}>
+          <QuestionCard
+            question={question}
+            caption={`${question.authorName} · ${formatAge(new Date(question.createdAt), clock.now())}`}
+          >
             <ActionRow actions={listActions(question)} />
           </QuestionCard>
         )}

@@ -32,7 +32,13 @@ export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSe
   return (
     <Screen
       header={<ScreenHeader title={t('community.sessions.title')} />}
-      footer={<Button icon={Plus} label={t('community.sessions.schedule')} onPress={() => navigation.navigate('AdminLiveSessionEditor')} />}
+      footer={
+        <Button
+          icon={Plus}
+          label={t('community.sessions.schedule')}
+          onPress={() => navigation.navigate('AdminLiveSessionEditor')}
+        />
+      }
       scroll={false}
       padded={false}
     >
@@ -46,12 +52,20 @@ export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSe
             onChange={setPeriod}
           />
         }
-        empty={<EmptyState icon={Radio} title={t(`community.sessions.empty.${period}`)} message={t(`community.sessions.emptyMessage.${period}`)} />}
+        empty={
+          <EmptyState
+            icon={Radio}
+            title={t(`community.sessions.empty.${period}`)}
+            message={t(`community.sessions.emptyMessage.${period}`)}
+          />
+        }
         renderItem={({ id, startsAt, topic, questionCount, state }) => (
           <ListCard>
             <ListRow
               title={formatSessionStart(new Date(startsAt), clock.now())}
-              subtitle={[topic, t('community.sessions.questionCount', { count: questionCount })].filter(Boolean).join(' · ')}
+              subtitle={[topic, t('community.sessions.questionCount', { count: questionCount })]
+                .filter(Boolean)
+                .join(' · ')}
               trailing={
                 <View>
                   <SessionBadge state={state} />

@@ -21,12 +21,23 @@ export function BlockedMembersScreen(): ReactNode {
     <Screen header={<ScreenHeader title={t('community.block.listTitle')} />} scroll={false} padded={false}>
       <PagedList
         query={members}
-        empty={<EmptyState icon={ShieldCheck} title={t('community.block.empty')} message={t('community.block.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon={ShieldCheck}
+            title={t('community.block.empty')}
+            message={t('community.block.emptyMessage')}
+          />
+        }
         renderItem={(member) => (
           <MemberRow
             member={member}
             actionLabel={t('community.block.unblock')}
-            onAction={() => void runRequest(unblockMember({ memberId: member.id }), t('community.block.unblocked', { name: member.displayName }))}
+            onAction={() =>
+              void runRequest(
+                unblockMember({ memberId: member.id }),
+                t('community.block.unblocked', { name: member.displayName }),
+              )
+            }
           />
         )}
       />

@@ -62,15 +62,31 @@ export function CommunityScreen(): ReactNode {
       title={t('community.title')}
       action={
         <>
-          <IconButton icon={CircleUser} label={t('community.member.own')} onPress={() => navigation.navigate('MemberProfile', { memberId: userId })} />
-          <Button size="small" icon={Plus} label={t('community.compose.post')} aria-label={t('community.compose.title')} onPress={openCompose} />
+          <IconButton
+            icon={CircleUser}
+            label={t('community.member.own')}
+            onPress={() => navigation.navigate('MemberProfile', { memberId: userId })}
+          />
+          <Button
+            size="small"
+            icon={Plus}
+            label={t('community.compose.post')}
+            aria-label={t('community.compose.title')}
+            onPress={openCompose}
+          />
         </>
       }
     />
   );
   const empty =
     scope === 'everyone' ? (
-      <EmptyState icon={MessagesSquare} title={t('community.feed.empty')} message={t('community.feed.emptyMessage')} actionLabel={t('community.feed.emptyAction')} onAction={openCompose} />
+      <EmptyState
+        icon={MessagesSquare}
+        title={t('community.feed.empty')}
+        message={t('community.feed.emptyMessage')}
+        actionLabel={t('community.feed.emptyAction')}
+        onAction={openCompose}
+      />
     ) : (
       <EmptyState
         icon={UserPlus}
@@ -106,7 +122,13 @@ export function CommunityScreen(): ReactNode {
           </>
         }
         empty={empty}
-        renderItem={(post) => <PostCard post={post} onOpen={() => navigation.navigate('Post', { postId: post.id })} onOpenMenu={openMenu} />}
+        renderItem={(post) => (
+          <PostCard
+            post={post}
+            onOpen={() => navigation.navigate('Post', { postId: post.id })}
+            onOpenMenu={openMenu}
+          />
+        )}
       />
       <NewPostsPill count={newPosts.count} onPress={() => void showNewPosts()} />
       {menu}

@@ -37,7 +37,8 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
   const [sheet, setSheet] = useState<'achievement' | 'guidelines' | null>(null);
   const [isPosting, setIsPosting] = useState(false);
 
-  const attach = ({ refId, preview }: DraftAttachment): void => void changeDraft({ attachment: { refId, preview } });
+  const attach = ({ refId, preview }: DraftAttachment): void =>
+    void changeDraft({ attachment: { refId, preview } });
   const requested = achievements.find(({ refId }) => refId === route.params?.attachment?.refId);
   const attachRequested = useEffectEvent(() => requested && attach(requested));
   useEffect(() => void attachRequested(), [requested?.refId]);
@@ -50,7 +51,8 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
   async function publishPost(): Promise<void> {
     setSheet(null);
     setIsPosting(true);
-    const hasAccepted = acceptedGuidelines || (await save(queueProfileChange(member, { acceptedGuidelines: true })));
+    const hasAccepted =
+      acceptedGuidelines || (await save(queueProfileChange(member, { acceptedGuidelines: true })));
     if (hasAccepted && (await queuePost())) navigation.popTo('Main', { screen: 'Community' });
     else setIsPosting(false);
   }
@@ -72,8 +74,22 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
       header={<ScreenHeader title={t('community.compose.title')} leading="close" action={postButton} />}
       footer={
         <View style={styles.tools}>
-          <Button size="small" variant="tonal" icon={ImagePlus} label={t('community.compose.photo')} onPress={() => void choosePhoto()} style={styles.tool} />
-          <Button size="small" variant="tonal" icon={Trophy} label={t('community.compose.achievement')} onPress={() => openSheet('achievement')} style={styles.tool} />
+          <Button
+            size="small"
+            variant="tonal"
+            icon={ImagePlus}
+            label={t('community.compose.photo')}
+            onPress={() => void choosePhoto()}
+            style={styles.tool}
+          />
+          <Button
+            size="small"
+            variant="tonal"
+            icon={Trophy}
+            label={t('community.compose.achievement')}
+            onPress={() => openSheet('achievement')}
+            style={styles.tool}
+          />
         </View>
       }
     >
@@ -93,13 +109,27 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
       {draft.attachment && (
         <AchievementTile
           achievement={draft.attachment.preview}
-          action={<IconButton icon={X} size={32} label={t('community.compose.removeAchievement')} onPress={() => void changeDraft({ attachment: null })} />}
+          action={
+            <IconButton
+              icon={X}
+              size={32}
+              label={t('community.compose.removeAchievement')}
+              onPress={() => void changeDraft({ attachment: null })}
+            />
+          }
         />
       )}
       {draft.photo && (
         <View>
           <DraftPhoto photo={draft.photo} />
-          <IconButton icon={X} size={32} variant="floating" label={t('community.compose.removePhoto')} onPress={() => void removePhoto()} style={styles.removePhoto} />
+          <IconButton
+            icon={X}
+            size={32}
+            variant="floating"
+            label={t('community.compose.removePhoto')}
+            onPress={() => void removePhoto()}
+            style={styles.removePhoto}
+          />
         </View>
       )}
       <AchievementSheet

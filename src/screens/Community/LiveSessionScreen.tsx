@@ -25,7 +25,13 @@ import { ReminderSetting } from './components/ReminderSetting';
 import { useRequestToast } from './hooks/useRequestToast';
 import { useSocketEvents } from './hooks/useSocketEvents';
 
-const STATUS_TONES = { queued: 'primary', answered: 'success', dismissed: 'neutral', notReached: 'neutral', cancelled: 'neutral' } as const;
+const STATUS_TONES = {
+  queued: 'primary',
+  answered: 'success',
+  dismissed: 'neutral',
+  notReached: 'neutral',
+  cancelled: 'neutral',
+} as const;
 
 function getQuestionStatus({ state, sessionState }: QuestionDetails): keyof typeof STATUS_TONES {
   if (state === 'queued' && sessionState === 'ended') return 'notReached';
@@ -61,7 +67,13 @@ export function LiveSessionScreen(): ReactNode {
             <SectionHeader title={t('community.questions.title')} />
           </>
         }
-        empty={<EmptyState icon={MessageCircleQuestionMark} title={t('community.questions.empty')} message={t('community.questions.emptyMessage')} />}
+        empty={
+          <EmptyState
+            icon={MessageCircleQuestionMark}
+            title={t('community.questions.empty')}
+            message={t('community.questions.emptyMessage')}
+          />
+        }
         renderItem={(question) => {
           const status = getQuestionStatus(question);
           return (

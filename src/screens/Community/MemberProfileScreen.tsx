@@ -39,7 +39,12 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberPr
   }
 
   const blockButton = profile && !isOwn && (
-    <IconButton icon={Ban} color="secondary" label={t('community.menu.block', { name: profile.displayName })} onPress={() => setIsBlocking(true)} />
+    <IconButton
+      icon={Ban}
+      color="secondary"
+      label={t('community.menu.block', { name: profile.displayName })}
+      onPress={() => setIsBlocking(true)}
+    />
   );
   return (
     <Screen header={<ScreenHeader title={title} action={blockButton} />} scroll={false} padded={false}>
@@ -56,9 +61,22 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberPr
             onAction={() => navigation.navigate('Compose')}
           />
         }
-        renderItem={(post) => <PostCard post={post} onOpen={() => navigation.push('Post', { postId: post.id })} onOpenMenu={openMenu} />}
+        renderItem={(post) => (
+          <PostCard
+            post={post}
+            onOpen={() => navigation.push('Post', { postId: post.id })}
+            onOpenMenu={openMenu}
+          />
+        )}
       />
-      {profile && <BlockDialog visible={isBlocking} member={profile} onClose={() => setIsBlocking(false)} onBlocked={navigation.goBack} />}
+      {profile && (
+        <BlockDialog
+          visible={isBlocking}
+          member={profile}
+          onClose={() => setIsBlocking(false)}
+          onBlocked={navigation.goBack}
+        />
+      )}
       {menu}
     </Screen>
   );

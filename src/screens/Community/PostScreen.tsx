@@ -40,7 +40,12 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
       padded={isGone}
     >
       {isGone ? (
-        <EmptyState icon={EyeOff} tone="neutral" title={t('community.post.gone')} message={t('community.post.goneMessage')} />
+        <EmptyState
+          icon={EyeOff}
+          tone="neutral"
+          title={t('community.post.gone')}
+          message={t('community.post.goneMessage')}
+        />
       ) : (
         <PagedList
           query={comments}
@@ -53,9 +58,18 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
               </>
             )
           }
-          empty={<EmptyState icon={MessageCircle} title={t('community.comments.empty')} message={t('community.comments.emptyMessage')} />}
+          empty={
+            <EmptyState
+              icon={MessageCircle}
+              title={t('community.comments.empty')}
+              message={t('community.comments.emptyMessage')}
+            />
+          }
           renderItem={(comment) => (
-            <CommentCard comment={comment} onOpenMenu={() => openMenu({ type: 'comment', id: comment.id, postId, author: comment.author })} />
+            <CommentCard
+              comment={comment}
+              onOpenMenu={() => openMenu({ type: 'comment', id: comment.id, postId, author: comment.author })}
+            />
           )}
         />
       )}

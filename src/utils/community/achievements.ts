@@ -11,11 +11,16 @@ const toMinutes = (durationSec: number): number => Math.max(1, Math.round(durati
 function describeWeightChange(changeKg: number, units: UnitSystem): string {
   if (Math.abs(changeKg) < MIN_WEIGHT_CHANGE_KG) return i18next.t('community.achievement.weightSteady');
   const weight = formatWeight(Math.abs(changeKg), units);
-  return i18next.t(changeKg < 0 ? 'community.achievement.weightDown' : 'community.achievement.weightUp', { weight });
+  return i18next.t(changeKg < 0 ? 'community.achievement.weightDown' : 'community.achievement.weightUp', {
+    weight,
+  });
 }
 
 /** Describes an achievement in the reader's units. */
-export function describeAchievement(achievement: Achievement, units: UnitSystem): { title: string; details: string } {
+export function describeAchievement(
+  achievement: Achievement,
+  units: UnitSystem,
+): { title: string; details: string } {
   switch (achievement.type) {
     case 'workout':
       return {
@@ -30,14 +35,19 @@ export function describeAchievement(achievement: Achievement, units: UnitSystem)
       return {
         title: formatDistance(achievement.distanceM, units),
         details: achievement.elevationGainM
-          ? i18next.t('community.achievement.walkDetailsWithClimb', { minutes, climb: formatLength(achievement.elevationGainM, units) })
+          ? i18next.t('community.achievement.walkDetailsWithClimb', {
+              minutes,
+              climb: formatLength(achievement.elevationGainM, units),
+            })
           : i18next.t('community.achievement.walkDetails', { minutes }),
       };
     }
     case 'weight':
       return {
         title: describeWeightChange(achievement.changeKg, units),
-        details: i18next.t('community.achievement.weightDetails', { count: Math.max(1, achievement.dayCount) }),
+        details: i18next.t('community.achievement.weightDetails', {
+          count: Math.max(1, achievement.dayCount),
+        }),
       };
   }
 }

@@ -14,7 +14,10 @@ export interface PostDraft {
   attachment: DraftAttachment | null;
 }
 
-export const draftValue = { name: 'postDraft', defaultValue: { text: '', photo: null, attachment: null } as PostDraft };
+export const draftValue = {
+  name: 'postDraft',
+  defaultValue: { text: '', photo: null, attachment: null } as PostDraft,
+};
 
 export function isDraftEmpty({ text, photo, attachment }: PostDraft): boolean {
   return !text.trim() && !photo && !attachment;

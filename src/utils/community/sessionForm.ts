@@ -16,7 +16,12 @@ export interface SessionForm {
 export type SessionFormErrors = Record<'topic' | 'startsAt' | 'streamUrl', boolean>;
 
 export function createSessionForm(now: Date): SessionForm {
-  const startsAt = set(addDays(now, 1), { hours: DEFAULT_START_HOUR, minutes: 0, seconds: 0, milliseconds: 0 });
+  const startsAt = set(addDays(now, 1), {
+    hours: DEFAULT_START_HOUR,
+    minutes: 0,
+    seconds: 0,
+    milliseconds: 0,
+  });
   return { topic: '', startsAt, streamUrl: '', isRepeated: false };
 }
 

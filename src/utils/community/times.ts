@@ -13,14 +13,18 @@ export function formatAge(instant: Date, now: Date): string {
   const minutes = differenceInMinutes(now, instant);
   if (minutes < 1) return i18next.t('community.time.justNow');
   if (minutes < 60) return i18next.t('community.time.minutesAgo', { count: minutes });
-  if (minutes < MINUTES_PER_DAY) return i18next.t('community.time.hoursAgo', { count: Math.floor(minutes / 60) });
+  if (minutes < MINUTES_PER_DAY)
+    return i18next.t('community.time.hoursAgo', { count: Math.floor(minutes / 60) });
   return formatDayLabel(toLocalDate(instant), toLocalDate(now));
 }
 
 /** Returns "Wednesday at 19:00" in the phone's time zone, with the date when it is a week or more away. */
 export function formatSessionStart(startsAt: Date, now: Date): string {
   const dayCount = differenceInCalendarDays(startsAt, now);
-  const day = dayCount > 1 && dayCount < 7 ? format(startsAt, 'EEEE') : formatDayLabel(toLocalDate(startsAt), toLocalDate(now));
+  const day =
+    dayCount > 1 && dayCount < 7
+      ? format(startsAt, 'EEEE')
+      : formatDayLabel(toLocalDate(startsAt), toLocalDate(now));
   return i18next.t('community.time.dayAtTime', { day, time: formatTime(startsAt) });
 }
 
@@ -29,6 +33,7 @@ export function formatCountdown(startsAt: Date, now: Date): string {
   if (minutes <= 0) return i18next.t('community.time.startingSoon');
   if (minutes < 60) return i18next.t('community.time.inMinutes', { count: minutes });
   const dayCount = differenceInCalendarDays(startsAt, now);
-  if (minutes < MINUTES_PER_DAY || dayCount === 0) return i18next.t('community.time.inHours', { count: Math.round(minutes / 60) });
+  if (minutes < MINUTES_PER_DAY || dayCount === 0)
+    return i18next.t('community.time.inHours', { count: Math.round(minutes / 60) });
   return i18next.t('community.time.inDays', { count: dayCount });
 }

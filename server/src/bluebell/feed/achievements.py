@@ -34,7 +34,11 @@ async def _find_workout(session: AsyncSession, user_id: UUID, record_id: UUID) -
             WorkoutSession.kcal_burned,
         )
         .join_from(WorkoutSession, Video, Video.id == WorkoutSession.video_id)
-        .where(WorkoutSession.user_id == user_id, WorkoutSession.id == record_id, WorkoutSession.completed.is_(True))
+        .where(
+            WorkoutSession.user_id == user_id,
+            WorkoutSession.id == record_id,
+            WorkoutSession.completed.is_(True),
+        )
     )
     row = (await session.execute(statement)).first()
     return WorkoutAchievement.model_validate(row) if row else None
@@ -56,17 +60,22 @@ async def _find_weight(session: AsyncSession, user_id: UUID, record_id: UUID) ->
         return None
     first_entry = min(entries, key=lambda entry: entry.at)
     return WeightAchievement(
-        change_kg=round(entry.weight_kg - first_entry.weight_kg, 2), day_count=(entry.date - first_entry.date).days
+        change_kg=round(entry.weight_kg - first_entry.weight_kg, 2),
+        day_count=(entry.date - first_entry.date).days,
     )
 
 
 _FINDERS = {"workout": _find_workout, "walk": _find_walk, "weight": _find_weight}
 
 
-async def create_snapshot(session: AsyncSession, user_id: UUID, reference: AttachmentReference) -> dict[str, Any]:
+async def create_snapshot(
+    session: AsyncSession, user_id: UUID, reference: AttachmentReference
+) -> dict[str, Any]:
     achievement = await _FINDERS[reference.type](session, user_id, reference.ref_id)
     if achievement is None:
-        raise NotFoundError("attachment_not_found", f"The caller has no {reference.type} with id {reference.ref_id}")
+        raise NotFoundError(
+            "attachment_not_found", f"The caller has no {reference.type} with id {reference.ref_id}"
+        )
     return achievement.model_dump(mode="json")
 
 

@@ -16,7 +16,9 @@ router = APIRouter(prefix="/admin", tags=["moderation"], dependencies=[Depends(g
 
 
 @router.get("/moderation")
-async def list_moderation_queue(session: SessionDependency, urls: UrlBuilderDependency, page: PageRequestDependency) -> ModerationItemPage:
+async def list_moderation_queue(
+    session: SessionDependency, urls: UrlBuilderDependency, page: PageRequestDependency
+) -> ModerationItemPage:
     return await moderation.list_queue(session, urls, page)
 
 
@@ -26,16 +28,22 @@ async def moderate_post(post_id: UUID, body: ModerationInput, session: SessionDe
 
 
 @router.post("/comments/{comment_id}/moderation", status_code=204)
-async def moderate_comment(comment_id: UUID, body: ModerationInput, session: SessionDependency, now: Now) -> None:
+async def moderate_comment(
+    comment_id: UUID, body: ModerationInput, session: SessionDependency, now: Now
+) -> None:
     await moderation.moderate_content(session, Comment, comment_id, body.action, now)
 
 
 @router.get("/suspended-members")
-async def list_suspended_members(session: SessionDependency, urls: UrlBuilderDependency, page: PageRequestDependency) -> CommunityMemberPage:
+async def list_suspended_members(
+    session: SessionDependency, urls: UrlBuilderDependency, page: PageRequestDependency
+) -> CommunityMemberPage:
     return await list_members(session, urls, page, User.suspended_at.is_not(None))
 
 
 @router.put("/members/{member_id}/suspension", status_code=204)
-async def set_member_suspension(member_id: UUID, body: SuspensionInput, session: SessionDependency, now: Now) -> None:
+async def set_member_suspension(
+    member_id: UUID, body: SuspensionInput, session: SessionDependency, now: Now
+) -> None:
     """A suspended member can read the community but not write to it, and others do not see her content."""
     await moderation.suspend_member(session, member_id, now if body.is_suspended else None)

@@ -25,7 +25,9 @@ async def list_comments(
         .join_from(Comment, User)
         .where(Comment.post_id == post_id, is_content_visible(Comment, viewer_id))
     )
-    rows, next_cursor = await fetch_row_page(session, statement, page, [Comment.sequence_number], descending=True)
+    rows, next_cursor = await fetch_row_page(
+        session, statement, page, [Comment.sequence_number], descending=True
+    )
     items = [
         PostComment(
             id=comment.id,
@@ -45,4 +47,6 @@ async def create_comment(
     # An account without a profile has no name to show.
     await get_profile(session, user_id)
     await lock_content(session, Post, post_id, is_content_visible(Post, user_id))
-    await insert_content(session, Comment, id=body.id, post_id=post_id, user_id=user_id, text=body.text, created_at=now)
+    await insert_content(
+        session, Comment, id=body.id, post_id=post_id, user_id=user_id, text=body.text, created_at=now
+    )

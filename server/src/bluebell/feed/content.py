@@ -19,7 +19,9 @@ ContentType = TypeVar("ContentType", bound=Content)
 
 
 def create_not_found_error(model: type[Content], content_id: UUID) -> NotFoundError:
-    return NotFoundError(f"{model.__name__.lower()}_not_found", f"{model.__name__} {content_id} does not exist")
+    return NotFoundError(
+        f"{model.__name__.lower()}_not_found", f"{model.__name__} {content_id} does not exist"
+    )
 
 
 def get_report_column(content: Content) -> QueryableAttribute[UUID | None]:
@@ -73,5 +75,7 @@ async def erase_content(session: AsyncSession, content: Content) -> None:
     await publish_change(session, content)
 
 
-async def delete_own_content(session: AsyncSession, model: type[Content], content_id: UUID, user_id: UUID) -> None:
+async def delete_own_content(
+    session: AsyncSession, model: type[Content], content_id: UUID, user_id: UUID
+) -> None:
     await erase_content(session, await lock_content(session, model, content_id, model.user_id == user_id))

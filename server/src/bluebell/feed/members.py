@@ -29,7 +29,9 @@ def build_member(user: User, urls: UrlBuilder) -> CommunityMember:
 
 
 async def get_member(session: AsyncSession, member_id: UUID, *conditions: ColumnElement[bool]) -> User:
-    user = await session.scalar(select(User).where(User.id == member_id, User.deleted_at.is_(None), *conditions))
+    user = await session.scalar(
+        select(User).where(User.id == member_id, User.deleted_at.is_(None), *conditions)
+    )
     if user is None:
         raise NotFoundError("member_not_found", f"Member {member_id} does not exist")
     return user
@@ -50,20 +52,26 @@ async def list_blocked_members(
     return await list_members(session, urls, page, is_blocked)
 
 
-async def get_profile(session: AsyncSession, urls: UrlBuilder, viewer_id: UUID, member_id: UUID) -> CommunityProfile:
+async def get_profile(
+    session: AsyncSession, urls: UrlBuilder, viewer_id: UUID, member_id: UUID
+) -> CommunityProfile:
     user = await get_member(session, member_id, is_user_visible(viewer_id))
 
     def count_follows(column: QueryableAttribute[UUID]) -> ColumnElement[int]:
         return select(func.count()).where(column == member_id).scalar_subquery()
 
     statement = select(
-        select(func.count()).where(Post.user_id == member_id, Post.state == ContentState.VISIBLE).label("post_count"),
+        select(func.count())
+        .where(Post.user_id == member_id, Post.state == ContentState.VISIBLE)
+        .label("post_count"),
         count_follows(Follow.followed_id).label("follower_count"),
         count_follows(Follow.user_id).label("following_count"),
         exists().where(Follow.user_id == viewer_id, Follow.followed_id == member_id).label("is_followed"),
     )
     counts = (await session.execute(statement)).mappings().one()
-    return CommunityProfile.model_validate({**dict(build_member(user, urls)), **counts, "joined_at": user.created_at})
+    return CommunityProfile.model_validate(
+        {**dict(build_member(user, urls)), **counts, "joined_at": user.created_at}
+    )
 
 
 async def _lock_pair(session: AsyncSession, user_id: UUID, member_id: UUID) -> None:
@@ -76,7 +84,9 @@ async def _lock_pair(session: AsyncSession, user_id: UUID, member_id: UUID) -> N
 async def follow_member(session: AsyncSession, user_id: UUID, member_id: UUID) -> None:
     await _lock_pair(session, user_id, member_id)
     await get_member(session, member_id, is_user_visible(user_id))
-    await session.execute(insert(Follow).values(user_id=user_id, followed_id=member_id).on_conflict_do_nothing())
+    await session.execute(
+        insert(Follow).values(user_id=user_id, followed_id=member_id).on_conflict_do_nothing()
+    )
 
 
 async def unfollow_member(session: AsyncSession, user_id: UUID, member_id: UUID) -> None:
@@ -86,7 +96,9 @@ async def unfollow_member(session: AsyncSession, user_id: UUID, member_id: UUID)
 async def block_member(session: AsyncSession, user_id: UUID, member_id: UUID) -> None:
     await _lock_pair(session, user_id, member_id)
     await get_member(session, member_id)
-    await session.execute(insert(Block).values(user_id=user_id, blocked_id=member_id).on_conflict_do_nothing())
+    await session.execute(
+        insert(Block).values(user_id=user_id, blocked_id=member_id).on_conflict_do_nothing()
+    )
     pairs = [(user_id, member_id), (member_id, user_id)]
     await session.execute(delete(Follow).where(tuple_(Follow.user_id, Follow.followed_id).in_(pairs)))
 

@@ -13,7 +13,9 @@ router = APIRouter(tags=["members"])
 
 
 @router.get("/members/{member_id}")
-async def get_member_profile(member_id: UUID, user: CurrentUser, session: SessionDependency, urls: UrlBuilderDependency) -> CommunityProfile:
+async def get_member_profile(
+    member_id: UUID, user: CurrentUser, session: SessionDependency, urls: UrlBuilderDependency
+) -> CommunityProfile:
     return await members.get_profile(session, urls, user.id, member_id)
 
 

@@ -38,7 +38,9 @@ class Content(Base):
 class Post(Content):
     __tablename__ = "posts"
 
-    photo_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"), index=True)
+    photo_media_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("media.id", ondelete="SET NULL"), index=True
+    )
     # A snapshot in the shape of `schemas.Achievement`.
     attachment: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
 

@@ -41,7 +41,10 @@ async def report_content(
 
     column = get_report_column(content)
     values = {column.key: content_id, "user_id": user_id, "reason": reason, "created_at": now}
-    if await session.scalar(insert(Report).values(values).on_conflict_do_nothing().returning(Report.id)) is None:
+    if (
+        await session.scalar(insert(Report).values(values).on_conflict_do_nothing().returning(Report.id))
+        is None
+    ):
         return
     content.flagged_at = content.flagged_at or now
     open_count = await session.execute(select(func.count()).where(column == content_id, ~Report.is_reviewed))
@@ -88,7 +91,10 @@ async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest)
                 photo_media_id.label("photo_media_id"),
                 *(model.id, model.user_id, model.text, model.state, model.created_at, model.flagged_at),
             ).where(model.flagged_at.is_not(None))
-            for type_name, model, photo_media_id in (("post", Post, Post.photo_media_id), ("comment", Comment, null()))
+            for type_name, model, photo_media_id in (
+                ("post", Post, Post.photo_media_id),
+                ("comment", Comment, null()),
+            )
         )
     ).subquery()
     columns = queue.c

@@ -2,7 +2,7 @@ from datetime import datetime, time
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, delete, exists, func, or_, select
+from sqlalchemy import ColumnElement, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -28,7 +28,11 @@ MAX_POSTS_PER_DAY = 10
 
 
 async def list_posts(
-    session: AsyncSession, urls: UrlBuilder, viewer_id: UUID, page: PageRequest, *conditions: ColumnElement[bool]
+    session: AsyncSession,
+    urls: UrlBuilder,
+    viewer_id: UUID,
+    page: PageRequest,
+    *conditions: ColumnElement[bool],
 ) -> FeedPostPage:
     """Return the posts that `viewer_id` may see, newest first, in one query."""
     like_count = select(func.count()).where(Like.post_id == Post.id)
@@ -51,7 +55,9 @@ async def list_posts(
         .outerjoin(Media, Media.id == Post.photo_media_id)
         .where(is_content_visible(Post, viewer_id), *conditions)
     )
-    rows, next_cursor = await fetch_row_page(session, statement, page, [Post.sequence_number], descending=True)
+    rows, next_cursor = await fetch_row_page(
+        session, statement, page, [Post.sequence_number], descending=True
+    )
     items = [
         FeedPost(
             id=post.id,
@@ -71,7 +77,9 @@ async def list_posts(
     return FeedPostPage(items=items, next_cursor=next_cursor)
 
 
-def get_feed_conditions(viewer_id: UUID, scope: FeedScope, author_id: UUID | None) -> list[ColumnElement[bool]]:
+def get_feed_conditions(
+    viewer_id: UUID, scope: FeedScope, author_id: UUID | None
+) -> list[ColumnElement[bool]]:
     """A hidden post is left out of every feed, and stays in its author's view of her own profile."""
     conditions = [Post.user_id == author_id if author_id else Post.state == ContentState.VISIBLE]
     if scope is FeedScope.FOLLOWING:

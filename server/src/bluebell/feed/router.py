@@ -50,7 +50,9 @@ async def create_post(
 
 
 @router.get("/posts/{post_id}")
-async def get_post(post_id: UUID, user: CurrentUser, session: SessionDependency, urls: UrlBuilderDependency) -> FeedPost:
+async def get_post(
+    post_id: UUID, user: CurrentUser, session: SessionDependency, urls: UrlBuilderDependency
+) -> FeedPost:
     return await posts.get_post(session, urls, user.id, post_id)
 
 
@@ -60,26 +62,36 @@ async def delete_post(post_id: UUID, user: CurrentUser, session: SessionDependen
 
 
 @router.put("/posts/{post_id}/like")
-async def set_like(post_id: UUID, body: LikeInput, user: UnsuspendedUser, session: SessionDependency) -> LikeState:
+async def set_like(
+    post_id: UUID, body: LikeInput, user: UnsuspendedUser, session: SessionDependency
+) -> LikeState:
     return await posts.set_like(session, user.id, post_id, is_liked=body.is_liked)
 
 
 @router.post("/posts/{post_id}/reports", status_code=204)
-async def report_post(post_id: UUID, body: ReportInput, user: UnsuspendedUser, session: SessionDependency, now: Now) -> None:
+async def report_post(
+    post_id: UUID, body: ReportInput, user: UnsuspendedUser, session: SessionDependency, now: Now
+) -> None:
     """Report a post. Open reports by three members hide it."""
     await report_content(session, Post, post_id, user.id, body.reason, now)
 
 
 @router.get("/posts/{post_id}/comments")
 async def list_comments(
-    post_id: UUID, user: CurrentUser, session: SessionDependency, urls: UrlBuilderDependency, page: PageRequestDependency
+    post_id: UUID,
+    user: CurrentUser,
+    session: SessionDependency,
+    urls: UrlBuilderDependency,
+    page: PageRequestDependency,
 ) -> PostCommentPage:
     """List a post's comments, newest first."""
     return await comments.list_comments(session, urls, user.id, post_id, page)
 
 
 @router.post("/posts/{post_id}/comments", status_code=204)
-async def create_comment(post_id: UUID, body: CommentInput, user: UnsuspendedUser, session: SessionDependency, now: Now) -> None:
+async def create_comment(
+    post_id: UUID, body: CommentInput, user: UnsuspendedUser, session: SessionDependency, now: Now
+) -> None:
     await comments.create_comment(session, user.id, post_id, body, now)
 
 
@@ -89,5 +101,7 @@ async def delete_comment(comment_id: UUID, user: CurrentUser, session: SessionDe
 
 
 @router.post("/comments/{comment_id}/reports", status_code=204)
-async def report_comment(comment_id: UUID, body: ReportInput, user: UnsuspendedUser, session: SessionDependency, now: Now) -> None:
+async def report_comment(
+    comment_id: UUID, body: ReportInput, user: UnsuspendedUser, session: SessionDependency, now: Now
+) -> None:
     await report_content(session, Comment, comment_id, user.id, body.reason, now)

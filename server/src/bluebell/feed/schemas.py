@@ -50,9 +50,9 @@ class WorkoutAchievement(Schema):
 
 class WalkAchievement(Schema):
     type: Literal["walk"] = "walk"
-    distance_m: float
+    distance_m: int
     duration_sec: int
-    elevation_gain_m: float | None
+    elevation_gain_m: int
 
 
 class WeightAchievement(Schema):

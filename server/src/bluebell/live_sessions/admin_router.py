@@ -7,7 +7,13 @@ from bluebell.auth.dependencies import get_admin
 from bluebell.dependencies import Now, SessionDependency
 from bluebell.live_sessions import questions, service
 from bluebell.live_sessions.models import Question, QuestionState
-from bluebell.live_sessions.schemas import LiveSessionDetails, LiveSessionInput, LiveSessionPage, QuestionPage, QuestionReview
+from bluebell.live_sessions.schemas import (
+    LiveSessionDetails,
+    LiveSessionInput,
+    LiveSessionPage,
+    QuestionPage,
+    QuestionReview,
+)
 from bluebell.pagination import PageRequestDependency
 
 router = APIRouter(prefix="/admin", tags=["liveSessions"], dependencies=[Depends(get_admin)])
@@ -15,7 +21,10 @@ router = APIRouter(prefix="/admin", tags=["liveSessions"], dependencies=[Depends
 
 @router.get("/live-sessions")
 async def list_live_sessions(
-    session: SessionDependency, page: PageRequestDependency, now: Now, period: Literal["upcoming", "past"] = "upcoming"
+    session: SessionDependency,
+    page: PageRequestDependency,
+    now: Now,
+    period: Literal["upcoming", "past"] = "upcoming",
 ) -> LiveSessionPage:
     return await service.list_sessions(session, page, now, is_past=period == "past")
 
@@ -26,7 +35,9 @@ async def get_live_session(session_id: UUID, session: SessionDependency, now: No
 
 
 @router.put("/live-sessions/{session_id}", status_code=204)
-async def save_live_session(session_id: UUID, body: LiveSessionInput, session: SessionDependency, now: Now) -> None:
+async def save_live_session(
+    session_id: UUID, body: LiveSessionInput, session: SessionDependency, now: Now
+) -> None:
     """Schedule a session under the client's id, or edit it."""
     await service.save_session(session, session_id, body, now)
 
@@ -48,7 +59,11 @@ async def cancel_live_session(session_id: UUID, session: SessionDependency, now:
 
 @router.get("/live-sessions/{session_id}/questions")
 async def list_session_questions(
-    session_id: UUID, session: SessionDependency, page: PageRequestDependency, now: Now, state: QuestionState = QuestionState.QUEUED
+    session_id: UUID,
+    session: SessionDependency,
+    page: PageRequestDependency,
+    now: Now,
+    state: QuestionState = QuestionState.QUEUED,
 ) -> QuestionPage:
     """List a session's questions in the order in which they were asked."""
     conditions = (Question.session_id == session_id, Question.state == state)

@@ -40,7 +40,12 @@ class LiveSession(Base):
         return LiveSessionState.ENDED if self.state in OPEN_STATES and self.expires_at <= now else self.state
 
 
-Index("ix_live_sessions_one_live", LiveSession.state, unique=True, postgresql_where=LiveSession.state == LiveSessionState.LIVE)
+Index(
+    "ix_live_sessions_one_live",
+    LiveSession.state,
+    unique=True,
+    postgresql_where=LiveSession.state == LiveSessionState.LIVE,
+)
 
 
 class Question(Base):

@@ -20,15 +20,23 @@ def _publish_change(session: AsyncSession, question: Question) -> None:
     publish_after_commit(session, QuestionEvent(session_id=question.session_id, author_id=question.user_id))
 
 
-async def _get_question(session: AsyncSession, question_id: UUID, *conditions: ColumnElement[bool]) -> Question:
-    question = await session.scalar(select(Question).where(Question.id == question_id, *conditions).with_for_update())
+async def _get_question(
+    session: AsyncSession, question_id: UUID, *conditions: ColumnElement[bool]
+) -> Question:
+    question = await session.scalar(
+        select(Question).where(Question.id == question_id, *conditions).with_for_update()
+    )
     if question is None:
         raise NotFoundError("question_not_found", f"Question {question_id} does not exist")
     return question
 
 
 async def list_questions(
-    session: AsyncSession, page: PageRequest, now: datetime, *conditions: ColumnElement[bool], descending: bool
+    session: AsyncSession,
+    page: PageRequest,
+    now: datetime,
+    *conditions: ColumnElement[bool],
+    descending: bool,
 ) -> QuestionPage:
     statement = (
         select(Question, LiveSession, User.display_name)
@@ -36,7 +44,9 @@ async def list_questions(
         .join_from(Question, User)
         .where(User.deleted_at.is_(None), *conditions)
     )
-    rows, next_cursor = await fetch_row_page(session, statement, page, [Question.sequence_number], descending=descending)
+    rows, next_cursor = await fetch_row_page(
+        session, statement, page, [Question.sequence_number], descending=descending
+    )
     items = [
         QuestionDetails(
             id=question.id,
@@ -53,7 +63,9 @@ async def list_questions(
     return QuestionPage(items=items, next_cursor=next_cursor)
 
 
-async def ask_question(session: AsyncSession, user_id: UUID, session_id: UUID, body: QuestionInput, now: datetime) -> None:
+async def ask_question(
+    session: AsyncSession, user_id: UUID, session_id: UUID, body: QuestionInput, now: datetime
+) -> None:
     # The row lock orders concurrent questions, so a retry sees the first request and the count is exact.
     live_session = await lock_session(session, session_id, now, *LiveSessionState)
     if existing_question := await session.get(Question, body.id):

@@ -19,12 +19,16 @@ async def get_next_live_session(_user: CurrentUser, session: SessionDependency, 
 
 
 @router.post("/live-sessions/{session_id}/questions", status_code=204)
-async def ask_question(session_id: UUID, body: QuestionInput, user: UnsuspendedUser, session: SessionDependency, now: Now) -> None:
+async def ask_question(
+    session_id: UUID, body: QuestionInput, user: UnsuspendedUser, session: SessionDependency, now: Now
+) -> None:
     await questions.ask_question(session, user.id, session_id, body, now)
 
 
 @router.get("/me/questions")
-async def list_my_questions(user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: Now) -> QuestionPage:
+async def list_my_questions(
+    user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: Now
+) -> QuestionPage:
     """List the caller's questions, newest first."""
     return await questions.list_questions(session, page, now, Question.user_id == user.id, descending=True)
 

@@ -66,7 +66,9 @@ async def get_details(session: AsyncSession, session_id: UUID, now: datetime) ->
     return _build_details(*row, now)
 
 
-async def list_sessions(session: AsyncSession, page: PageRequest, now: datetime, *, is_past: bool) -> LiveSessionPage:
+async def list_sessions(
+    session: AsyncSession, page: PageRequest, now: datetime, *, is_past: bool
+) -> LiveSessionPage:
     """Return the open sessions, earliest first, or the past ones, latest first."""
     statement = _select_with_question_count().where(~_is_open(now) if is_past else _is_open(now))
     rows, next_cursor = await fetch_row_page(
@@ -83,11 +85,15 @@ async def lock_session(
         raise _create_not_found_error(session_id)
     state = live_session.get_state(now)
     if state not in expected_states:
-        raise ConflictError(f"live_session_{state}", f"state must be {' or '.join(expected_states)}, got {state}")
+        raise ConflictError(
+            f"live_session_{state}", f"state must be {' or '.join(expected_states)}, got {state}"
+        )
     return live_session
 
 
-async def save_session(session: AsyncSession, session_id: UUID, body: LiveSessionInput, now: datetime) -> None:
+async def save_session(
+    session: AsyncSession, session_id: UUID, body: LiveSessionInput, now: datetime
+) -> None:
     """Schedule or edit a session. A live one keeps its start, but its link can still be corrected."""
     await acquire_lock(session, "live_sessions")
     if await session.scalar(select(exists().where(LiveSession.id == session_id))):
@@ -135,6 +141,8 @@ async def end_session(session: AsyncSession, session_id: UUID, now: datetime) ->
 
 
 async def cancel_session(session: AsyncSession, session_id: UUID, now: datetime) -> None:
-    live_session = await lock_session(session, session_id, now, LiveSessionState.SCHEDULED, LiveSessionState.CANCELLED)
+    live_session = await lock_session(
+        session, session_id, now, LiveSessionState.SCHEDULED, LiveSessionState.CANCELLED
+    )
     live_session.state = LiveSessionState.CANCELLED
     publish_after_commit(session, SessionEvent(type="session.updated", session_id=session_id))

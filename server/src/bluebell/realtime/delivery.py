@@ -23,7 +23,9 @@ async def deliver_event(context: Context, event: AnyEvent, connections: Collecti
         recipients = {each for each in recipients if each.user.is_admin or each.user.id == event.author_id}
 
     if isinstance(event, PostEvent):
-        member_ids = [event.author_id, event.commenter_id] if isinstance(event, CommentEvent) else [event.author_id]
+        member_ids = (
+            [event.author_id, event.commenter_id] if isinstance(event, CommentEvent) else [event.author_id]
+        )
         async with context.begin() as session:
             blocked_ids = await list_blocked_ids(session, member_ids)
             recipients = {each for each in recipients if each.user.id not in blocked_ids}

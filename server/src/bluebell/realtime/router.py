@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import suppress
+from typing import Any
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect
 
@@ -45,8 +46,9 @@ async def serve_connection(websocket: WebSocket, connection: Connection) -> None
     """Send the connection's messages until the client leaves or the hub closes it."""
     sender = asyncio.create_task(_send_messages(websocket, connection))
     receiver = asyncio.create_task(_wait_for_disconnect(websocket))
+    endings: list[asyncio.Future[Any]] = [sender, receiver, connection.close_code]
     try:
-        await asyncio.wait([sender, receiver, connection.close_code], return_when=asyncio.FIRST_COMPLETED)
+        await asyncio.wait(endings, return_when=asyncio.FIRST_COMPLETED)
         has_client_left = sender.done() or receiver.done()
     finally:
         sender.cancel()

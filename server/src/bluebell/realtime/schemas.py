@@ -13,7 +13,9 @@ class ReadyEvent(Schema):
     type: Literal["ready"] = "ready"
 
 
-AnyEvent = ReadyEvent | PostNewEvent | PostHiddenEvent | LikeEvent | CommentEvent | SessionEvent | QuestionEvent
+AnyEvent = (
+    ReadyEvent | PostNewEvent | PostHiddenEvent | LikeEvent | CommentEvent | SessionEvent | QuestionEvent
+)
 
 
 class SocketEvent(RootModel[Annotated[AnyEvent, Field(discriminator="type")]]):

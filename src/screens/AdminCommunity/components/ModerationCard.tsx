@@ -32,7 +32,11 @@ export function ModerationCard({ item, onRemove, onOpenMenu }: ModerationCardPro
     return knownReason ? t(`community.report.reasons.${knownReason}`) : reason;
   }
 
-  const hideAction: RowAction = { label: t('community.moderation.hide'), tone: 'neutral', onPress: () => void moderateContent(item, 'hide') };
+  const hideAction: RowAction = {
+    label: t('community.moderation.hide'),
+    tone: 'neutral',
+    onPress: () => void moderateContent(item, 'hide'),
+  };
   return (
     <Card style={styles.card} testID={`moderation-${item.id}`}>
       <AuthorRow author={item.author} createdAt={item.createdAt} onOpenMenu={onOpenMenu} />
@@ -42,7 +46,9 @@ export function ModerationCard({ item, onRemove, onOpenMenu }: ModerationCardPro
         {item.isAuthorSuspended && <Badge label={t('community.moderation.suspended')} tone="destructive" />}
       </View>
       {item.text ? <AppText>{item.text}</AppText> : null}
-      {item.photoUrl ? <PostPhoto uri={item.photoUrl} aspectRatio={item.photoAspectRatio} isUncropped /> : null}
+      {item.photoUrl ? (
+        <PostPhoto uri={item.photoUrl} aspectRatio={item.photoAspectRatio} isUncropped />
+      ) : null}
       {item.reasons.length > 0 && (
         <View style={styles.reasons}>
           {item.reasons.map(({ reason, count }) => (
@@ -58,7 +64,10 @@ export function ModerationCard({ item, onRemove, onOpenMenu }: ModerationCardPro
       )}
       <ActionRow
         actions={[
-          { label: t(item.hidden ? 'community.moderation.restore' : 'community.moderation.keep'), onPress: () => void moderateContent(item, 'restore') },
+          {
+            label: t(item.hidden ? 'community.moderation.restore' : 'community.moderation.keep'),
+            onPress: () => void moderateContent(item, 'restore'),
+          },
           ...(item.hidden ? [] : [hideAction]),
           { label: t('common.remove'), tone: 'destructive', onPress: onRemove },
         ]}

@@ -31,8 +31,17 @@ export function ReportQueue({ header }: { header: ReactNode }): ReactNode {
 
   function getSuspensionAction({ author, isAuthorSuspended }: ModerationItem): SheetAction {
     return isAuthorSuspended
-      ? { label: t('community.moderation.lift'), icon: UserCheck, onPress: () => void setSuspension(author, false) }
-      : { label: t('community.moderation.suspend'), icon: UserX, destructive: true, onPress: () => setStep('suspend') };
+      ? {
+          label: t('community.moderation.lift'),
+          icon: UserCheck,
+          onPress: () => void setSuspension(author, false),
+        }
+      : {
+          label: t('community.moderation.suspend'),
+          icon: UserX,
+          destructive: true,
+          onPress: () => setStep('suspend'),
+        };
   }
 
   return (
@@ -41,12 +50,30 @@ export function ReportQueue({ header }: { header: ReactNode }): ReactNode {
         query={queue}
         header={header}
         skeletonHeight={200}
-        empty={<EmptyState icon={ShieldCheck} tone="success" title={t('community.moderation.empty')} message={t('community.moderation.emptyMessage')} />}
-        renderItem={(row) => <ModerationCard item={row} onRemove={() => openStep(row, 'remove')} onOpenMenu={() => openStep(row, 'menu')} />}
+        empty={
+          <EmptyState
+            icon={ShieldCheck}
+            tone="success"
+            title={t('community.moderation.empty')}
+            message={t('community.moderation.emptyMessage')}
+          />
+        }
+        renderItem={(row) => (
+          <ModerationCard
+            item={row}
+            onRemove={() => openStep(row, 'remove')}
+            onOpenMenu={() => openStep(row, 'menu')}
+          />
+        )}
       />
       {item && (
         <>
-          <ActionSheet visible={step === 'menu'} title={item.author.displayName} actions={[getSuspensionAction(item)]} onClose={closeStep} />
+          <ActionSheet
+            visible={step === 'menu'}
+            title={item.author.displayName}
+            actions={[getSuspensionAction(item)]}
+            onClose={closeStep}
+          />
           <ConfirmDialog
             visible={step === 'remove'}
             title={t(`community.moderation.removeTitle.${item.type}`)}

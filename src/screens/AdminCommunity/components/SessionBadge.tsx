@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { LiveSessionState } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 
-const STATE_TONES = { scheduled: 'primary', live: 'destructive', ended: 'neutral', cancelled: 'neutral' } as const;
+const STATE_TONES = {
+  scheduled: 'primary',
+  live: 'destructive',
+  ended: 'neutral',
+  cancelled: 'neutral',
+} as const;
 
 export function SessionBadge({ state }: { state: LiveSessionState }): ReactNode {
   const { t } = useTranslation();

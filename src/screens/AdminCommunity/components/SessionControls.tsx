@@ -8,7 +8,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type LiveSessionDetails, useCancelLiveSessionMutation, useEndLiveSessionMutation, useStartLiveSessionMutation } from '@/api/generated';
+import {
+  type LiveSessionDetails,
+  useCancelLiveSessionMutation,
+  useEndLiveSessionMutation,
+  useStartLiveSessionMutation,
+} from '@/api/generated';
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -42,12 +47,16 @@ export function SessionControls({ session }: { session: LiveSessionDetails }): R
   const editAction: SheetAction = {
     label: t('community.editor.editTitle'),
     icon: Pencil,
-    onPress: () => navigation.navigate('AdminLiveSessionEditor', { sessionId, values, isLive: state === 'live' }),
+    onPress: () =>
+      navigation.navigate('AdminLiveSessionEditor', { sessionId, values, isLive: state === 'live' }),
   };
   const repeatAction: SheetAction = {
     label: t('community.sessions.repeat'),
     icon: Repeat,
-    onPress: () => navigation.navigate('AdminLiveSessionEditor', { values: { ...values, startsAt: addWeeks(startsAt, 1).toISOString() } }),
+    onPress: () =>
+      navigation.navigate('AdminLiveSessionEditor', {
+        values: { ...values, startsAt: addWeeks(startsAt, 1).toISOString() },
+      }),
   };
   const cancelAction: SheetAction = {
     label: t('community.sessions.cancel.action'),
@@ -75,18 +84,39 @@ export function SessionControls({ session }: { session: LiveSessionDetails }): R
             {session.streamUrl}
           </AppText>
         </View>
-        <IconButton icon={Ellipsis} variant="muted" label={t('community.sessions.options')} onPress={() => setIsMenuOpen(true)} />
+        <IconButton
+          icon={Ellipsis}
+          variant="muted"
+          label={t('community.sessions.options')}
+          onPress={() => setIsMenuOpen(true)}
+        />
       </View>
-      {state === 'scheduled' && <Button icon={Radio} label={t('community.sessions.start.action')} onPress={() => setTransition('start')} />}
+      {state === 'scheduled' && (
+        <Button
+          icon={Radio}
+          label={t('community.sessions.start.action')}
+          onPress={() => setTransition('start')}
+        />
+      )}
       {state === 'live' && (
         <>
-          <Button variant="tonal" tone="destructive" label={t('community.sessions.end.action')} onPress={() => setTransition('end')} />
+          <Button
+            variant="tonal"
+            tone="destructive"
+            label={t('community.sessions.end.action')}
+            onPress={() => setTransition('end')}
+          />
           <AppText variant="caption" align="center">
             {t('community.sessions.endsAt', { time: formatTime(new Date(session.expiresAt)) })}
           </AppText>
         </>
       )}
-      <ActionSheet visible={isMenuOpen} title={t('community.sessions.options')} actions={actionsByState[state]} onClose={() => setIsMenuOpen(false)} />
+      <ActionSheet
+        visible={isMenuOpen}
+        title={t('community.sessions.options')}
+        actions={actionsByState[state]}
+        onClose={() => setIsMenuOpen(false)}
+      />
       {(['start', 'end', 'cancel'] as const).map((name) => (
         <ConfirmDialog
           key={name}

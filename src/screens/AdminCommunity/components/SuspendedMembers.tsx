@@ -18,7 +18,13 @@ export function SuspendedMembers({ header }: { header: ReactNode }): ReactNode {
       query={members}
       header={header}
       empty={<EmptyState icon={UserCheck} tone="success" title={t('community.moderation.noSuspensions')} />}
-      renderItem={(member) => <MemberRow member={member} actionLabel={t('community.moderation.lift')} onAction={() => void setSuspension(member, false)} />}
+      renderItem={(member) => (
+        <MemberRow
+          member={member}
+          actionLabel={t('community.moderation.lift')}
+          onAction={() => void setSuspension(member, false)}
+        />
+      )}
     />
   );
 }

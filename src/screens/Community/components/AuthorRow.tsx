@@ -30,7 +30,10 @@ export function AuthorRow({ author, createdAt, avatarSize, onOpenMenu }: AuthorR
   const now = useNow(AGE_REFRESH_INTERVAL_MS);
   return (
     <View style={styles.row}>
-      <Touchable style={styles.author} onPress={() => navigation.navigate('MemberProfile', { memberId: author.id })}>
+      <Touchable
+        style={styles.author}
+        onPress={() => navigation.navigate('MemberProfile', { memberId: author.id })}
+      >
         <Avatar name={author.displayName} imageUrl={author.avatarUrl} size={avatarSize} />
         <View style={styles.text}>
           <View style={styles.nameRow}>

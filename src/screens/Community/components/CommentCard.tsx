@@ -20,7 +20,12 @@ export function CommentCard({ comment, onOpenMenu }: CommentCardProps): ReactNod
   const { t } = useTranslation();
   return (
     <Card style={styles.card} testID={`comment-${comment.id}`}>
-      <AuthorRow author={comment.author} createdAt={comment.createdAt} avatarSize={32} onOpenMenu={onOpenMenu} />
+      <AuthorRow
+        author={comment.author}
+        createdAt={comment.createdAt}
+        avatarSize={32}
+        onOpenMenu={onOpenMenu}
+      />
       <AppText>{comment.text}</AppText>
       {comment.hidden && <Notice variant="warning" icon={EyeOff} message={t('community.post.hidden')} />}
     </Card>

@@ -41,14 +41,17 @@ export function LiveSessionCard({ session, children }: LiveSessionCardProps): Re
   const startsAt = new Date(session.startsAt);
   const time = streamUrl ? t('community.live.onAir') : formatSessionStart(startsAt, now);
   const joinStream = (): void => {
-    if (streamUrl) Linking.openURL(streamUrl).catch(() => showToast({ message: t('community.live.joinFailed') }));
+    if (streamUrl)
+      Linking.openURL(streamUrl).catch(() => showToast({ message: t('community.live.joinFailed') }));
   };
 
   return (
     <FeaturedCard
       title={t('community.live.title')}
       badge={streamUrl ? t('community.live.liveNow') : formatCountdown(startsAt, now)}
-      description={questionCount > 0 ? t('community.live.timeAndQuestions', { time, count: questionCount }) : time}
+      description={
+        questionCount > 0 ? t('community.live.timeAndQuestions', { time, count: questionCount }) : time
+      }
     >
       {topic ? (
         <AppText variant="bodyStrong" color="onPrimary">
@@ -56,7 +59,13 @@ export function LiveSessionCard({ session, children }: LiveSessionCardProps): Re
         </AppText>
       ) : null}
       <View style={styles.buttons}>
-        <Button size="small" variant="onPrimary" label={t('community.live.ask')} onPress={() => setIsAsking(true)} style={styles.askButton} />
+        <Button
+          size="small"
+          variant="onPrimary"
+          label={t('community.live.ask')}
+          onPress={() => setIsAsking(true)}
+          style={styles.askButton}
+        />
         <Button
           size="small"
           variant="onPrimary"

@@ -34,6 +34,12 @@ export function LiveSessionSummary(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  link: { minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', marginTop: -spacing.sm, marginBottom: -spacing.md },
+  link: {
+    minHeight: MIN_TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
   label: { flex: 1 },
 });

@@ -39,12 +39,20 @@ export function MemberHeader({ profile }: { profile: CommunityProfile }): ReactN
             <Badge label={t('community.coach')} tone="primary" icon={BadgeCheck} />
           </View>
         )}
-        <AppText variant="caption">{t('community.member.joined', { month: format(profile.joinedAt, 'MMMM yyyy') })}</AppText>
+        <AppText variant="caption">
+          {t('community.member.joined', { month: format(profile.joinedAt, 'MMMM yyyy') })}
+        </AppText>
       </View>
       <StatRow
         items={[
-          { label: t('community.member.posts', { count: profile.postCount }), value: formatNumber(profile.postCount) },
-          { label: t('community.member.followers', { count: profile.followerCount }), value: formatNumber(profile.followerCount) },
+          {
+            label: t('community.member.posts', { count: profile.postCount }),
+            value: formatNumber(profile.postCount),
+          },
+          {
+            label: t('community.member.followers', { count: profile.followerCount }),
+            value: formatNumber(profile.followerCount),
+          },
           { label: t('community.member.following'), value: formatNumber(profile.followingCount) },
         ]}
       />

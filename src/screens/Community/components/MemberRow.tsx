@@ -19,7 +19,13 @@ export function MemberRow({ member, actionLabel, onAction }: MemberRowProps): Re
         title={member.displayName}
         leading={<Avatar name={member.displayName} imageUrl={member.avatarUrl} />}
         action={
-          <Button size="small" variant="tonal" label={actionLabel} aria-label={`${actionLabel}: ${member.displayName}`} onPress={onAction} />
+          <Button
+            size="small"
+            variant="tonal"
+            label={actionLabel}
+            aria-label={`${actionLabel}: ${member.displayName}`}
+            onPress={onAction}
+          />
         }
       />
     </ListCard>

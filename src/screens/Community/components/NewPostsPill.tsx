@@ -31,7 +31,14 @@ export function NewPostsPill({ count, onPress }: NewPostsPillProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', bottom: spacing.lg, left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
+  layer: {
+    position: 'absolute',
+    bottom: spacing.lg,
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   pill: {
     minHeight: MIN_TOUCH_TARGET,
     flexDirection: 'row',

@@ -15,11 +15,11 @@ import { colors } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { formatNumber } from '@/utils/numbers';
 
-import { useToggleLike } from '../hooks/useToggleLike';
-import type { MenuTarget } from '../modals/ContentMenu';
 import { AchievementTile } from './AchievementTile';
 import { AuthorRow } from './AuthorRow';
 import { PostPhoto } from './PostPhoto';
+import { useToggleLike } from '../hooks/useToggleLike';
+import type { MenuTarget } from '../modals/ContentMenu';
 
 const FEED_LINE_COUNT = 8;
 
@@ -44,7 +44,9 @@ export function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode
       {post.hidden && <Notice variant="warning" icon={EyeOff} message={t('community.post.hidden')} />}
       <OptionalTouchable onPress={onOpen} style={styles.content}>
         {post.text ? <AppText numberOfLines={onOpen && FEED_LINE_COUNT}>{post.text}</AppText> : null}
-        {post.photoUrl ? <PostPhoto uri={post.photoUrl} aspectRatio={post.photoAspectRatio} isUncropped={!onOpen} /> : null}
+        {post.photoUrl ? (
+          <PostPhoto uri={post.photoUrl} aspectRatio={post.photoAspectRatio} isUncropped={!onOpen} />
+        ) : null}
         {post.attachment && <AchievementTile achievement={post.attachment} />}
       </OptionalTouchable>
       <View style={styles.actions}>
@@ -60,7 +62,11 @@ export function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode
             {formatNumber(post.likeCount)}
           </AppText>
         </Touchable>
-        <OptionalTouchable aria-label={t('community.post.comments', { count: post.commentCount })} onPress={onOpen} style={styles.action}>
+        <OptionalTouchable
+          aria-label={t('community.post.comments', { count: post.commentCount })}
+          onPress={onOpen}
+          style={styles.action}
+        >
           <MessageCircle size={21} color={colors.body} />
           <AppText variant="smallStrong" color="body">
             {formatNumber(post.commentCount)}

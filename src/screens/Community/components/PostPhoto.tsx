@@ -28,7 +28,10 @@ export function PostPhoto({ uri, aspectRatio, isUncropped = false }: PostPhotoPr
       image={uri ? { uri } : undefined}
       fallbackIcon={ImageIcon}
       label={t('community.post.photo')}
-      style={[styles.photo, { aspectRatio: isUncropped ? ratio : clamp(ratio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO) }]}
+      style={[
+        styles.photo,
+        { aspectRatio: isUncropped ? ratio : clamp(ratio, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO) },
+      ]}
     />
   );
 }

@@ -41,20 +41,45 @@ export function QueuedPostCard({ job }: { job: Job<QueuedPost> }): ReactNode {
   return (
     <Card>
       {job.rejection ? (
-        <Notice variant="error" title={t('community.queued.refused')} message={describeCommunityError(job.rejection)} />
+        <Notice
+          variant="error"
+          title={t('community.queued.refused')}
+          message={describeCommunityError(job.rejection)}
+        />
       ) : (
-        <Notice icon={CloudUpload} message={t(isDelayed ? 'community.queued.waiting' : 'community.queued.sending')} />
+        <Notice
+          icon={CloudUpload}
+          message={t(isDelayed ? 'community.queued.waiting' : 'community.queued.sending')}
+        />
       )}
       {text ? <AppText numberOfLines={4}>{text}</AppText> : null}
       {photo && <DraftPhoto photo={photo} />}
       {attachment && <AchievementTile achievement={attachment.preview} />}
       {(job.rejection || isDelayed) && (
         <View style={styles.actions}>
-          {job.rejection && <Button size="small" variant="tonal" label={t('common.retry')} onPress={() => void save(jobs.retry(job.id))} />}
-          {job.rejection && isDraftEmpty(draft) && (
-            <Button size="small" variant="tonal" label={t('common.edit')} onPress={() => void moveToDraft()} />
+          {job.rejection && (
+            <Button
+              size="small"
+              variant="tonal"
+              label={t('common.retry')}
+              onPress={() => void save(jobs.retry(job.id))}
+            />
           )}
-          <Button size="small" variant="tonal" tone="neutral" label={t('common.discard')} onPress={() => setIsConfirmingDiscard(true)} />
+          {job.rejection && isDraftEmpty(draft) && (
+            <Button
+              size="small"
+              variant="tonal"
+              label={t('common.edit')}
+              onPress={() => void moveToDraft()}
+            />
+          )}
+          <Button
+            size="small"
+            variant="tonal"
+            tone="neutral"
+            label={t('common.discard')}
+            onPress={() => setIsConfirmingDiscard(true)}
+          />
         </View>
       )}
       <ConfirmDialog

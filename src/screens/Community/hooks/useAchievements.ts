@@ -12,7 +12,8 @@ export interface AchievementOption extends DraftAttachment {
   at: string;
 }
 
-const compareInstants = (first: { at: string }, second: { at: string }): number => first.at.localeCompare(second.at);
+const compareInstants = (first: { at: string }, second: { at: string }): number =>
+  first.at.localeCompare(second.at);
 
 /** Returns everything on this phone that she can attach to a post, newest first. */
 export function useAchievements(): AchievementOption[] {
@@ -21,16 +22,18 @@ export function useAchievements(): AchievementOption[] {
   const [firstWeight, ...laterWeights] = [...useRecords(weightRecords).records].sort(compareInstants);
 
   const options: AchievementOption[] = [
-    ...workouts.map(({ id, date, startedAt, videoId, title, completedSec, kcalBurned }): AchievementOption => ({
-      refId: id,
-      date,
-      at: startedAt,
-      preview: { type: 'workout', videoId, title, durationSec: completedSec, kcalBurned, thumbUrl: null },
-    })),
+    ...workouts.map(
+      ({ id, date, startedAt, videoId, title, completedSec, kcalBurned }): AchievementOption => ({
+        refId: id,
+        date,
+        at: startedAt,
+        preview: { type: 'workout', videoId, title, durationSec: completedSec, kcalBurned, thumbUrl: null },
+      }),
+    ),
     ...walks.map(({ id, date, startedAt, distanceM, durationSec, elevationGainM }): AchievementOption => ({
       refId: id,
       date,
-      at: startedAt,
+      at: startedAt ?? date,
       preview: { type: 'walk', distanceM, durationSec, elevationGainM },
     })),
     ...laterWeights.map(({ id, date, at, weightKg }): AchievementOption => ({

@@ -1,10 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { type ModerationAction, type ModerationItem, useModerateCommentMutation, useModeratePostMutation } from '@/api/generated';
+import {
+  type ModerationAction,
+  type ModerationItem,
+  useModerateCommentMutation,
+  useModeratePostMutation,
+} from '@/api/generated';
 
 import { useRequestToast } from './useRequestToast';
 
-type ModerateContent = (content: Pick<ModerationItem, 'type' | 'id'>, action: ModerationAction) => Promise<boolean>;
+type ModerateContent = (
+  content: Pick<ModerationItem, 'type' | 'id'>,
+  action: ModerationAction,
+) => Promise<boolean>;
 
 export function useModerateContent(): ModerateContent {
   const { t } = useTranslation();
@@ -13,7 +21,10 @@ export function useModerateContent(): ModerateContent {
   const [moderateComment] = useModerateCommentMutation();
   return ({ type, id }, action) => {
     const moderationInput = { action };
-    const request = type === 'post' ? moderatePost({ postId: id, moderationInput }) : moderateComment({ commentId: id, moderationInput });
+    const request =
+      type === 'post'
+        ? moderatePost({ postId: id, moderationInput })
+        : moderateComment({ commentId: id, moderationInput });
     return runRequest(request, t(`community.moderation.done.${action}`));
   };
 }

@@ -21,7 +21,10 @@ export function useToggleLike(): (post: FeedPost) => void {
     haptics.play('tap');
     dispatch(patchCachedPost(postId, { isLiked: !isLiked, likeCount: likeCount + (isLiked ? -1 : 1) }));
     void requestMutex.runExclusive(async () => {
-      const request = api.endpoints.setLike.initiate({ postId, likeInput: { isLiked: !isLiked } }, { track: false });
+      const request = api.endpoints.setLike.initiate(
+        { postId, likeInput: { isLiked: !isLiked } },
+        { track: false },
+      );
       const { error } = await dispatch(request);
       if (!error) return;
       dispatch(patchCachedPost(postId, { isLiked, likeCount }));

@@ -35,7 +35,11 @@ export function AchievementSheet({ options, onSelect, ...sheetProps }: Achieveme
   return (
     <BottomSheet title={t('community.compose.achievementTitle')} {...sheetProps}>
       {shownOptions.length === 0 && (
-        <EmptyState icon={Trophy} title={t('community.compose.noAchievements')} message={t('community.compose.noAchievementsMessage')} />
+        <EmptyState
+          icon={Trophy}
+          title={t('community.compose.noAchievements')}
+          message={t('community.compose.noAchievementsMessage')}
+        />
       )}
       <View>
         {shownOptions.map((option, index) => {

@@ -21,7 +21,8 @@ export function BlockDialog({ visible, member, onClose, onBlocked }: BlockDialog
 
   async function confirmBlock(): Promise<void> {
     onClose();
-    if (await runRequest(blockMember({ memberId: member.id }), t('community.block.done', { name }))) onBlocked?.();
+    if (await runRequest(blockMember({ memberId: member.id }), t('community.block.done', { name })))
+      onBlocked?.();
   }
 
   return (

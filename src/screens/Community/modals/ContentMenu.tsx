@@ -15,10 +15,10 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useMember } from '@/session/hooks';
 import { useAppDispatch } from '@/store/hooks';
 
-import { useModerateContent } from '../hooks/useModerateContent';
-import { useRequestToast } from '../hooks/useRequestToast';
 import { BlockDialog } from './BlockDialog';
 import { ReportSheet } from './ReportSheet';
+import { useModerateContent } from '../hooks/useModerateContent';
+import { useRequestToast } from '../hooks/useRequestToast';
 
 export interface MenuTarget {
   type: 'post' | 'comment';
@@ -62,13 +62,27 @@ function ContentMenu({ target, onPostRemoved }: ContentMenuProps): ReactNode {
   }
 
   const ownActions: SheetAction[] = [
-    { label: t(`community.menu.delete.${type}`), icon: Trash, destructive: true, onPress: () => setStep('delete') },
+    {
+      label: t(`community.menu.delete.${type}`),
+      icon: Trash,
+      destructive: true,
+      onPress: () => setStep('delete'),
+    },
   ];
   const otherActions: SheetAction[] = [
     isAdmin
-      ? { label: t(`community.menu.hide.${type}`), icon: EyeOff, onPress: () => void moderateContent(target, 'hide') }
+      ? {
+          label: t(`community.menu.hide.${type}`),
+          icon: EyeOff,
+          onPress: () => void moderateContent(target, 'hide'),
+        }
       : { label: t(`community.menu.report.${type}`), icon: Flag, onPress: () => setStep('report') },
-    { label: t('community.menu.block', { name: author.displayName }), icon: Ban, destructive: true, onPress: () => setStep('block') },
+    {
+      label: t('community.menu.block', { name: author.displayName }),
+      icon: Ban,
+      destructive: true,
+      onPress: () => setStep('block'),
+    },
   ];
   const guidelinesAction: SheetAction = {
     label: t('community.guidelines.title'),
@@ -85,7 +99,12 @@ function ContentMenu({ target, onPostRemoved }: ContentMenuProps): ReactNode {
         onClose={closeMenu}
       />
       <ReportSheet visible={step === 'report'} type={type} id={id} onClose={closeMenu} />
-      <BlockDialog visible={step === 'block'} member={author} onClose={closeMenu} onBlocked={type === 'post' ? onPostRemoved : undefined} />
+      <BlockDialog
+        visible={step === 'block'}
+        member={author}
+        onClose={closeMenu}
+        onBlocked={type === 'post' ? onPostRemoved : undefined}
+      />
       <ConfirmDialog
         visible={step === 'delete'}
         title={t(`community.delete.title.${type}`)}
@@ -100,10 +119,15 @@ function ContentMenu({ target, onPostRemoved }: ContentMenuProps): ReactNode {
 }
 
 /** Returns the menu of a post or a comment, and its opener. Render it once, outside the recycled rows. */
-export function useContentMenu(onPostRemoved?: () => void): { menu: ReactNode; openMenu: (target: MenuTarget) => void } {
+export function useContentMenu(onPostRemoved?: () => void): {
+  menu: ReactNode;
+  openMenu: (target: MenuTarget) => void;
+} {
   const [opening, setOpening] = useState<{ target: MenuTarget; count: number }>();
   return {
-    menu: opening && <ContentMenu key={opening.count} target={opening.target} onPostRemoved={onPostRemoved} />,
+    menu: opening && (
+      <ContentMenu key={opening.count} target={opening.target} onPostRemoved={onPostRemoved} />
+    ),
     openMenu: (target) => setOpening({ target, count: (opening?.count ?? 0) + 1 }),
   };
 }

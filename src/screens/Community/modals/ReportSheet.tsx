@@ -30,7 +30,9 @@ export function ReportSheet({ visible, type, id, onClose }: ReportSheetProps): R
 
   async function sendReport(): Promise<void> {
     const reportInput = { reason };
-    const result = await (type === 'post' ? reportPost({ postId: id, reportInput }) : reportComment({ commentId: id, reportInput }));
+    const result = await (type === 'post'
+      ? reportPost({ postId: id, reportInput })
+      : reportComment({ commentId: id, reportInput }));
     if (result.error) return;
     onClose();
     showToast({ message: t('community.report.sent') });
@@ -44,13 +46,23 @@ export function ReportSheet({ visible, type, id, onClose }: ReportSheetProps): R
       footer={
         <>
           {error ? <Notice variant="error" message={describeCommunityError(error)} /> : null}
-          <Button label={t('community.report.send')} disabled={!reason} loading={isLoading} onPress={() => void sendReport()} />
+          <Button
+            label={t('community.report.send')}
+            disabled={!reason}
+            loading={isLoading}
+            onPress={() => void sendReport()}
+          />
         </>
       }
     >
       <AppText variant="small">{t('community.report.introduction')}</AppText>
       {REPORT_REASONS.map((option) => (
-        <OptionCard key={option} title={t(`community.report.reasons.${option}`)} selected={option === reason} onPress={() => setReason(option)} />
+        <OptionCard
+          key={option}
+          title={t(`community.report.reasons.${option}`)}
+          selected={option === reason}
+          onPress={() => setReason(option)}
+        />
       ))}
     </BottomSheet>
   );
