@@ -1,5 +1,5 @@
 import { createAccount } from './support/accounts';
-import { createAuthor, createPhotoFile, createPost, reportPost, STREAM_URL, syncWalk } from './support/community';
+import { createAuthor, createPost, PHOTO_PATH, reportPost, STREAM_URL, syncWalk } from './support/community';
 import { expect, test } from './support/fixtures';
 
 test('a post reported by three members leaves another member\'s open feed', async ({ app, secondApp }) => {
@@ -44,7 +44,7 @@ test('a draft survives a restart, and a post written offline is sent on reconnec
   await app.page.getByLabel('Your post', { exact: true }).fill(text);
   const fileChooser = app.page.waitForEvent('filechooser');
   await app.pressButton('Photo');
-  await (await fileChooser).setFiles(await createPhotoFile(account));
+  await (await fileChooser).setFiles(PHOTO_PATH);
   await expect(app.page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
   await app.pressButton('Achievement');
   await app.pressButton(/^2\.41 km/);
@@ -92,7 +92,7 @@ test("the coach starts a session, and a member's Join enables without a refresh"
   await app.pressButton('Ask a question');
   await app.page.getByLabel('Your question').fill('Are squats safe?');
   await app.pressButton('Send question');
-  await secondApp.pressButton(/Kind to knees · 1 question/);
+  await secondApp.pressButton(/^Kind to knees.*1 question/);
   await secondApp.pressButton('Start session');
   await secondApp.pressButton('Go live');
   await expect(joinButton).toBeEnabled();

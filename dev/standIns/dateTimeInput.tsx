@@ -38,6 +38,8 @@ export function DateTimeInputStandIn({
 }
 
 const style: CSSProperties = {
+  flex: 1,
+  minWidth: 0,
   height: 48,
   padding: '0 12px',
   border: `1px solid ${colors.inputBorder}`,

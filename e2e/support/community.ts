@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { type Account, createAccount } from './accounts';
 
+export const PHOTO_PATH = 'server/src/bluebell/content/recipes/covers/avocado_and_egg_toast.webp';
 export const STREAM_URL = 'https://stream.example/live';
 
 export async function createAuthor(displayName: string): Promise<Account> {
@@ -16,13 +17,6 @@ export async function createPost(author: Account, text: string): Promise<string>
 
 export async function reportPost(postId: string, reasons: string[]): Promise<void> {
   for (const reason of reasons) await (await createAccount()).api.post(`/posts/${postId}/reports`, { reason });
-}
-
-/** Returns a workout's thumbnail as a file for the photo picker. */
-export async function createPhotoFile({ api }: Account): Promise<{ name: string; mimeType: string; buffer: Buffer }> {
-  const [{ thumbUrl }] = (await api.get('/videos')).data.items;
-  const { data, headers } = await api.get(thumbUrl, { responseType: 'arraybuffer' });
-  return { name: 'photo.webp', mimeType: String(headers['content-type']), buffer: data };
 }
 
 export async function syncWalk({ api }: Account): Promise<void> {

@@ -2,17 +2,22 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from io import BytesIO
+from pathlib import Path
 from uuid import NAMESPACE_URL, UUID, uuid4, uuid5
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from bluebell.content.recipe_catalogue import COVERS_DIRECTORY
 from bluebell.context import Context
 from bluebell.feed.models import Comment, Like, Post
 from bluebell.feed.schemas import Achievement, WalkAchievement, WeightAchievement, WorkoutAchievement
 from bluebell.live_sessions import service as live_sessions
 from bluebell.live_sessions.models import Question
 from bluebell.live_sessions.schemas import LiveSessionInput
+from bluebell.media.models import MediaPurpose
+from bluebell.media.service import store_image
 from bluebell.videos.models import Category, Video
 from dev.logins import DISPLAY_NAMES, LoginKind, prepare_account
 
@@ -33,6 +38,7 @@ class SamplePost:
     like_count: int
     achievement: Achievement | None = None
     comments: tuple[tuple[str, str], ...] = ()
+    photo_path: Path | None = None
 
     @property
     def id(self) -> UUID:
@@ -60,6 +66,10 @@ def list_sample_posts(video: Video) -> list[SamplePost]:
             WalkAchievement(distance_m=4210, duration_sec=3120, elevation_gain_m=34),
         ),
         SamplePost(
+            "Ines", 45, "Made this for lunch and it kept me full until dinner.", 4,
+            photo_path=COVERS_DIRECTORY / "baja_fish_tacos.webp",
+        ),
+        SamplePost(
             "Amara", 12, "First time holding the wall sit all the way through!", 4,
             workout,
             (("Chloe", "My legs shake just reading this. Well done!"), (COACH, "Brilliant work, Amara.")),
@@ -78,17 +88,15 @@ async def prepare_members(session: AsyncSession, context: Context) -> dict[str, 
     return user_ids
 
 
-async def add_post(
-    session: AsyncSession, sample: SamplePost, user_ids: dict[str, UUID], now: datetime
-) -> None:
+async def add_post(session: AsyncSession, sample: SamplePost, user_ids: dict[str, UUID], now: datetime) -> None:
     created_at = now - timedelta(minutes=sample.age_minutes)
-    attachment = sample.achievement.model_dump(mode="json") if sample.achievement else None
     session.add(
         Post(
             id=sample.id,
             user_id=user_ids[sample.author],
             text=sample.text,
-            attachment=attachment,
+            photo_media_id=sample.id if sample.photo_path else None,
+            attachment=sample.achievement.model_dump(mode="json") if sample.achievement else None,
             created_at=created_at,
         )
     )
@@ -122,8 +130,16 @@ async def seed_sample_community(context: Context) -> None:
     async with context.begin() as session:
         user_ids = await prepare_members(session, context)
         videos = select(Video).where(Video.category == Category.WALL_PILATES).order_by(Video.sequence_number)
-        for sample in list_sample_posts((await session.scalars(videos.limit(1))).one()):
-            if await session.get(Post, sample.id) is None:
-                await add_post(session, sample, user_ids, now)
+        samples = list_sample_posts((await session.scalars(videos.limit(1))).one())
+        missing_samples = [sample for sample in samples if await session.get(Post, sample.id) is None]
+
+    for sample in missing_samples:
+        if sample.photo_path:
+            photo = BytesIO(sample.photo_path.read_bytes())
+            await store_image(context, user_ids[sample.author], sample.id, MediaPurpose.POST, photo)
+
+    async with context.begin() as session:
+        for sample in missing_samples:
+            await add_post(session, sample, user_ids, now)
         if await live_sessions.find_next_session(session, now) is None:
             await add_live_session(session, user_ids, now)

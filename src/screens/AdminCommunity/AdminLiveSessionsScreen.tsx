@@ -63,9 +63,8 @@ export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSe
           <ListCard>
             <ListRow
               title={formatSessionStart(new Date(startsAt), clock.now())}
-              subtitle={[topic, t('community.sessions.questionCount', { count: questionCount })]
-                .filter(Boolean)
-                .join(' · ')}
+              eyebrow={topic}
+ subtitle={t('community.sessions.questionCount', { count: questionCount })}
               trailing={
                 <View>
                   <SessionBadge state={state} />

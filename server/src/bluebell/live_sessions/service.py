@@ -129,8 +129,7 @@ async def start_session(session: AsyncSession, session_id: UUID, now: datetime) 
         return
     if await session.scalar(select(exists().where(LiveSession.state == LiveSessionState.LIVE))):
         raise ConflictError("another_session_live", "Only one session can be live at a time")
-    live_session.state = LiveSessionState.LIVE
-    live_session.starts_at, live_session.expires_at = now, now + MAX_DURATION
+    live_session.state, live_session.expires_at = LiveSessionState.LIVE, now + MAX_DURATION
     publish_after_commit(session, SessionEvent(type="session.live", session_id=session_id))
 
 

@@ -31,11 +31,13 @@ type Step = 'menu' | 'report' | 'block' | 'delete' | 'closed';
 
 interface ContentMenuProps {
   target: MenuTarget;
+  step: Step;
+  setStep: (step: Step) => void;
   /** Runs after she deletes the post or blocks its author. */
   onPostRemoved?: () => void;
 }
 
-function ContentMenu({ target, onPostRemoved }: ContentMenuProps): ReactNode {
+function ContentMenu({ target, step, setStep, onPostRemoved }: ContentMenuProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
@@ -45,7 +47,6 @@ function ContentMenu({ target, onPostRemoved }: ContentMenuProps): ReactNode {
   const isAdmin = useUser()?.role === 'admin';
   const [deletePost] = useDeletePostMutation();
   const [deleteComment] = useDeleteCommentMutation();
-  const [step, setStep] = useState<Step>('menu');
   const { type, id, postId, author } = target;
   const closeMenu = (): void => setStep('closed');
 
@@ -123,11 +124,13 @@ export function useContentMenu(onPostRemoved?: () => void): {
   menu: ReactNode;
   openMenu: (target: MenuTarget) => void;
 } {
-  const [opening, setOpening] = useState<{ target: MenuTarget; count: number }>();
+  const [target, setTarget] = useState<MenuTarget>();
+  const [step, setStep] = useState<Step>('closed');
   return {
-    menu: opening && (
-      <ContentMenu key={opening.count} target={opening.target} onPostRemoved={onPostRemoved} />
-    ),
-    openMenu: (target) => setOpening({ target, count: (opening?.count ?? 0) + 1 }),
+    menu: target && <ContentMenu key={target.id} target={target} step={step} setStep={setStep} onPostRemoved={onPostRemoved} />,
+    openMenu(nextTarget) {
+      setTarget(nextTarget);
+      setStep('menu');
+    },
   };
 }

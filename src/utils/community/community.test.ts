@@ -1,0 +1,51 @@
+import { setTimeZone } from '@test/timeZone';
+
+import { describeAchievement } from './achievements';
+import { isTooLong } from './limits';
+import { createSessionForm, validateSessionForm } from './sessionForm';
+import { formatAge, formatCountdown, formatSessionStart } from './times';
+
+const now = new Date(2027, 0, 11, 9);
+
+it('counts an emoji as one character and ignores surrounding space, as the server does', () => {
+  expect([isTooLong(` ${'💪'.repeat(1000)}\n`, 'post'), isTooLong('💪'.repeat(1001), 'post')]).toEqual([false, true]);
+});
+
+it.each([
+  [new Date(2027, 0, 11, 9, 5), 'Just now'],
+  [new Date(2027, 0, 11, 8, 48), '12 min ago'],
+  [new Date(2027, 0, 10, 23), '10 h ago'],
+  [new Date(2027, 0, 10, 8), 'Yesterday'],
+])('formats the age of %s as %s', (instant, expected) => {
+  expect(formatAge(instant, now)).toBe(expected);
+});
+
+it.each([
+  [new Date(2027, 0, 11, 8, 58), 'Starting soon'],
+  [new Date(2027, 0, 11, 9, 20), 'In 20 min'],
+  [new Date(2027, 0, 11, 19), 'In 10 hours'],
+  [new Date(2027, 0, 12, 19), 'Tomorrow'],
+  [new Date(2027, 0, 13, 8), 'In 2 days'],
+])('formats the countdown to %s as %s', (startsAt, expected) => {
+  expect(formatCountdown(startsAt, now)).toBe(expected);
+});
+
+it("names a session's day in the phone's time zone", () => {
+  setTimeZone('Pacific/Auckland');
+
+  expect(formatSessionStart(new Date('2027-01-13T19:00:00Z'), new Date('2027-01-11T00:00:00Z'))).toMatch(/^Thursday at 0?8:00/);
+});
+
+it("describes a weight change in the reader's units", () => {
+  expect(describeAchievement({ type: 'weight', changeKg: -2, dayCount: 21 }, 'imperial')).toEqual({ title: 'Down 4.4 lb', details: 'In 21 days' });
+});
+
+it.each([
+  [' youtube.com/live/abc ', false],
+  ['https://stream.example/live?room=1', false],
+  ['http://stream.example/live', true],
+  ['my stream', true],
+  ['', true],
+])('validates the stream link %j with hasError=%s', (streamUrl, hasError) => {
+  expect(validateSessionForm({ ...createSessionForm(now), streamUrl }, now).streamUrl).toBe(hasError);
+});
