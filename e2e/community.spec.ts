@@ -2,8 +2,12 @@ import { createAccount } from './support/accounts';
 import { createAuthor, createPost, PHOTO_PATH, reportPost, STREAM_URL, syncWalk } from './support/community';
 import { expect, test } from './support/fixtures';
 
-test('a post reported by three members leaves another member\'s open feed', async ({ app, secondApp }) => {
-  const [author, reader, reporter] = await Promise.all([createAuthor('Tess'), createAccount(), createAccount()]);
+test("a post reported by three members leaves another member's open feed", async ({ app, secondApp }) => {
+  const [author, reader, reporter] = await Promise.all([
+    createAuthor('Tess'),
+    createAccount(),
+    createAccount(),
+  ]);
   const text = `Buy my tea ${author.id}`;
   const postId = await createPost(author, text);
   await Promise.all([app.launch(reporter), secondApp.launch(reader)]);
@@ -73,7 +77,10 @@ test('a draft survives a restart, and a post written offline is sent on reconnec
   await expect(card.getByRole('button', { name: '1 comment', exact: true })).toBeVisible();
 });
 
-test("the coach starts a session, and a member's Join enables without a refresh", async ({ app, secondApp }) => {
+test("the coach starts a session, and a member's Join enables without a refresh", async ({
+  app,
+  secondApp,
+}) => {
   const [member, coach] = await Promise.all([createAccount(), createAccount('coach')]);
   await Promise.all([app.launch(member), secondApp.launch(coach)]);
   await app.openTab('Community');

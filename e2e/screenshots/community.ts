@@ -9,7 +9,10 @@ test('feed, post and profile', async ({ app }) => {
   await app.launch(await createAccount());
   await app.openTab('Community');
   await expect(app.getText('Live Q&A with your coach')).toBeVisible();
-  const card = app.page.getByTestId(/^post-/).filter({ hasText: 'wall sit' }).filter({ visible: true });
+  const card = app.page
+    .getByTestId(/^post-/)
+    .filter({ hasText: 'wall sit' })
+    .filter({ visible: true });
   await expect(card).toBeAttached();
   await captureScreen(app, 'community-feed');
   await createPost(await createAuthor('Nadia'), 'Day 12 done before the school run.');
@@ -53,7 +56,9 @@ test('compose and the outbox', async ({ app }) => {
   await expect(app.page.getByTestId(/^post-/).first()).toBeVisible();
   await app.pressButton('New post');
   await captureScreen(app, 'community-compose-empty');
-  await app.page.getByLabel('Your post', { exact: true }).fill('A frosty loop of the park, then a proper breakfast.');
+  await app.page
+    .getByLabel('Your post', { exact: true })
+    .fill('A frosty loop of the park, then a proper breakfast.');
   await app.pressButton('Achievement');
   await captureScreen(app, 'community-achievements');
   await app.pressButton(/^2\.41 km/);
@@ -74,8 +79,14 @@ test('live Q&A', async ({ app, secondApp }) => {
   const [member, coach] = await Promise.all([createAuthor('Nadia'), createAccount('coach')]);
   const { id: sessionId } = (await member.api.get('/live-sessions/next')).data.session;
   const questionId = randomUUID();
-  await member.api.post(`/live-sessions/${sessionId}/questions`, { id: questionId, text: 'How long should I rest between HIIT days?' });
-  await coach.api.put(`/admin/questions/${questionId}`, { state: 'answered', answer: 'A day is plenty. Fill it with a walk or some mobility.' });
+  await member.api.post(`/live-sessions/${sessionId}/questions`, {
+    id: questionId,
+    text: 'How long should I rest between HIIT days?',
+  });
+  await coach.api.put(`/admin/questions/${questionId}`, {
+    state: 'answered',
+    answer: 'A day is plenty. Fill it with a walk or some mobility.',
+  });
   await app.launch(member);
   await app.navigate('LiveSession');
   await app.pressButton('Ask a question');
@@ -110,7 +121,10 @@ test('live Q&A', async ({ app, secondApp }) => {
 });
 
 test('moderation', async ({ app }) => {
-  const postId = await createPost(await createAuthor('Tess'), 'Lose 10 kg in a week with my detox tea. Message me!');
+  const postId = await createPost(
+    await createAuthor('Tess'),
+    'Lose 10 kg in a week with my detox tea. Message me!',
+  );
   await reportPost(postId, ['spam', 'spam', 'harmful_advice']);
   await app.launch(await createAccount('coach'));
   await app.navigate('AdminModeration');

@@ -16,12 +16,20 @@ export async function createPost(author: Account, text: string): Promise<string>
 }
 
 export async function reportPost(postId: string, reasons: string[]): Promise<void> {
-  for (const reason of reasons) await (await createAccount()).api.post(`/posts/${postId}/reports`, { reason });
+  for (const reason of reasons)
+    await (await createAccount()).api.post(`/posts/${postId}/reports`, { reason });
 }
 
 export async function syncWalk({ api }: Account): Promise<void> {
   const now = new Date().toISOString();
-  const walk = { mode: 'free', track: [], distanceM: 2410, durationSec: 1788, elevationGainM: 34, steps: 3215 };
+  const walk = {
+    mode: 'free',
+    track: [],
+    distanceM: 2410,
+    durationSec: 1788,
+    elevationGainM: 34,
+    steps: 3215,
+  };
   await api.put('/sync/walk', {
     records: [{ id: randomUUID(), updatedAt: now, isDeleted: false, date: now.slice(0, 10), ...walk }],
   });

@@ -88,7 +88,9 @@ async def prepare_members(session: AsyncSession, context: Context) -> dict[str, 
     return user_ids
 
 
-async def add_post(session: AsyncSession, sample: SamplePost, user_ids: dict[str, UUID], now: datetime) -> None:
+async def add_post(
+    session: AsyncSession, sample: SamplePost, user_ids: dict[str, UUID], now: datetime
+) -> None:
     created_at = now - timedelta(minutes=sample.age_minutes)
     session.add(
         Post(

@@ -4,6 +4,11 @@ export const addTagTypes = [
   "profile",
   "auth",
   "accounts",
+  "realtime",
+  "feed",
+  "members",
+  "moderation",
+  "liveSessions",
   "recipes",
   "recipeFavourites",
   "analyser",
@@ -271,6 +276,347 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["accounts"],
+      }),
+      describeSocket: build.query<
+        DescribeSocketApiResponse,
+        DescribeSocketApiArg
+      >({
+        query: () => ({ url: `/ws` }),
+        providesTags: ["realtime"],
+      }),
+      listPosts: build.query<ListPostsApiResponse, ListPostsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          params: {
+            scope: queryArg.scope,
+            authorId: queryArg.authorId,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["feed"],
+      }),
+      createPost: build.mutation<CreatePostApiResponse, CreatePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts`,
+          method: "POST",
+          body: queryArg.postInput,
+        }),
+        invalidatesTags: ["feed"],
+      }),
+      getPost: build.query<GetPostApiResponse, GetPostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
+        }),
+        providesTags: ["feed"],
+      }),
+      deletePost: build.mutation<DeletePostApiResponse, DeletePostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["feed"],
+      }),
+      setLike: build.mutation<SetLikeApiResponse, SetLikeApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/like`,
+          method: "PUT",
+          body: queryArg.likeInput,
+        }),
+        invalidatesTags: ["feed"],
+      }),
+      reportPost: build.mutation<ReportPostApiResponse, ReportPostApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/reports`,
+          method: "POST",
+          body: queryArg.reportInput,
+        }),
+        invalidatesTags: ["feed"],
+      }),
+      listComments: build.query<ListCommentsApiResponse, ListCommentsApiArg>({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/comments`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["feed"],
+      }),
+      createComment: build.mutation<
+        CreateCommentApiResponse,
+        CreateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/posts/${encodeURIComponent(String(queryArg.postId))}/comments`,
+          method: "POST",
+          body: queryArg.commentInput,
+        }),
+        invalidatesTags: ["feed"],
+      }),
+      deleteComment: build.mutation<
+        DeleteCommentApiResponse,
+        DeleteCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.commentId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["feed"],
+      }),
+      reportComment: build.mutation<
+        ReportCommentApiResponse,
+        ReportCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/comments/${encodeURIComponent(String(queryArg.commentId))}/reports`,
+          method: "POST",
+          body: queryArg.reportInput,
+        }),
+        invalidatesTags: ["feed"],
+      }),
+      getMemberProfile: build.query<
+        GetMemberProfileApiResponse,
+        GetMemberProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/members/${encodeURIComponent(String(queryArg.memberId))}`,
+        }),
+        providesTags: ["members"],
+      }),
+      followMember: build.mutation<FollowMemberApiResponse, FollowMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/me/follows/${encodeURIComponent(String(queryArg.memberId))}`,
+            method: "PUT",
+          }),
+          invalidatesTags: ["members"],
+        },
+      ),
+      unfollowMember: build.mutation<
+        UnfollowMemberApiResponse,
+        UnfollowMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/follows/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["members"],
+      }),
+      listBlockedMembers: build.query<
+        ListBlockedMembersApiResponse,
+        ListBlockedMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["members"],
+      }),
+      blockMember: build.mutation<BlockMemberApiResponse, BlockMemberApiArg>({
+        query: (queryArg) => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["members"],
+      }),
+      unblockMember: build.mutation<
+        UnblockMemberApiResponse,
+        UnblockMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/blocks/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["members"],
+      }),
+      listModerationQueue: build.query<
+        ListModerationQueueApiResponse,
+        ListModerationQueueApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/moderation`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      moderatePost: build.mutation<ModeratePostApiResponse, ModeratePostApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/admin/posts/${encodeURIComponent(String(queryArg.postId))}/moderation`,
+            method: "POST",
+            body: queryArg.moderationInput,
+          }),
+          invalidatesTags: ["moderation"],
+        },
+      ),
+      moderateComment: build.mutation<
+        ModerateCommentApiResponse,
+        ModerateCommentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/comments/${encodeURIComponent(String(queryArg.commentId))}/moderation`,
+          method: "POST",
+          body: queryArg.moderationInput,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      listSuspendedMembers: build.query<
+        ListSuspendedMembersApiResponse,
+        ListSuspendedMembersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/suspended-members`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["moderation"],
+      }),
+      setMemberSuspension: build.mutation<
+        SetMemberSuspensionApiResponse,
+        SetMemberSuspensionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/members/${encodeURIComponent(String(queryArg.memberId))}/suspension`,
+          method: "PUT",
+          body: queryArg.suspensionInput,
+        }),
+        invalidatesTags: ["moderation"],
+      }),
+      getNextLiveSession: build.query<
+        GetNextLiveSessionApiResponse,
+        GetNextLiveSessionApiArg
+      >({
+        query: () => ({ url: `/live-sessions/next` }),
+        providesTags: ["liveSessions"],
+      }),
+      askQuestion: build.mutation<AskQuestionApiResponse, AskQuestionApiArg>({
+        query: (queryArg) => ({
+          url: `/live-sessions/${encodeURIComponent(String(queryArg.sessionId))}/questions`,
+          method: "POST",
+          body: queryArg.questionInput,
+        }),
+        invalidatesTags: ["liveSessions"],
+      }),
+      listMyQuestions: build.query<
+        ListMyQuestionsApiResponse,
+        ListMyQuestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/questions`,
+          params: {
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["liveSessions"],
+      }),
+      deleteQuestion: build.mutation<
+        DeleteQuestionApiResponse,
+        DeleteQuestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/questions/${encodeURIComponent(String(queryArg.questionId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["liveSessions"],
+      }),
+      listLiveSessions: build.query<
+        ListLiveSessionsApiResponse,
+        ListLiveSessionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/live-sessions`,
+          params: {
+            period: queryArg.period,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["liveSessions"],
+      }),
+      getLiveSession: build.query<
+        GetLiveSessionApiResponse,
+        GetLiveSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/live-sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+        }),
+        providesTags: ["liveSessions"],
+      }),
+      saveLiveSession: build.mutation<
+        SaveLiveSessionApiResponse,
+        SaveLiveSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/live-sessions/${encodeURIComponent(String(queryArg.sessionId))}`,
+          method: "PUT",
+          body: queryArg.liveSessionInput,
+        }),
+        invalidatesTags: ["liveSessions"],
+      }),
+      startLiveSession: build.mutation<
+        StartLiveSessionApiResponse,
+        StartLiveSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/live-sessions/${encodeURIComponent(String(queryArg.sessionId))}/start`,
+          method: "POST",
+        }),
+        invalidatesTags: ["liveSessions"],
+      }),
+      endLiveSession: build.mutation<
+        EndLiveSessionApiResponse,
+        EndLiveSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/live-sessions/${encodeURIComponent(String(queryArg.sessionId))}/end`,
+          method: "POST",
+        }),
+        invalidatesTags: ["liveSessions"],
+      }),
+      cancelLiveSession: build.mutation<
+        CancelLiveSessionApiResponse,
+        CancelLiveSessionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/live-sessions/${encodeURIComponent(String(queryArg.sessionId))}/cancel`,
+          method: "POST",
+        }),
+        invalidatesTags: ["liveSessions"],
+      }),
+      listSessionQuestions: build.query<
+        ListSessionQuestionsApiResponse,
+        ListSessionQuestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/live-sessions/${encodeURIComponent(String(queryArg.sessionId))}/questions`,
+          params: {
+            state: queryArg.state,
+            limit: queryArg.limit,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["liveSessions"],
+      }),
+      reviewQuestion: build.mutation<
+        ReviewQuestionApiResponse,
+        ReviewQuestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/admin/questions/${encodeURIComponent(String(queryArg.questionId))}`,
+          method: "PUT",
+          body: queryArg.questionReview,
+        }),
+        invalidatesTags: ["liveSessions"],
       }),
       listRecipes: build.query<ListRecipesApiResponse, ListRecipesApiArg>({
         query: (queryArg) => ({
@@ -843,6 +1189,176 @@ export type DownloadExportApiArg = {
   sessionId: string;
   expires?: number;
   signature?: string;
+};
+export type DescribeSocketApiResponse =
+  /** status 200 Successful Response */ SocketEvent;
+export type DescribeSocketApiArg = void;
+export type ListPostsApiResponse =
+  /** status 200 Successful Response */ FeedPostPage;
+export type ListPostsApiArg = {
+  scope?: FeedScope;
+  authorId?: string | null;
+  limit?: number;
+  cursor?: string | null;
+};
+export type CreatePostApiResponse =
+  /** status 200 Successful Response */ FeedPost;
+export type CreatePostApiArg = {
+  postInput: PostInput;
+};
+export type GetPostApiResponse = /** status 200 Successful Response */ FeedPost;
+export type GetPostApiArg = {
+  postId: string;
+};
+export type DeletePostApiResponse = unknown;
+export type DeletePostApiArg = {
+  postId: string;
+};
+export type SetLikeApiResponse =
+  /** status 200 Successful Response */ LikeState;
+export type SetLikeApiArg = {
+  postId: string;
+  likeInput: LikeInput;
+};
+export type ReportPostApiResponse = unknown;
+export type ReportPostApiArg = {
+  postId: string;
+  reportInput: ReportInput;
+};
+export type ListCommentsApiResponse =
+  /** status 200 Successful Response */ PostCommentPage;
+export type ListCommentsApiArg = {
+  postId: string;
+  limit?: number;
+  cursor?: string | null;
+};
+export type CreateCommentApiResponse = unknown;
+export type CreateCommentApiArg = {
+  postId: string;
+  commentInput: CommentInput;
+};
+export type DeleteCommentApiResponse = unknown;
+export type DeleteCommentApiArg = {
+  commentId: string;
+};
+export type ReportCommentApiResponse = unknown;
+export type ReportCommentApiArg = {
+  commentId: string;
+  reportInput: ReportInput;
+};
+export type GetMemberProfileApiResponse =
+  /** status 200 Successful Response */ CommunityProfile;
+export type GetMemberProfileApiArg = {
+  memberId: string;
+};
+export type FollowMemberApiResponse = unknown;
+export type FollowMemberApiArg = {
+  memberId: string;
+};
+export type UnfollowMemberApiResponse = unknown;
+export type UnfollowMemberApiArg = {
+  memberId: string;
+};
+export type ListBlockedMembersApiResponse =
+  /** status 200 Successful Response */ CommunityMemberPage;
+export type ListBlockedMembersApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type BlockMemberApiResponse = unknown;
+export type BlockMemberApiArg = {
+  memberId: string;
+};
+export type UnblockMemberApiResponse = unknown;
+export type UnblockMemberApiArg = {
+  memberId: string;
+};
+export type ListModerationQueueApiResponse =
+  /** status 200 Successful Response */ ModerationItemPage;
+export type ListModerationQueueApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type ModeratePostApiResponse = unknown;
+export type ModeratePostApiArg = {
+  postId: string;
+  moderationInput: ModerationInput;
+};
+export type ModerateCommentApiResponse = unknown;
+export type ModerateCommentApiArg = {
+  commentId: string;
+  moderationInput: ModerationInput;
+};
+export type ListSuspendedMembersApiResponse =
+  /** status 200 Successful Response */ CommunityMemberPage;
+export type ListSuspendedMembersApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type SetMemberSuspensionApiResponse = unknown;
+export type SetMemberSuspensionApiArg = {
+  memberId: string;
+  suspensionInput: SuspensionInput;
+};
+export type GetNextLiveSessionApiResponse =
+  /** status 200 Successful Response */ NextLiveSession;
+export type GetNextLiveSessionApiArg = void;
+export type AskQuestionApiResponse = unknown;
+export type AskQuestionApiArg = {
+  sessionId: string;
+  questionInput: QuestionInput;
+};
+export type ListMyQuestionsApiResponse =
+  /** status 200 Successful Response */ QuestionPage;
+export type ListMyQuestionsApiArg = {
+  limit?: number;
+  cursor?: string | null;
+};
+export type DeleteQuestionApiResponse = unknown;
+export type DeleteQuestionApiArg = {
+  questionId: string;
+};
+export type ListLiveSessionsApiResponse =
+  /** status 200 Successful Response */ LiveSessionPage;
+export type ListLiveSessionsApiArg = {
+  period?: "upcoming" | "past";
+  limit?: number;
+  cursor?: string | null;
+};
+export type GetLiveSessionApiResponse =
+  /** status 200 Successful Response */ LiveSessionDetails;
+export type GetLiveSessionApiArg = {
+  sessionId: string;
+};
+export type SaveLiveSessionApiResponse = unknown;
+export type SaveLiveSessionApiArg = {
+  sessionId: string;
+  liveSessionInput: LiveSessionInput;
+};
+export type StartLiveSessionApiResponse = unknown;
+export type StartLiveSessionApiArg = {
+  sessionId: string;
+};
+export type EndLiveSessionApiResponse = unknown;
+export type EndLiveSessionApiArg = {
+  sessionId: string;
+};
+export type CancelLiveSessionApiResponse = unknown;
+export type CancelLiveSessionApiArg = {
+  sessionId: string;
+};
+export type ListSessionQuestionsApiResponse =
+  /** status 200 Successful Response */ QuestionPage;
+export type ListSessionQuestionsApiArg = {
+  sessionId: string;
+  state?: QuestionState;
+  limit?: number;
+  cursor?: string | null;
+};
+export type ReviewQuestionApiResponse = unknown;
+export type ReviewQuestionApiArg = {
+  questionId: string;
+  questionReview: QuestionReview;
 };
 export type ListRecipesApiResponse =
   /** status 200 Successful Response */ RecipePage;
@@ -1417,6 +1933,246 @@ export type Account = {
 export type ExportLink = {
   url: string;
 };
+export type CommentEvent = {
+  postId: string;
+  authorId: string;
+  type: "comment";
+  commenterId: string;
+};
+export type LikeEvent = {
+  postId: string;
+  authorId: string;
+  type: "like";
+  likeCount: number;
+};
+export type PostHiddenEvent = {
+  postId: string;
+  authorId: string;
+  type: "post.hidden";
+};
+export type PostNewEvent = {
+  postId: string;
+  authorId: string;
+  type: "post.new";
+  isAuthorFollowed: boolean;
+};
+export type QuestionEvent = {
+  type: "question";
+  sessionId: string;
+  authorId: string;
+};
+export type ReadyEvent = {
+  type: "ready";
+};
+export type SessionEvent = {
+  type: "session.live" | "session.ended" | "session.updated";
+  sessionId: string;
+};
+export type SocketEvent =
+  | ({
+      type: "comment";
+    } & CommentEvent)
+  | ({
+      type: "like";
+    } & LikeEvent)
+  | ({
+      type: "post.hidden";
+    } & PostHiddenEvent)
+  | ({
+      type: "post.new";
+    } & PostNewEvent)
+  | ({
+      type: "question";
+    } & QuestionEvent)
+  | ({
+      type: "ready";
+    } & ReadyEvent)
+  | ({
+      type: "session.ended";
+    } & SessionEvent)
+  | ({
+      type: "session.live";
+    } & SessionEvent)
+  | ({
+      type: "session.updated";
+    } & SessionEvent);
+export type CommunityMember = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  isCoach: boolean;
+};
+export type WalkAchievement = {
+  type: "walk";
+  distanceM: number;
+  durationSec: number;
+  elevationGainM: number;
+};
+export type WeightAchievement = {
+  type: "weight";
+  changeKg: number;
+  dayCount: number;
+};
+export type WorkoutAchievement = {
+  type: "workout";
+  videoId: string;
+  title: string;
+  durationSec: number;
+  kcalBurned: number;
+  thumbUrl: string | null;
+};
+export type FeedPost = {
+  id: string;
+  author: CommunityMember;
+  text: string;
+  photoUrl: string | null;
+  photoAspectRatio: number | null;
+  attachment:
+    | (
+        | ({
+            type: "walk";
+          } & WalkAchievement)
+        | ({
+            type: "weight";
+          } & WeightAchievement)
+        | ({
+            type: "workout";
+          } & WorkoutAchievement)
+      )
+    | null;
+  likeCount: number;
+  commentCount: number;
+  isLiked: boolean;
+  hidden: boolean;
+  createdAt: string;
+};
+export type FeedPostPage = {
+  items: FeedPost[];
+  nextCursor: string | null;
+};
+export type FeedScope = "everyone" | "following";
+export type AttachmentReference = {
+  type: "workout" | "walk" | "weight";
+  refId: string;
+};
+export type PostInput = {
+  id: string;
+  text: string;
+  photoMediaId?: string | null;
+  attachment?: AttachmentReference | null;
+};
+export type LikeState = {
+  isLiked: boolean;
+  likeCount: number;
+};
+export type LikeInput = {
+  isLiked: boolean;
+};
+export type ReportInput = {
+  reason: string;
+};
+export type PostComment = {
+  id: string;
+  author: CommunityMember;
+  text: string;
+  hidden: boolean;
+  createdAt: string;
+};
+export type PostCommentPage = {
+  items: PostComment[];
+  nextCursor: string | null;
+};
+export type CommentInput = {
+  id: string;
+  text: string;
+};
+export type CommunityProfile = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  isCoach: boolean;
+  joinedAt: string;
+  postCount: number;
+  followerCount: number;
+  followingCount: number;
+  isFollowed: boolean;
+};
+export type CommunityMemberPage = {
+  items: CommunityMember[];
+  nextCursor: string | null;
+};
+export type ReasonCount = {
+  reason: string;
+  count: number;
+};
+export type ModerationItem = {
+  type: "post" | "comment";
+  id: string;
+  author: CommunityMember;
+  isAuthorSuspended: boolean;
+  text: string;
+  photoUrl: string | null;
+  photoAspectRatio: number | null;
+  hidden: boolean;
+  reasons: ReasonCount[];
+  createdAt: string;
+};
+export type ModerationItemPage = {
+  items: ModerationItem[];
+  nextCursor: string | null;
+};
+export type ModerationAction = "hide" | "restore" | "remove";
+export type ModerationInput = {
+  action: ModerationAction;
+};
+export type SuspensionInput = {
+  isSuspended: boolean;
+};
+export type LiveSessionState = "scheduled" | "live" | "ended" | "cancelled";
+export type LiveSessionDetails = {
+  id: string;
+  topic: string;
+  startsAt: string;
+  expiresAt: string;
+  state: LiveSessionState;
+  streamUrl: string | null;
+  questionCount: number;
+};
+export type NextLiveSession = {
+  session: LiveSessionDetails | null;
+};
+export type QuestionInput = {
+  id: string;
+  text: string;
+};
+export type QuestionState = "queued" | "answered" | "dismissed";
+export type QuestionDetails = {
+  id: string;
+  authorName: string;
+  text: string;
+  state: QuestionState;
+  answer: string | null;
+  sessionStartsAt: string;
+  sessionState: LiveSessionState;
+  createdAt: string;
+};
+export type QuestionPage = {
+  items: QuestionDetails[];
+  nextCursor: string | null;
+};
+export type LiveSessionPage = {
+  items: LiveSessionDetails[];
+  nextCursor: string | null;
+};
+export type LiveSessionInput = {
+  topic?: string;
+  startsAt: string;
+  streamUrl: string;
+};
+export type QuestionReview = {
+  state: QuestionState;
+  answer?: string;
+};
 export type Diet = "vegan" | "vegetarian" | "pescatarian" | "omnivore";
 export type RecipeCategory =
   | "breakfast"
@@ -1897,6 +2653,53 @@ export const {
   useCreateExportLinkMutation,
   useDownloadExportQuery,
   useLazyDownloadExportQuery,
+  useDescribeSocketQuery,
+  useLazyDescribeSocketQuery,
+  useListPostsQuery,
+  useLazyListPostsQuery,
+  useCreatePostMutation,
+  useGetPostQuery,
+  useLazyGetPostQuery,
+  useDeletePostMutation,
+  useSetLikeMutation,
+  useReportPostMutation,
+  useListCommentsQuery,
+  useLazyListCommentsQuery,
+  useCreateCommentMutation,
+  useDeleteCommentMutation,
+  useReportCommentMutation,
+  useGetMemberProfileQuery,
+  useLazyGetMemberProfileQuery,
+  useFollowMemberMutation,
+  useUnfollowMemberMutation,
+  useListBlockedMembersQuery,
+  useLazyListBlockedMembersQuery,
+  useBlockMemberMutation,
+  useUnblockMemberMutation,
+  useListModerationQueueQuery,
+  useLazyListModerationQueueQuery,
+  useModeratePostMutation,
+  useModerateCommentMutation,
+  useListSuspendedMembersQuery,
+  useLazyListSuspendedMembersQuery,
+  useSetMemberSuspensionMutation,
+  useGetNextLiveSessionQuery,
+  useLazyGetNextLiveSessionQuery,
+  useAskQuestionMutation,
+  useListMyQuestionsQuery,
+  useLazyListMyQuestionsQuery,
+  useDeleteQuestionMutation,
+  useListLiveSessionsQuery,
+  useLazyListLiveSessionsQuery,
+  useGetLiveSessionQuery,
+  useLazyGetLiveSessionQuery,
+  useSaveLiveSessionMutation,
+  useStartLiveSessionMutation,
+  useEndLiveSessionMutation,
+  useCancelLiveSessionMutation,
+  useListSessionQuestionsQuery,
+  useLazyListSessionQuestionsQuery,
+  useReviewQuestionMutation,
   useListRecipesQuery,
   useLazyListRecipesQuery,
   useGetRecipeQuery,

@@ -1,7 +1,8 @@
+import { filter, firstValueFrom, type Subscription } from 'rxjs';
+
 import { FakeError } from '@test/FakeServer';
 import { FakeSocket } from '@test/FakeSocket';
 import { TestPhone } from '@test/TestPhone';
-import { filter, firstValueFrom, type Subscription } from 'rxjs';
 
 import { createSocketStream } from './socket';
 
@@ -29,7 +30,10 @@ function measureReconnectDelayMs() {
 }
 
 it('sends the token as a subprotocol and not in the URL', () => {
-  expect(FakeSocket.latest).toMatchObject({ url: 'ws://api.test/ws', protocols: ['bearer', phone.member.token] });
+  expect(FakeSocket.latest).toMatchObject({
+    url: 'ws://api.test/ws',
+    protocols: ['bearer', phone.member.token],
+  });
 });
 
 it('doubles the reconnection delay until a connection is ready', () => {
@@ -54,6 +58,8 @@ it('signs her out when the server closes a revoked session', async () => {
 
   FakeSocket.latest.close(4401);
 
-  const state = await firstValueFrom(phone.sessions.state$.pipe(filter((candidate) => 'reason' in candidate)));
+  const state = await firstValueFrom(
+    phone.sessions.state$.pipe(filter((candidate) => 'reason' in candidate)),
+  );
   expect(state).toMatchObject({ reason: 'expired' });
 });

@@ -2,7 +2,12 @@ import type { CommunityMember, FeedPost, LiveSessionDetails, QuestionDetails } f
 
 import { createServer, TestPhone } from '../TestPhone';
 
-export const AUTHOR: CommunityMember = { id: 'author', displayName: 'Amara', avatarUrl: null, isCoach: false };
+export const AUTHOR: CommunityMember = {
+  id: 'author',
+  displayName: 'Amara',
+  avatarUrl: null,
+  isCoach: false,
+};
 
 export const buildPage = <Item>(...items: Item[]) => ({ items, nextCursor: null });
 
@@ -53,11 +58,17 @@ export function buildQuestion(overrides: Partial<QuestionDetails> = {}): Questio
 /** Returns a phone whose server has one post and one scheduled session, plus `responses` by route. */
 export function createCommunityPhone(responses: Record<string, object | null> = {}): TestPhone {
   const server = createServer();
-  const defaults = { 'GET /posts': buildPage(buildPost()), 'GET /live-sessions/next': { session: buildLiveSession() } };
-  for (const [route, response] of Object.entries({ ...defaults, ...responses })) server.respond(route, response);
+  const defaults = {
+    'GET /posts': buildPage(buildPost()),
+    'GET /live-sessions/next': { session: buildLiveSession() },
+  };
+  for (const [route, response] of Object.entries({ ...defaults, ...responses }))
+    server.respond(route, response);
   return new TestPhone(server);
 }
 
 export function listRequestBodies({ server }: TestPhone, method: string, pathPattern: RegExp): unknown[] {
-  return server.requests.filter((request) => request.method === method && pathPattern.test(request.path)).map(({ body }) => body);
+  return server.requests
+    .filter((request) => request.method === method && pathPattern.test(request.path))
+    .map(({ body }) => body);
 }

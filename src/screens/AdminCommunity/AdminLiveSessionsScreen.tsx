@@ -64,7 +64,7 @@ export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSe
             <ListRow
               title={formatSessionStart(new Date(startsAt), clock.now())}
               eyebrow={topic}
- subtitle={t('community.sessions.questionCount', { count: questionCount })}
+              subtitle={t('community.sessions.questionCount', { count: questionCount })}
               trailing={
                 <View>
                   <SessionBadge state={state} />

@@ -1,9 +1,18 @@
 import '@test/FakeSocket';
 
-import { AUTHOR, buildLiveSession, buildPage, buildPost, buildQuestion, createCommunityPhone, listRequestBodies } from '@test/factories/community';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  AUTHOR,
+  buildLiveSession,
+  buildPage,
+  buildPost,
+  buildQuestion,
+  createCommunityPhone,
+  listRequestBodies,
+} from '@test/factories/community';
 import { renderScreen } from '@test/renderScreen';
 import { setTimeZone } from '@test/timeZone';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { AdminLiveSessionEditorScreen } from './AdminLiveSessionEditorScreen';
 import { AdminLiveSessionScreen } from './AdminLiveSessionScreen';
@@ -13,7 +22,9 @@ import { AdminModerationScreen } from './AdminModerationScreen';
 const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 it('lists upcoming sessions with their question counts', async () => {
-  const phone = createCommunityPhone({ 'GET /admin/live-sessions': buildPage(buildLiveSession({ questionCount: 3 })) });
+  const phone = createCommunityPhone({
+    'GET /admin/live-sessions': buildPage(buildLiveSession({ questionCount: 3 })),
+  });
 
   await renderScreen(AdminLiveSessionsScreen, { phone });
 
@@ -51,8 +62,17 @@ it('dismisses a question', async () => {
 });
 
 it('removes a reported comment only after confirmation', async () => {
-  const item = { ...buildPost(), type: 'comment', id: 'comment', author: AUTHOR, reasons: [{ reason: 'spam', count: 2 }] };
-  const phone = createCommunityPhone({ 'GET /admin/moderation': buildPage(item), 'POST /admin/comments/comment/moderation': null });
+  const item = {
+    ...buildPost(),
+    type: 'comment',
+    id: 'comment',
+    author: AUTHOR,
+    reasons: [{ reason: 'spam', count: 2 }],
+  };
+  const phone = createCommunityPhone({
+    'GET /admin/moderation': buildPage(item),
+    'POST /admin/comments/comment/moderation': null,
+  });
   await renderScreen(AdminModerationScreen, { phone });
 
   await pressButton('Remove');

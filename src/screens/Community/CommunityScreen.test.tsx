@@ -1,11 +1,18 @@
-import { AUTHOR, buildLiveSession, buildPage, buildPost, createCommunityPhone } from '@test/factories/community';
-import { FakeError } from '@test/FakeServer';
-import { FakeSocket } from '@test/FakeSocket';
-import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SocketEvent } from '@/api/generated';
 import { postJob } from '@/sync/areas/community';
+import {
+  AUTHOR,
+  buildLiveSession,
+  buildPage,
+  buildPost,
+  createCommunityPhone,
+} from '@test/factories/community';
+import { FakeError } from '@test/FakeServer';
+import { FakeSocket } from '@test/FakeSocket';
+import { renderScreen } from '@test/renderScreen';
+
 
 import { CommunityScreen } from './CommunityScreen';
 
@@ -52,7 +59,9 @@ it('removes a hidden post', async () => {
 it('refetches the feed and the session when the socket reconnects', async () => {
   const { phone } = await renderFeed();
   phone.server.respond('GET /posts', buildPage(buildPost({ id: 'missed', text: 'Missed post' })));
-  phone.server.respond('GET /live-sessions/next', { session: buildLiveSession({ state: 'live', streamUrl: 'https://stream.example' }) });
+  phone.server.respond('GET /live-sessions/next', {
+    session: buildLiveSession({ state: 'live', streamUrl: 'https://stream.example' }),
+  });
 
   await receiveEvent({ type: 'ready' });
 
@@ -64,7 +73,12 @@ it('keeps a post that passes the daily limit, and says why it was not posted', a
   const { member } = await renderFeed({ 'POST /posts': new FakeError(429, 'post_limit_reached') });
 
   await act(async () => {
-    await member.jobs.enqueue(postJob, 'eleventh', { id: 'eleventh', text: 'One more', photo: null, attachment: null });
+    await member.jobs.enqueue(postJob, 'eleventh', {
+      id: 'eleventh',
+      text: 'One more',
+      photo: null,
+      attachment: null,
+    });
     await member.outbox.flush();
   });
 

@@ -1,11 +1,19 @@
-import { buildProfile } from '@test/factories/account';
-import { AUTHOR, buildPage, buildPost, buildQuestion, createCommunityPhone, listRequestBodies } from '@test/factories/community';
-import { FakeError } from '@test/FakeServer';
-import { FakeSocket } from '@test/FakeSocket';
-import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { weightRecords } from '@/sync/areas/trackers';
+import { buildProfile } from '@test/factories/account';
+import {
+  AUTHOR,
+  buildPage,
+  buildPost,
+  buildQuestion,
+  createCommunityPhone,
+  listRequestBodies,
+} from '@test/factories/community';
+import { FakeError } from '@test/FakeServer';
+import { FakeSocket } from '@test/FakeSocket';
+import { renderScreen } from '@test/renderScreen';
+
 
 import { BlockedMembersScreen } from './BlockedMembersScreen';
 import { ComposeScreen } from './ComposeScreen';
@@ -16,7 +24,8 @@ import { MemberProfileScreen } from './MemberProfileScreen';
 import { PostScreen } from './PostScreen';
 
 const pressButton = (name: string) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
-const typeText = (label: string, text: string) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+const typeText = (label: string, text: string) =>
+  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
 describe('Compose', () => {
   it('keeps text over the limit and disables Post', async () => {
@@ -29,10 +38,23 @@ describe('Compose', () => {
   });
 
   it('attaches the record that a summary screen names, and sends only its reference', async () => {
-    const phone = createCommunityPhone({ 'PATCH /me/profile': ({ body }: { body: object }) => buildProfile(body), 'POST /posts': buildPost() });
+    const phone = createCommunityPhone({
+      'PATCH /me/profile': ({ body }: { body: object }) => buildProfile(body),
+      'POST /posts': buildPost(),
+    });
     const { records, outbox } = await phone.signIn();
-    await records.save(weightRecords, { id: 'first', at: '2027-01-04T08:00:00.000Z', date: '2027-01-04', weightKg: 70 });
-    await records.save(weightRecords, { id: 'latest', at: '2027-01-11T08:00:00.000Z', date: '2027-01-11', weightKg: 68.5 });
+    await records.save(weightRecords, {
+      id: 'first',
+      at: '2027-01-04T08:00:00.000Z',
+      date: '2027-01-04',
+      weightKg: 70,
+    });
+    await records.save(weightRecords, {
+      id: 'latest',
+      at: '2027-01-11T08:00:00.000Z',
+      date: '2027-01-11',
+      weightKg: 68.5,
+    });
     const attachment = { type: 'weight', refId: 'latest' };
     await renderScreen(ComposeScreen, { phone, params: { attachment } });
     expect(await screen.findByText('Down 1.5 kg')).toBeOnTheScreen();
@@ -41,7 +63,9 @@ describe('Compose', () => {
     await pressButton('Agree and post');
     await act(() => outbox.flush());
 
-    expect(listRequestBodies(phone, 'POST', /^\/posts$/)).toEqual([{ id: expect.any(String), text: '', attachment }]);
+    expect(listRequestBodies(phone, 'POST', /^\/posts$/)).toEqual([
+      { id: expect.any(String), text: '', attachment },
+    ]);
   });
 });
 
@@ -79,7 +103,10 @@ it('follows a member from her profile', async () => {
 
 it('unblocks a member', async () => {
   const blocked = [AUTHOR];
-  const phone = createCommunityPhone({ 'GET /me/blocks': () => buildPage(...blocked), 'DELETE /me/blocks/author': () => blocked.pop() });
+  const phone = createCommunityPhone({
+    'GET /me/blocks': () => buildPage(...blocked),
+    'DELETE /me/blocks/author': () => blocked.pop(),
+  });
   await renderScreen(BlockedMembersScreen, { phone });
 
   await pressButton('Unblock: Amara');
@@ -95,7 +122,9 @@ it('shows the guidelines', async () => {
 
 describe('Live Q&A', () => {
   it('says that a question left in an ended session was not reached', async () => {
-    const phone = createCommunityPhone({ 'GET /me/questions': buildPage(buildQuestion({ sessionState: 'ended' })) });
+    const phone = createCommunityPhone({
+      'GET /me/questions': buildPage(buildQuestion({ sessionState: 'ended' })),
+    });
 
     await renderScreen(LiveSessionScreen, { phone });
 
@@ -104,7 +133,11 @@ describe('Live Q&A', () => {
 
   it('schedules the reminder 15 minutes ahead, and cancels it with the session', async () => {
     const phone = createCommunityPhone({ 'GET /me/questions': buildPage() });
-    const push = { register: async () => true, schedule: jest.fn(async () => {}), cancel: jest.fn(async () => {}) };
+    const push = {
+      register: async () => true,
+      schedule: jest.fn(async () => {}),
+      cancel: jest.fn(async () => {}),
+    };
     Object.assign(phone.services.push, push);
     function ScreenWithEffects() {
       useCommunityEffects();
@@ -113,7 +146,9 @@ describe('Live Q&A', () => {
     await renderScreen(ScreenWithEffects, { phone });
 
     await act(async () => fireEvent.press(screen.getByRole('switch')));
-    expect(push.schedule).toHaveBeenCalledWith(expect.objectContaining({ at: new Date(2027, 0, 13, 18, 45) }));
+    expect(push.schedule).toHaveBeenCalledWith(
+      expect.objectContaining({ at: new Date(2027, 0, 13, 18, 45) }),
+    );
     phone.server.respond('GET /live-sessions/next', { session: null });
     await act(async () => FakeSocket.latest.receive({ type: 'session.updated', sessionId: 'session' }));
 

@@ -127,7 +127,15 @@ export function useContentMenu(onPostRemoved?: () => void): {
   const [target, setTarget] = useState<MenuTarget>();
   const [step, setStep] = useState<Step>('closed');
   return {
-    menu: target && <ContentMenu key={target.id} target={target} step={step} setStep={setStep} onPostRemoved={onPostRemoved} />,
+    menu: target && (
+      <ContentMenu
+        key={target.id}
+        target={target}
+        step={step}
+        setStep={setStep}
+        onPostRemoved={onPostRemoved}
+      />
+    ),
     openMenu(nextTarget) {
       setTarget(nextTarget);
       setStep('menu');

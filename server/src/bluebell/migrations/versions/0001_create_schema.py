@@ -25,6 +25,36 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_email_codes_subject_hash"), "email_codes", ["subject_hash"], unique=False)
     op.create_table(
+        "live_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column("starts_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stream_url", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "scheduled",
+                "live",
+                "ended",
+                "cancelled",
+                name="livesessionstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_live_sessions")),
+    )
+    op.create_index(
+        "ix_live_sessions_one_live",
+        "live_sessions",
+        ["state"],
+        unique=True,
+        postgresql_where=sa.text("state = 'live'"),
+    )
+    op.create_index(op.f("ix_live_sessions_starts_at"), "live_sessions", ["starts_at"], unique=False)
+    op.create_table(
         "packages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
@@ -207,6 +237,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_apple_tokens")),
     )
     op.create_table(
+        "blocks",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("blocked_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("user_id <> blocked_id", name=op.f("ck_blocks_not_self")),
+        sa.ForeignKeyConstraint(
+            ["blocked_id"], ["users.id"], name=op.f("fk_blocks_blocked_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_blocks_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "blocked_id", name=op.f("pk_blocks")),
+    )
+    op.create_index(op.f("ix_blocks_blocked_id"), "blocks", ["blocked_id"], unique=False)
+    op.create_table(
         "entitlements",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("premium_expires_at", sa.DateTime(timezone=True), nullable=True),
@@ -228,6 +272,20 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "video_id", name=op.f("pk_favourite_videos")),
     )
+    op.create_table(
+        "follows",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("followed_id", sa.Uuid(), nullable=False),
+        sa.CheckConstraint("user_id <> followed_id", name=op.f("ck_follows_not_self")),
+        sa.ForeignKeyConstraint(
+            ["followed_id"], ["users.id"], name=op.f("fk_follows_followed_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_follows_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "followed_id", name=op.f("pk_follows")),
+    )
+    op.create_index(op.f("ix_follows_followed_id"), "follows", ["followed_id"], unique=False)
     op.create_table(
         "food_entries",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -497,6 +555,30 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
     op.create_table(
+        "questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("queued", "answered", "dismissed", name="questionstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("answer", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["session_id"], ["live_sessions.id"], name=op.f("fk_questions_session_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_questions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_questions")),
+    )
+    op.create_index(op.f("ix_questions_session_id"), "questions", ["session_id"], unique=False)
+    op.create_index(op.f("ix_questions_user_id"), "questions", ["user_id"], unique=False)
+    op.create_table(
         "routes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -633,6 +715,37 @@ def upgrade() -> None:
         op.f("ix_workout_sessions_user_id_version"), "workout_sessions", ["user_id", "version"], unique=False
     )
     op.create_table(
+        "posts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("photo_media_id", sa.Uuid(), nullable=True),
+        sa.Column("attachment", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "hidden", "deleted", name="contentstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("flagged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["photo_media_id"], ["media.id"], name=op.f("fk_posts_photo_media_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_posts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_posts_sequence_number")),
+    )
+    op.create_index(
+        "ix_posts_flagged_at",
+        "posts",
+        ["flagged_at"],
+        unique=False,
+        postgresql_where=sa.text("flagged_at IS NOT NULL"),
+    )
+    op.create_index(op.f("ix_posts_photo_media_id"), "posts", ["photo_media_id"], unique=False)
+    op.create_index("ix_posts_user_id_sequence_number", "posts", ["user_id", "sequence_number"], unique=False)
+    op.create_table(
         "recipes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=True),
@@ -684,6 +797,49 @@ def upgrade() -> None:
         sa.UniqueConstraint("external_id", name=op.f("uq_recipes_external_id")),
     )
     op.create_table(
+        "comments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum("visible", "hidden", "deleted", name="contentstate", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("flagged_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_comments_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_comments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_comments")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_comments_sequence_number")),
+    )
+    op.create_index(
+        "ix_comments_flagged_at",
+        "comments",
+        ["flagged_at"],
+        unique=False,
+        postgresql_where=sa.text("flagged_at IS NOT NULL"),
+    )
+    op.create_index(
+        "ix_comments_post_id_sequence_number", "comments", ["post_id", "sequence_number"], unique=False
+    )
+    op.create_index("ix_comments_user_id", "comments", ["user_id"], unique=False)
+    op.create_table(
+        "likes",
+        sa.Column("post_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["post_id"], ["posts.id"], name=op.f("fk_likes_post_id"), ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_likes_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("post_id", "user_id", name=op.f("pk_likes")),
+    )
+    op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
+    op.create_table(
         "recipe_favourites",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("recipe_id", sa.Uuid(), nullable=False),
@@ -695,11 +851,39 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("user_id", "recipe_id", name=op.f("pk_recipe_favourites")),
     )
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("post_id", sa.Uuid(), nullable=True),
+        sa.Column("comment_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("is_reviewed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("num_nonnulls(post_id, comment_id) = 1", name=op.f("ck_reports_one_target")),
+        sa.ForeignKeyConstraint(
+            ["comment_id"], ["comments.id"], name=op.f("fk_reports_comment_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["post_id"], ["posts.id"], name=op.f("fk_reports_post_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_reports_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint("comment_id", "user_id", name=op.f("uq_reports_comment_id_user_id")),
+        sa.UniqueConstraint("post_id", "user_id", name=op.f("uq_reports_post_id_user_id")),
+    )
+    op.create_index(op.f("ix_reports_user_id"), "reports", ["user_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_table("reports")
     op.drop_table("recipe_favourites")
+    op.drop_table("likes")
+    op.drop_table("comments")
     op.drop_table("recipes")
+    op.drop_table("posts")
     op.drop_table("workout_sessions")
     op.drop_table("weight_entries")
     op.drop_table("water_logs")
@@ -708,6 +892,7 @@ def downgrade() -> None:
     op.drop_table("target_periods")
     op.drop_table("sync_counters")
     op.drop_table("routes")
+    op.drop_table("questions")
     op.drop_table("purchases")
     op.drop_table("profiles")
     op.drop_table("points_reservations")
@@ -718,8 +903,10 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_table("identities")
     op.drop_table("food_entries")
+    op.drop_table("follows")
     op.drop_table("favourite_videos")
     op.drop_table("entitlements")
+    op.drop_table("blocks")
     op.drop_table("apple_tokens")
     op.drop_table("active_dates")
     op.drop_table("videos")
@@ -728,5 +915,6 @@ def downgrade() -> None:
     op.drop_table("rate_limit_hits")
     op.drop_table("purchase_events")
     op.drop_table("packages")
+    op.drop_table("live_sessions")
     op.drop_table("email_codes")
     op.drop_table("deleted_accounts")
