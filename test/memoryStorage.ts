@@ -26,6 +26,7 @@ export function createMemoryFiles(): FileStorage & { textByPath: Map<string, str
       textByPath.set(path, url);
       return { sizeBytes: url.length };
     },
+    upload: async () => ({ status: 202 }),
     getUri: async (path) => (textByPath.has(path) ? `file:///${path}` : null),
     async remove(path) {
       for (const key of textByPath.keys())

@@ -19,6 +19,12 @@ export const browserFileStorage: FileStorage = {
     await set(path, data);
     return { sizeBytes: data.size };
   },
+  upload: async (uri, url, { onProgress, ...options }) =>
+    axios.put(url, await fetchBlob(uri), {
+      ...options,
+      validateStatus: null,
+      onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+    }),
   async getUri(path) {
     const blob = await get<Blob>(path);
     return blob ? URL.createObjectURL(blob) : null;

@@ -3,6 +3,10 @@ export interface DownloadOptions {
   onProgress?: (fraction: number) => void;
 }
 
+export interface UploadOptions extends DownloadOptions {
+  headers: Record<string, string>;
+}
+
 /**
  * Files in document storage, addressed by relative path. Store paths, not URIs: the absolute
  * location changes when iOS updates the app.
@@ -15,6 +19,8 @@ export interface FileStorage {
   importFile(sourceUri: string, path: string): Promise<void>;
   /** Creates `path` only when the download is complete. */
   download(url: string, path: string, options?: DownloadOptions): Promise<{ sizeBytes: number }>;
+  /** Streams the file at `uri` as the body of a PUT, and resolves with any HTTP status. */
+  upload(uri: string, url: string, options: UploadOptions): Promise<{ status: number }>;
   /** Returns a URI for an image, a video or a share sheet, or null when the file is missing. */
   getUri(path: string): Promise<string | null>;
   /** Removes a file or a directory. A missing `path` is not an error. */

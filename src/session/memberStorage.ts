@@ -23,6 +23,7 @@ export function scopeFileStorage(files: FileStorage, userId: string): FileStorag
     writeText: (path, text) => files.writeText(scope + path, text),
     importFile: (sourceUri, path) => files.importFile(sourceUri, scope + path),
     download: (url, path, options) => files.download(url, scope + path, options),
+    upload: files.upload,
     getUri: (path) => files.getUri(scope + path),
     remove: (path) => files.remove(scope + path),
     createFormPart: files.createFormPart,

@@ -12,7 +12,7 @@ import { HeroScreen } from '@/components/HeroScreen';
 import { StatRow } from '@/components/StatRow';
 import { spacing } from '@/constants/layout';
 import type { ScreenProps } from '@/navigation/types';
-import { DownloadButton } from '@/screens/Library/components/DownloadButton';
+import { VideoActions } from '@/screens/Library/components/VideoActions';
 import { usePlan } from '@/screens/Plan/hooks/usePlan';
 import { usePlanActions } from '@/screens/Plan/hooks/usePlanActions';
 import { listExercises } from '@/utils/workoutSegments';
@@ -44,7 +44,7 @@ export function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>): Re
     <HeroScreen
       image={{ uri: video.thumbUrl }}
       leading="back"
-      action={uri && <DownloadButton videoId={videoId} />}
+      action={<VideoActions video={video} canDownload={uri !== null} />}
       footer={
         <StartActions videoId={videoId} day={day} isLocked={uri === null} isDownloaded={isDownloaded} />
       }

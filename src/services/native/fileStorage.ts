@@ -36,6 +36,12 @@ export const fileStorage: FileStorage = {
     );
     return { sizeBytes: getFile(path).size };
   },
+  upload: (uri, url, { onProgress, ...options }) =>
+    new File(uri).upload(url, {
+      ...options,
+      httpMethod: 'PUT',
+      onProgress: ({ bytesSent, totalBytes }) => onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),
+    }),
   async getUri(path) {
     const file = getFile(path);
     return file.exists ? file.uri : null;

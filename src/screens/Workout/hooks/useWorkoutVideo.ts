@@ -13,7 +13,7 @@ export interface WorkoutVideo {
 export function useWorkoutVideo(videoId: string): WorkoutVideo {
   const { data, error, refetch } = useGetVideoQuery({ videoId });
   const download = useDownloadedVideo(videoId);
-  const video = download.isLoading ? undefined : data;
+  const video = download.isLoading ? undefined : (download.video ?? data);
   return {
     video,
     uri: download.uri ?? video?.streamUrl ?? null,

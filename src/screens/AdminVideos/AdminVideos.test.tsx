@@ -1,0 +1,69 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildTenMinuteVideo } from '@test/factories/plan';
+import { FakeError } from '@test/FakeServer';
+import { renderScreen } from '@test/renderScreen';
+import { TestPhone } from '@test/TestPhone';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import type { AdminVideo } from '@/api/generated';
+
+import { AdminVideosScreen } from './AdminVideosScreen';
+import { VideoEditorScreen } from './VideoEditorScreen';
+
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+
+const draft: AdminVideo = { ...buildTenMinuteVideo(), status: 'draft', failure: null, isFilmed: true, cues: [] };
+
+async function pickVideo(upload: jest.Mock, fileSize: number) {
+  const phone = new TestPhone();
+  phone.files.upload = upload;
+  phone.server.respond('GET /admin/videos', { items: [], nextCursor: null });
+  (launchImageLibraryAsync as jest.Mock).mockResolvedValue({ assets: [{ uri: 'file:///clip.mov', fileSize }] });
+  await renderScreen(AdminVideosScreen, { phone });
+  fireEvent.press(screen.getByLabelText('Upload a video'));
+}
+
+async function openEditor(video: AdminVideo) {
+  const phone = new TestPhone();
+  phone.server.respond('GET /admin/videos/video-1', video);
+  await renderScreen(VideoEditorScreen, { phone, params: { videoId: video.id } });
+  return phone;
+}
+
+it('refuses a file over 2 GB without sending it', async () => {
+  const upload = jest.fn();
+
+  await pickVideo(upload, 3 * 1024 ** 3);
+
+  expect(await screen.findByText(/up to 2 GB/)).toBeOnTheScreen();
+  expect(upload).not.toHaveBeenCalled();
+});
+
+it('retries a dropped upload under the same id', async () => {
+  const upload = jest.fn().mockRejectedValueOnce(new Error('reset')).mockResolvedValue({ status: 202 });
+  await pickVideo(upload, 1000);
+
+  fireEvent.press(await screen.findByText('Retry'));
+
+  await waitFor(() => expect(screen.queryByText(/^Uploading/)).toBeNull());
+  const [firstUrl, secondUrl] = upload.mock.calls.map(([, url]) => url);
+  expect(secondUrl).toBe(firstUrl);
+});
+
+it('says why a video failed', async () => {
+  await openEditor({ ...draft, status: 'failed', failure: 'incomplete', streamUrl: null });
+
+  expect(await screen.findByText(/stops before the video ends/)).toBeOnTheScreen();
+});
+
+it('keeps her edits and does not publish when the save fails', async () => {
+  const { server } = await openEditor(draft);
+  server.respond('PUT /admin/videos/video-1', new FakeError(503, 'service_unavailable'));
+  fireEvent.changeText(await screen.findByDisplayValue('Core Basics'), 'Garden Core');
+
+  fireEvent.press(screen.getByText('Publish'));
+
+  expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
+  expect(screen.getByDisplayValue('Garden Core')).toBeOnTheScreen();
+  expect(server.requests.filter(({ path }) => path.endsWith('/publish'))).toEqual([]);
+});

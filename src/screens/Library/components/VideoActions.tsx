@@ -1,0 +1,43 @@
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { api, type VideoSummary } from '@/api/generated';
+import { IconButton } from '@/components/IconButton';
+import { spacing } from '@/constants/layout';
+
+import { useToggleFavourite } from '../hooks/useToggleFavourite';
+import { DownloadButton } from './DownloadButton';
+
+interface VideoActionsProps {
+  video: VideoSummary;
+  canDownload: boolean;
+}
+
+/** The favourite and download buttons that float over a workout's picture. */
+export function VideoActions({ video, canDownload }: VideoActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const toggleFavourite = useToggleFavourite();
+  // `video` may be the copy that was saved with a download.
+  const latestVideo = api.endpoints.getVideo.useQueryState({ videoId: video.id }).data ?? video;
+  const { isFavourite } = latestVideo;
+
+  return (
+    <View style={styles.row}>
+      <IconButton
+        variant="floating"
+        icon={Heart}
+        filled={isFavourite}
+        color={isFavourite ? 'proteinText' : undefined}
+        label={t(isFavourite ? 'library.removeFavourite' : 'library.addFavourite')}
+        onPress={() => void toggleFavourite(latestVideo)}
+      />
+      {canDownload && <DownloadButton video={video} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+});

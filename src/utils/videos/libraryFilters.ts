@@ -1,0 +1,39 @@
+import type { Category, Level, ListVideosApiArg } from '@/api/generated';
+
+export const CATEGORIES: Category[] = ['wall_pilates', 'hiit', 'toning', 'core', 'mobility', 'full_body'];
+export const LENGTHS = ['short', 'medium', 'long'] as const;
+export const MAX_QUERY_LENGTH = 100;
+
+export type Length = (typeof LENGTHS)[number];
+
+const DURATION_BOUNDS: Record<Length, ListVideosApiArg> = {
+  short: { maxDurationSec: 600 },
+  medium: { minDurationSec: 601, maxDurationSec: 1200 },
+  long: { minDurationSec: 1201 },
+};
+
+export interface LibraryFilters {
+  /** Undefined shows every category. */
+  collection?: Category | 'favourites';
+  level?: Level;
+  length?: Length;
+  lowImpact?: boolean;
+  freeOnly?: boolean;
+}
+
+/** Counts the filters that are set in the filter sheet. */
+export function countSheetFilters({ level, length, lowImpact, freeOnly }: LibraryFilters): number {
+  return [level, length, lowImpact, freeOnly].filter(Boolean).length;
+}
+
+export function toListArguments(filters: LibraryFilters, query: string): ListVideosApiArg {
+  const { collection, level, length, lowImpact, freeOnly } = filters;
+  return {
+    query: query || undefined,
+    ...(collection === 'favourites' ? { favourites: true } : { category: collection }),
+    level,
+    ...(length && DURATION_BOUNDS[length]),
+    lowImpact: lowImpact || undefined,
+    premium: freeOnly ? false : undefined,
+  };
+}
