@@ -22,5 +22,7 @@ export async function openWorkout(app: Preview, title: string): Promise<void> {
 export async function uploadVideo(app: Preview, file: string | Buffer): Promise<void> {
   const chooser = app.page.waitForEvent('filechooser');
   await app.pressButton('Upload a video');
-  await (await chooser).setFiles(typeof file === 'string' ? file : { name: 'clip.mp4', mimeType: 'video/mp4', buffer: file });
+  await (
+    await chooser
+  ).setFiles(typeof file === 'string' ? file : { name: 'clip.mp4', mimeType: 'video/mp4', buffer: file });
 }

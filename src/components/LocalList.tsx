@@ -13,7 +13,10 @@ interface LocalListProps<Item> {
 const doNothing = (): void => undefined;
 
 /** A PagedList of items that are all on the phone. Pull to refresh runs a sync. */
-export function LocalList<Item extends { id: string }>({ items, ...listProps }: LocalListProps<Item>): ReactNode {
+export function LocalList<Item extends { id: string }>({
+  items,
+  ...listProps
+}: LocalListProps<Item>): ReactNode {
   const query = {
     currentData: items && { pages: [{ items, nextCursor: null }] },
     isFetching: false,

@@ -1,24 +1,33 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+
+import type { AdminVideo } from '@/api/generated';
 import { buildTenMinuteVideo } from '@test/factories/plan';
 import { FakeError } from '@test/FakeServer';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
-import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import type { AdminVideo } from '@/api/generated';
 
 import { AdminVideosScreen } from './AdminVideosScreen';
 import { VideoEditorScreen } from './VideoEditorScreen';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 
-const draft: AdminVideo = { ...buildTenMinuteVideo(), status: 'draft', failure: null, isFilmed: true, cues: [] };
+const draft: AdminVideo = {
+  ...buildTenMinuteVideo(),
+  status: 'draft',
+  failure: null,
+  isFilmed: true,
+  cues: [],
+};
 
 async function pickVideo(upload: jest.Mock, fileSize: number) {
   const phone = new TestPhone();
   phone.files.upload = upload;
   phone.server.respond('GET /admin/videos', { items: [], nextCursor: null });
-  (launchImageLibraryAsync as jest.Mock).mockResolvedValue({ assets: [{ uri: 'file:///clip.mov', fileSize }] });
+  (launchImageLibraryAsync as jest.Mock).mockResolvedValue({
+    assets: [{ uri: 'file:///clip.mov', fileSize }],
+  });
   await renderScreen(AdminVideosScreen, { phone });
   fireEvent.press(screen.getByLabelText('Upload a video'));
 }

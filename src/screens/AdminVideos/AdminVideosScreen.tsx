@@ -112,7 +112,11 @@ export function AdminVideosScreen({ navigation }: ScreenProps<'AdminVideos'>): R
       header={<ScreenHeader title={t('adminVideos.title')} action={uploadButton} />}
       footer={
         upload && (
-          <UploadCard upload={upload} onRetry={() => void uploader.start(upload)} onCancel={() => uploader.cancel()} />
+          <UploadCard
+            upload={upload}
+            onRetry={() => void uploader.start(upload)}
+            onCancel={() => uploader.cancel()}
+          />
         )
       }
     >

@@ -46,7 +46,10 @@ export class VideoUploader {
     this.upload$.next(null);
   }
 
-  private async send({ videoId, title, uri, sizeBytes = 0 }: UploadRequest, signal: AbortSignal): Promise<Upload['error']> {
+  private async send(
+    { videoId, title, uri, sizeBytes = 0 }: UploadRequest,
+    signal: AbortSignal,
+  ): Promise<Upload['error']> {
     if (sizeBytes > MAX_UPLOAD_BYTES) return 'tooLarge';
     const { files, http, token } = this.member;
     const url = http.getUri({ url: `/admin/videos/${videoId}/file`, params: { title } });

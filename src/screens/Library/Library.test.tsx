@@ -1,12 +1,13 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { WorkoutScreen } from '@/screens/Workout/WorkoutScreen';
+import { workoutRecords } from '@/sync/areas/workouts';
 import { buildProfile } from '@test/factories/account';
 import { buildTenMinuteVideo, buildWorkout } from '@test/factories/plan';
 import { FakeError } from '@test/FakeServer';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
 
-import { WorkoutScreen } from '@/screens/Workout/WorkoutScreen';
-import { workoutRecords } from '@/sync/areas/workouts';
 
 import { LibrarySection } from './LibrarySection';
 import { SavedVideosScreen } from './SavedVideosScreen';
@@ -43,7 +44,11 @@ describe('Library', () => {
     fireEvent.press(screen.getByText('11–20 min'));
 
     await waitFor(() =>
-      expect(getLastListParams(phone)).toMatchObject({ category: 'hiit', minDurationSec: 601, maxDurationSec: 1200 }),
+      expect(getLastListParams(phone)).toMatchObject({
+        category: 'hiit',
+        minDurationSec: 601,
+        maxDurationSec: 1200,
+      }),
     );
   });
 
@@ -80,7 +85,10 @@ describe('a Premium download', () => {
   });
 
   it('stays playable when she owns its package', async () => {
-    await renderScreen(WorkoutScreen, { phone: await saveBeforeExpiry(['abs']), params: { videoId: video.id } });
+    await renderScreen(WorkoutScreen, {
+      phone: await saveBeforeExpiry(['abs']),
+      params: { videoId: video.id },
+    });
 
     expect(await screen.findByText('Start workout')).toBeOnTheScreen();
   });

@@ -39,7 +39,8 @@ export function LibrarySection(): ReactNode {
     setChosenFilters({});
   }
 
-  const hasNoFavourites = filters.collection === 'favourites' && !query && countSheetFilters(chosenFilters) === 0;
+  const hasNoFavourites =
+    filters.collection === 'favourites' && !query && countSheetFilters(chosenFilters) === 0;
   const emptyReason = hasNoFavourites ? 'favourites' : 'matches';
   const empty = (
     <EmptyState
@@ -59,7 +60,13 @@ export function LibrarySection(): ReactNode {
         color="primary"
         onPress={() => navigation.navigate('WorkoutHistory')}
       />
-      <Button size="small" variant="tonal" icon={Download} label={t('library.saved.title')} onPress={openSaved} />
+      <Button
+        size="small"
+        variant="tonal"
+        icon={Download}
+        label={t('library.saved.title')}
+        onPress={openSaved}
+      />
     </>
   );
   const header = (
@@ -84,7 +91,12 @@ export function LibrarySection(): ReactNode {
 
   return (
     <Screen scroll={false} padded={false} header={<PlanTabHeader section="library" action={actions} />}>
-      <PagedGrid query={videos} renderItem={(video) => <VideoCard video={video} />} header={header} empty={empty} />
+      <PagedGrid
+        query={videos}
+        renderItem={(video) => <VideoCard video={video} />}
+        header={header}
+        empty={empty}
+      />
     </Screen>
   );
 }

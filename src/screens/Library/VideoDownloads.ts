@@ -40,7 +40,13 @@ export class VideoDownloads {
   constructor(private readonly member: Member) {}
 
   /** Resolves to whether this call saved the video, which is false after a cancellation. */
-  async download({ id, title, level, durationSec, premium }: Omit<SavedVideo, 'sizeBytes'>): Promise<boolean> {
+  async download({
+    id,
+    title,
+    level,
+    durationSec,
+    premium,
+  }: Omit<SavedVideo, 'sizeBytes'>): Promise<boolean> {
     if (this.tasks.has(id)) return false;
     const controller = new AbortController();
     this.setPercent(id, 0);

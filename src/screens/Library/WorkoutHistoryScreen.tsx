@@ -70,7 +70,12 @@ export function WorkoutHistoryScreen({ navigation }: ScreenProps<'WorkoutHistory
 
   return (
     <Screen scroll={false} padded={false} header={<ScreenHeader title={t('library.history.title')} />}>
-      <LocalList items={isLoading ? undefined : workouts} renderItem={renderWorkout} header={header} empty={empty} />
+      <LocalList
+        items={isLoading ? undefined : workouts}
+        renderItem={renderWorkout}
+        header={header}
+        empty={empty}
+      />
     </Screen>
   );
 }

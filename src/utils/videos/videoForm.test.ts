@@ -1,7 +1,8 @@
 import { createCueSchema } from './videoForm';
 
 const schema = createCueSchema(600, [{ atSec: 30, name: 'Squat', tip: '' }]);
-const parseCue = (fields: object) => schema.safeParse({ minutes: '0', seconds: '0', name: 'Plank', tip: '', ...fields });
+const parseCue = (fields: object) =>
+  schema.safeParse({ minutes: '0', seconds: '0', name: 'Plank', tip: '', ...fields });
 
 it.each([
   [{ minutes: ' 1 ', seconds: '05' }, 65],

@@ -7,7 +7,16 @@ import { formatTimer } from '../dates';
 import { parseWholeNumber } from '../numbers';
 import { countCharacters } from '../text';
 
-export const FOCUSES: Focus[] = ['full_body', 'cardio', 'abs', 'legs', 'glutes', 'hips', 'back', 'upper_body'];
+export const FOCUSES: Focus[] = [
+  'full_body',
+  'cardio',
+  'abs',
+  'legs',
+  'glutes',
+  'hips',
+  'back',
+  'upper_body',
+];
 export const VIDEO_LIMITS = { title: 60, description: 500, cueName: 40, cueTip: 120, cueCount: 200 };
 
 export interface CueFields {
@@ -33,7 +42,9 @@ function createTimePart() {
   return z
     .string()
     .transform((text) => (text.trim() ? parseWholeNumber(text) : 0))
-    .pipe(z.number(i18next.t('adminVideos.cues.wholeNumber')).min(0, i18next.t('adminVideos.cues.wholeNumber')));
+    .pipe(
+      z.number(i18next.t('adminVideos.cues.wholeNumber')).min(0, i18next.t('adminVideos.cues.wholeNumber')),
+    );
 }
 
 export function createVideoSchema(): z.ZodType<VideoInput, VideoInput> {

@@ -27,7 +27,8 @@ export function CueList({ cues, durationSec, getPreviewPositionSec, onChange }: 
   const { t } = useTranslation();
   const [editedCue, setEditedCue] = useState<TimedCue | null>(null);
   // A cue without a name is new, so it replaces none.
-  const omitCue = (cue: TimedCue | null): TimedCue[] => cues.filter((other) => !cue?.name || other.atSec !== cue.atSec);
+  const omitCue = (cue: TimedCue | null): TimedCue[] =>
+    cues.filter((other) => !cue?.name || other.atSec !== cue.atSec);
 
   function saveCue(cue: TimedCue): void {
     onChange([...omitCue(editedCue), cue].sort((a, b) => a.atSec - b.atSec));

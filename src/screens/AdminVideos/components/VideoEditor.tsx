@@ -18,11 +18,11 @@ import { radii, spacing } from '@/constants/layout';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-import { useVideoEditor } from '../hooks/useVideoEditor';
 import { CueList } from './CueList';
 import { DeleteVideoButton } from './DeleteVideoButton';
 import { StatusBadge } from './StatusBadge';
 import { VideoFields } from './VideoFields';
+import { useVideoEditor } from '../hooks/useVideoEditor';
 
 export function VideoEditor({ video }: { video: AdminVideo }): ReactNode {
   const { t } = useTranslation();
@@ -78,7 +78,13 @@ export function VideoEditor({ video }: { video: AdminVideo }): ReactNode {
       </View>
       <View style={[styles.row, styles.statusRow]}>
         <StatusBadge status={video.status} />
-        <Button size="small" variant="ghost" icon={Eye} label={t('adminVideos.editor.viewAsMember')} onPress={viewAsMember} />
+        <Button
+          size="small"
+          variant="ghost"
+          icon={Eye}
+          label={t('adminVideos.editor.viewAsMember')}
+          onPress={viewAsMember}
+        />
       </View>
       <VideoFields control={form.control} isFilmed={video.isFilmed} />
       {video.isFilmed ? (
@@ -117,7 +123,12 @@ export function VideoEditor({ video }: { video: AdminVideo }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  preview: { aspectRatio: 4 / 3, borderRadius: radii.card, overflow: 'hidden', backgroundColor: colors.black },
+  preview: {
+    aspectRatio: 4 / 3,
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.black,
+  },
   video: { width: '100%', height: '100%' },
   row: { flexDirection: 'row', gap: spacing.sm },
   statusRow: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },

@@ -29,7 +29,9 @@ export function useVideoUpload(): VideoUpload {
   async function pickAndUpload(): Promise<void> {
     const asset = (await launchImageLibraryAsync({ mediaTypes: 'videos' })).assets?.[0];
     if (!asset) return;
-    const title = t('adminVideos.upload.defaultTitle', { date: format(member.services.clock.now(), 'd MMM') });
+    const title = t('adminVideos.upload.defaultTitle', {
+      date: format(member.services.clock.now(), 'd MMM'),
+    });
     await uploader.start({ videoId: createId(), title, uri: asset.uri, sizeBytes: asset.fileSize });
   }
 

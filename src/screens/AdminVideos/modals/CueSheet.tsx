@@ -61,7 +61,11 @@ export function CueSheet({ cue, otherCues, durationSec, onSubmit, onClose }: Cue
         label={t('adminVideos.cues.tip')}
         maxCharacters={VIDEO_LIMITS.cueTip}
       />
-      <DiscardDialog visible={isDiscarding} onDiscard={onClose} onKeepEditing={() => setIsDiscarding(false)} />
+      <DiscardDialog
+        visible={isDiscarding}
+        onDiscard={onClose}
+        onKeepEditing={() => setIsDiscarding(false)}
+      />
     </BottomSheet>
   );
 }

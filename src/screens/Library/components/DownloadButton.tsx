@@ -34,7 +34,9 @@ export function DownloadButton({ video }: { video: VideoSummary }): ReactNode {
     );
   }
   if (status !== 'saved')
-    return <IconButton variant="floating" icon={Download} label={t('library.download.start')} onPress={start} />;
+    return (
+      <IconButton variant="floating" icon={Download} label={t('library.download.start')} onPress={start} />
+    );
   return (
     <>
       <IconButton

@@ -27,7 +27,10 @@ export function HistorySummary({ workouts, today }: HistorySummaryProps): ReactN
         <StatRow
           onPrimary
           items={[
-            { label: t('library.history.workouts', { count: completedCount }), value: formatNumber(completedCount) },
+            {
+              label: t('library.history.workouts', { count: completedCount }),
+              value: formatNumber(completedCount),
+            },
             { label: t('player.minutes'), value: formatNumber(minutes) },
             { label: t('player.kcal'), value: formatNumber(kcal) },
           ]}

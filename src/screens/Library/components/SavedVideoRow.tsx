@@ -49,7 +49,12 @@ export function SavedVideoRow({ video, isLocked }: SavedVideoRowProps): ReactNod
   const actions = (
     <View style={styles.actions}>
       {status === 'interrupted' && !isLocked && (
-        <IconButton icon={RotateCw} color="primary" label={t('library.saved.retry', { title })} onPress={start} />
+        <IconButton
+          icon={RotateCw}
+          color="primary"
+          label={t('library.saved.retry', { title })}
+          onPress={start}
+        />
       )}
       <IconButton
         icon={isRunning ? X : Trash}

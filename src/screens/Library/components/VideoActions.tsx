@@ -7,8 +7,8 @@ import { api, type VideoSummary } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/constants/layout';
 
-import { useToggleFavourite } from '../hooks/useToggleFavourite';
 import { DownloadButton } from './DownloadButton';
+import { useToggleFavourite } from '../hooks/useToggleFavourite';
 
 interface VideoActionsProps {
   video: VideoSummary;

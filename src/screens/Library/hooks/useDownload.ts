@@ -35,7 +35,8 @@ export function useDownload(video: Omit<SavedVideo, 'sizeBytes'>): Download {
   async function start(): Promise<void> {
     if (!isOnline) return showToast({ message: t('library.download.offline') });
     try {
-      if (await downloads.download(video)) showToast({ message: t('library.download.done', { title: video.title }) });
+      if (await downloads.download(video))
+        showToast({ message: t('library.download.done', { title: video.title }) });
     } catch {
       showToast({ message: t('library.download.failed', { title: video.title }) });
     }

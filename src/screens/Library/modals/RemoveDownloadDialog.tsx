@@ -10,7 +10,12 @@ interface RemoveDownloadDialogProps {
   onClose: () => void;
 }
 
-export function RemoveDownloadDialog({ visible, title, onRemove, onClose }: RemoveDownloadDialogProps): ReactNode {
+export function RemoveDownloadDialog({
+  visible,
+  title,
+  onRemove,
+  onClose,
+}: RemoveDownloadDialogProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ConfirmDialog
