@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { api } from '@/api/generated';
 import { WorkoutScreen } from '@/screens/Workout/WorkoutScreen';
 import { workoutRecords } from '@/sync/areas/workouts';
 import { buildProfile } from '@test/factories/account';
@@ -54,12 +55,15 @@ describe('Library', () => {
 
   it('reverts a favourite that the server did not record', async () => {
     const phone = createPhone();
-    phone.server.respond('PUT /videos/video-1/favourite', new FakeError(503, 'service_unavailable'));
+    let respond = (_response: FakeError): void => undefined;
+    phone.server.respond('PUT /videos/video-1/favourite', () => new Promise((resolve) => (respond = resolve)));
     await renderScreen(LibrarySection, { phone });
 
     fireEvent.press(await screen.findByLabelText(/Core Basics/));
+    await waitFor(() => expect(screen.getByLabelText(/Core Basics/)).toBeChecked());
 
-    expect(screen.getByLabelText(/Core Basics/)).toBeChecked();
+    await act(async () => respond(new FakeError(503, 'service_unavailable')));
+
     await waitFor(() => expect(screen.getByLabelText(/Core Basics/)).not.toBeChecked());
   });
 });
@@ -67,18 +71,27 @@ describe('Library', () => {
 describe('a Premium download', () => {
   const premiumVideo = buildTenMinuteVideo({ premium: true });
 
-  /** Saves the video while she has Premium, which has ended by the time the screen opens. */
+  /** Saves the video while she has Premium, then restarts offline after it has ended. */
   async function saveBeforeExpiry(ownedPackageIds: string[] = []) {
     const phone = createPhone();
-    const expiresAt = new Date(phone.now.getTime() - 1000).toISOString();
+    const expiresAt = new Date(phone.now.getTime() + 1000).toISOString();
     phone.server.respond('GET /me/entitlement', { premiumActive: true, expiresAt, ownedPackageIds });
     phone.server.respond('GET /packages', { items: [{ id: 'abs', videoIds: [video.id] }], nextCursor: null });
     phone.server.respond('GET /videos/video-1', premiumVideo);
-    await getVideoDownloads(await phone.signIn()).download(premiumVideo);
+    const member = await phone.signIn();
+    await Promise.all([
+      member.store.dispatch(api.endpoints.getProfile.initiate()),
+      member.store.dispatch(api.endpoints.getEntitlement.initiate()),
+      member.store.dispatch(api.endpoints.listPackages.initiate({ limit: 100 })),
+      getVideoDownloads(member).download(premiumVideo),
+    ]);
+    phone.now = new Date(expiresAt);
+    await phone.setOnline(false);
+    await phone.restart();
     return phone;
   }
 
-  it('locks when Premium ends, although the cached stream URL remains', async () => {
+  it('locks offline when Premium ends', async () => {
     await renderScreen(WorkoutScreen, { phone: await saveBeforeExpiry(), params: { videoId: video.id } });
 
     expect(await screen.findByText('Unlock with Premium')).toBeOnTheScreen();
