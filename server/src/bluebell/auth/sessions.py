@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from hashlib import sha256
 from uuid import UUID, uuid4
 
@@ -15,6 +16,7 @@ from bluebell.errors import UnauthorizedError
 
 SESSION_LIFETIME = timedelta(days=90)
 TOKEN_ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 _users, _sessions = User.__table__, UserSession.__table__
 # Runs on every request, so it is built once and bypasses the ORM.
@@ -41,13 +43,13 @@ async def is_account_deleted(session: AsyncSession, user_id: UUID) -> bool:
     return await session.get(DeletedAccount, hash_user_id(user_id)) is not None
 
 
-def _get_token_key(context: Context) -> jwt.Key:
-    return jwt.Key.from_secret(context.settings.session_secret.get_secret_value(), TOKEN_ALGORITHM)
+def _create_token_key(secret: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret, TOKEN_ALGORITHM)
 
 
 def _encode_token(context: Context, user_id: UUID, session_id: UUID, expires_at: datetime) -> str:
     claims = {"sub": str(user_id), "sid": str(session_id), "exp": expires_at}
-    return jwt.encode(claims, _get_token_key(context))
+    return jwt.encode(claims, _create_token_key(context.settings.session_secret.get_secret_value()))
 
 
 def create_session(session: AsyncSession, context: Context, user_id: UUID) -> str:
@@ -70,20 +72,23 @@ async def revoke_session(session: AsyncSession, session_id: UUID) -> None:
     await session.execute(delete(UserSession).where(UserSession.id == session_id))
 
 
-async def authenticate_token(session: AsyncSession, context: Context, token: str) -> AuthenticatedUser:
-    """Return the user of `token`, or raise `UnauthorizedError`."""
+# A phone sends one token many times, and verifying it is about a tenth of a small request's cost.
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def _verify_token(token: str, secret: str) -> tuple[UUID, UUID, int]:
+    """Return the user id, the session id and the expiry timestamp, which the caller must check."""
     try:
         claims = jwt.decode(
-            token,
-            _get_token_key(context),
-            # The expiry is compared below, with the injected clock.
-            options={"verify_exp": False, "require": ["sub", "sid", "exp"]},
+            token, _create_token_key(secret), options={"verify_exp": False, "require": ["sub", "sid", "exp"]}
         )
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("session_invalid", "The session token is not valid") from error
+    return UUID(claims["sub"]), UUID(claims["sid"]), claims["exp"]
 
-    user_id, session_id = UUID(claims["sub"]), UUID(claims["sid"])
-    if claims["exp"] > context.clock.now().timestamp():
+
+async def authenticate_token(session: AsyncSession, context: Context, token: str) -> AuthenticatedUser:
+    """Return the user of `token`, or raise `UnauthorizedError`."""
+    user_id, session_id, expiry = _verify_token(token, context.settings.session_secret.get_secret_value())
+    if expiry > context.clock.now().timestamp():
         row = (await session.execute(_SELECT_SESSION_USER, {"session_id": session_id})).first()
         if row is not None:
             return AuthenticatedUser(

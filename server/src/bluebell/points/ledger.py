@@ -2,21 +2,22 @@ import datetime as dt
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.database import acquire_lock
 from bluebell.points.models import LedgerEntry, LedgerReason
 
+SELECT_BALANCE = (
+    select(LedgerEntry.balance_after)
+    .where(LedgerEntry.user_id == bindparam("user_id"))
+    .order_by(LedgerEntry.sequence_number.desc())
+    .limit(1)
+)
+
 
 async def get_balance(session: AsyncSession, user_id: UUID) -> int:
-    balance = await session.scalar(
-        select(LedgerEntry.balance_after)
-        .where(LedgerEntry.user_id == user_id)
-        .order_by(LedgerEntry.sequence_number.desc())
-        .limit(1)
-    )
-    return balance or 0
+    return await session.scalar(SELECT_BALANCE, {"user_id": user_id}) or 0
 
 
 @dataclass

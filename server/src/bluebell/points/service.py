@@ -2,21 +2,26 @@ import datetime as dt
 from collections import Counter
 from collections.abc import Sequence
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
-from sqlalchemy import func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.service import get_user
 from bluebell.points import rules
-from bluebell.points.ledger import LockedLedger, get_balance, lock_ledger
+from bluebell.points.ledger import SELECT_BALANCE, LockedLedger, lock_ledger
 from bluebell.points.models import ActiveDate, LedgerEntry, LedgerReason
 from bluebell.points.rules import Activity, CompletedWorkout, FinishedWalk
 from bluebell.points.schemas import EarningRules, PointsSummary
-from bluebell.profiles.service import find_profile, get_local_date
+from bluebell.profiles.models import Profile
 
-
-async def _get_active_dates(session: AsyncSession, user_id: UUID) -> set[dt.date]:
-    return set(await session.scalars(select(ActiveDate.date).where(ActiveDate.user_id == user_id)))
+_SELECT_SUMMARY = select(
+    SELECT_BALANCE.scalar_subquery(),
+    select(Profile.time_zone).where(Profile.user_id == bindparam("user_id")).scalar_subquery(),
+    select(func.array_agg(ActiveDate.date))
+    .where(ActiveDate.user_id == bindparam("user_id"))
+    .scalar_subquery(),
+)
 
 
 def _get_idempotency_key(activity: CompletedWorkout | FinishedWalk) -> str:
@@ -61,7 +66,7 @@ async def _award_activity_points(
 async def _award_streak_bonuses(ledger: LockedLedger, dates: set[dt.date]) -> None:
     """Record `dates` as active, and pay the bonuses that they add, whatever order dates arrive in."""
     session, user_id = ledger.session, ledger.user_id
-    stored_dates = await _get_active_dates(session, user_id)
+    stored_dates = set(await session.scalars(select(ActiveDate.date).where(ActiveDate.user_id == user_id)))
     if dates <= stored_dates:
         return
     session.add_all(ActiveDate(user_id=user_id, date=date) for date in dates - stored_dates)
@@ -92,14 +97,14 @@ async def award_activities(
 
 
 async def get_summary(session: AsyncSession, user_id: UUID, now: dt.datetime) -> PointsSummary:
-    profile = await find_profile(session, user_id)
-    today = get_local_date(profile, now) if profile else now.date()
-    active_dates = await _get_active_dates(session, user_id)
+    balance, time_zone, dates = (await session.execute(_SELECT_SUMMARY, {"user_id": user_id})).one()
+    today = now.astimezone(ZoneInfo(time_zone or "UTC")).date()
+    active_dates = set(dates or ())
     # The phone's date is ahead of the profile's when the member has travelled east.
     if today + rules.ONE_DAY in active_dates:
         today += rules.ONE_DAY
     return PointsSummary(
-        balance=await get_balance(session, user_id),
+        balance=balance or 0,
         streak_days=rules.count_current_streak_days(active_dates, today),
         is_active_today=today in active_dates,
         rules=EarningRules(),
