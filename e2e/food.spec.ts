@@ -7,6 +7,7 @@ import {
   getField,
   getMealCard,
   listServerEntries,
+  pressShutter,
   saveReviewAt200Grams,
   setAnalyserOutcome,
   swipeLeft,
@@ -42,9 +43,9 @@ test('an unrecognised or timed-out photo offers manual entry and saves nothing',
 
   await app.pressButton('Snap meal');
   await choosePhoto(app, { name: 'broken.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not an image') });
-  await expect(app.getText(/^Couldn't open that photo/)).toBeVisible();
+  await expect(app.getText(/^Couldn't get that photo/)).toBeVisible();
 
-  await app.pressButton('Take photo');
+  await pressShutter(app);
   await expectManualEntryOffered(app);
   await setAnalyserOutcome(account, 'unrecognised');
   await app.pressButton('Retry');

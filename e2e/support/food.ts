@@ -7,7 +7,8 @@ import { expect } from './fixtures';
 import type { Preview } from './Preview';
 import type { AnalyserOutcome } from '../../dev/panel/FoodSection';
 
-export const NOT_RECOGNISED = "Couldn't recognise this meal";
+const HAVE_ENOUGH_DATA = 4;
+const NOT_RECOGNISED = "Couldn't recognise this meal";
 
 export async function setAnalyserOutcome({ api }: Account, outcome: AnalyserOutcome): Promise<void> {
   await api.put('/dev/analyser', { outcome });
@@ -27,9 +28,15 @@ export function getField(app: Preview, name: string): Locator {
   return app.page.getByRole('textbox', { name, exact: true });
 }
 
+export async function pressShutter(app: Preview): Promise<void> {
+  // In a browser, expo-camera reports that it is ready before the first frame arrives.
+  await expect(app.page.locator('video')).toHaveJSProperty('readyState', HAVE_ENOUGH_DATA);
+  await app.pressButton('Take photo');
+}
+
 export async function takePhoto(app: Preview): Promise<void> {
   await app.pressButton('Snap meal');
-  await app.pressButton('Take photo');
+  await pressShutter(app);
 }
 
 /** Picks `file` from the photo library of the open camera screen. */
