@@ -6,6 +6,7 @@ module.exports = defineConfig([
   { ignores: ['android', 'ios', 'artifacts', 'server', '**/.expo', 'src/api/generated.ts'] },
   expoConfig,
   prettierConfig,
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.ts', '**/*.tsx'],
     rules: {

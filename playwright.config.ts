@@ -38,5 +38,11 @@ export default defineConfig({
       timeout: 600_000,
       use: { deviceScaleFactor: 2 },
     },
+    {
+      name: 'route-coverage',
+      testDir: './e2e/support',
+      testMatch: 'routeCoverage.ts',
+      dependencies: ['screenshots'],
+    },
   ],
 });

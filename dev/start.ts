@@ -1,6 +1,6 @@
+import concurrently from 'concurrently';
 import { parseArgs } from 'node:util';
 
-import concurrently from 'concurrently';
 
 const { lan: isOpenToLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 

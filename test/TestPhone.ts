@@ -4,14 +4,14 @@ import type { Services } from '@/services/Services';
 import type { Member } from '@/session/Member';
 import { getSessionManager } from '@/session/SessionManager';
 
+import { FakeServer } from './FakeServer';
 import type { RecordedCall } from '../dev/DevContext';
 import { DevSettings } from '../dev/DevSettings';
+import { buildProfile, buildUser, MEMBER_ID } from './factories/account';
+import { createMemoryFiles, createMemoryStorage } from './memoryStorage';
 import { networkSetting } from '../dev/settings/general';
 import { addAirplaneMode } from '../dev/standIns/airplaneMode';
 import { createStandIns } from '../dev/standIns/createStandIns';
-import { buildProfile, buildUser, MEMBER_ID } from './factories/account';
-import { FakeServer } from './FakeServer';
-import { createMemoryFiles, createMemoryStorage } from './memoryStorage';
 
 const openPhones = new Set<TestPhone>();
 

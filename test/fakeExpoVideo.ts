@@ -1,5 +1,4 @@
 import { EventEmitter } from 'node:events';
-
 import { useState } from 'react';
 
 /** Stands in for expo-video's native player. Tests drive it with `playTo`. */

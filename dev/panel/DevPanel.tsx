@@ -8,13 +8,13 @@ import { Chip } from '@/components/Chip';
 import { colors } from '@/constants/colors';
 
 import type { DevContext } from '../DevContext';
-import { clockOffsetSetting, networkSetting, permissionSetting } from '../settings/general';
 import { BillingSection } from './BillingSection';
 import { FoodSection } from './FoodSection';
 import { PanelGroup } from './PanelGroup';
 import { SettingChips } from './SettingChips';
 import { TrackersSection } from './TrackersSection';
 import { WalksSection } from './WalksSection';
+import { clockOffsetSetting, networkSetting, permissionSetting } from '../settings/general';
 
 export type TestLogin = 'free' | 'premium' | 'coach';
 

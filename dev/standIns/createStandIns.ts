@@ -3,7 +3,6 @@ import { distinctUntilChanged, map } from 'rxjs';
 import type { Services } from '@/services/Services';
 
 import type { DevContext } from '../DevContext';
-import { networkSetting } from '../settings/general';
 import { createBackgroundSchedulerStandIn } from './backgroundScheduler';
 import { createBillingStandIn } from './billing';
 import { DateTimeInputStandIn } from './dateTimeInput';
@@ -13,6 +12,7 @@ import { createMapViewStandIn } from './mapView';
 import { createPedometerStandIn } from './pedometer';
 import { createPushStandIn } from './push';
 import { createSocialSignInStandIn } from './socialSignIn';
+import { networkSetting } from '../settings/general';
 
 /** Returns the stand-ins that the browser preview and the Jest tests share. */
 export function createStandIns(context: DevContext): Omit<Services, 'apiUrl' | 'files' | 'httpAdapter'> {

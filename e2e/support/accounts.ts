@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import axios, { type AxiosInstance } from 'axios';
+import { randomUUID } from 'node:crypto';
 
 export interface Account {
   id: string;

@@ -1,7 +1,6 @@
-import { appendFile, mkdir } from 'node:fs/promises';
-
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { appendFile, mkdir } from 'node:fs/promises';
 
 import type { Preview } from './Preview';
 

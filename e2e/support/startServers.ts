@@ -6,7 +6,6 @@ import type { AddressInfo } from 'node:net';
 import { resolve } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
-
 import sirv from 'sirv';
 
 const PREVIEW_DIRECTORY = resolve('artifacts/preview');

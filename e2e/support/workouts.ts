@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import type { Plan } from '@/api/generated';
 

@@ -10,9 +10,9 @@ import { Card } from '@/components/Card';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 
+import { DAY_APPEARANCES, DayCell, getDayStatus } from './DayCell';
 import type { MemberPlan } from '../hooks/usePlan';
 import { usePlanActions } from '../hooks/usePlanActions';
-import { DAY_APPEARANCES, DayCell, getDayStatus } from './DayCell';
 
 const LEGEND_STATUSES = ['rest', 'recovery', 'skipped', 'premium'] as const;
 

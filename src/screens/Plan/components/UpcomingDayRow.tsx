@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ListRow';
 import { colors } from '@/constants/colors';
 import restImage from '@assets/illustrations/rest.webp';
 
+import { getDayStatus } from './DayCell';
 import type { MemberPlanDay } from '../hooks/usePlan';
 import { usePlanActions } from '../hooks/usePlanActions';
-import { getDayStatus } from './DayCell';
 
 interface UpcomingDayRowProps {
   day: MemberPlanDay;

@@ -19,14 +19,14 @@ import { calculateRequiredSeconds, countWatchedSeconds, findFirstUnwatchedSec } 
 import { listExercises, locatePosition } from '@/utils/workoutSegments';
 
 import { formatSegmentName } from '../formatSegmentName';
-import { useWorkoutExit } from '../hooks/useWorkoutExit';
-import { useWorkoutPlayer } from '../hooks/useWorkoutPlayer';
-import { LeaveWorkoutSheet } from '../modals/LeaveWorkoutSheet';
 import { CompletionMeter } from './CompletionMeter';
 import { PlayerControls } from './PlayerControls';
 import { SegmentBar } from './SegmentBar';
 import { UpNextCard } from './UpNextCard';
 import { VideoStage } from './VideoStage';
+import { useWorkoutExit } from '../hooks/useWorkoutExit';
+import { useWorkoutPlayer } from '../hooks/useWorkoutPlayer';
+import { LeaveWorkoutSheet } from '../modals/LeaveWorkoutSheet';
 
 interface PlayerProps {
   video: VideoDetail;
