@@ -1,6 +1,5 @@
 import { useBillingEffects } from '@/screens/Billing/hooks/useBillingEffects';
 import { useCommunityEffects } from '@/screens/Community/hooks/useCommunityEffects';
-import { useFoodEffects } from '@/screens/Food/hooks/useFoodEffects';
 import { useLibraryEffects } from '@/screens/Library/hooks/useLibraryEffects';
 import { useTrackerEffects } from '@/screens/Trackers/hooks/useTrackerEffects';
 import { useWalkEffects } from '@/screens/Walk/hooks/useWalkEffects';
@@ -11,7 +10,6 @@ export function MemberEffects(): null {
   useTimeZoneSync();
   useBillingEffects();
   useCommunityEffects();
-  useFoodEffects();
   useLibraryEffects();
   useTrackerEffects();
   useWalkEffects();
