@@ -1,7 +1,31 @@
 import type { ReactNode } from 'react';
 
-export type RecipesParamList = { Recipes: undefined; AdminRecipes: undefined };
+import { AdminRecipesScreen } from '@/screens/AdminRecipes/AdminRecipesScreen';
+import { RecipeEditorScreen } from '@/screens/AdminRecipes/RecipeEditorScreen';
+import { RecipeScreen } from '@/screens/Recipes/RecipeScreen';
+import { RecipesScreen } from '@/screens/Recipes/RecipesScreen';
+import type { DiarySlot } from '@/utils/food/diary';
 
-export const recipesRoutes: ReactNode = null;
+import { Stack } from '../Stack';
 
-export const recipesAdminRoutes: ReactNode = null;
+/** A date and meal preset "Add to log". They default to the current ones. */
+export type RecipesParamList = {
+  Recipes: Partial<DiarySlot> | undefined;
+  Recipe: Partial<DiarySlot> & { recipeId: string };
+  AdminRecipes: undefined;
+  AdminRecipeEditor: { recipeId: string } | undefined;
+};
+
+export const recipesRoutes: ReactNode = (
+  <Stack.Group>
+    <Stack.Screen name="Recipes" component={RecipesScreen} />
+    <Stack.Screen name="Recipe" component={RecipeScreen} />
+  </Stack.Group>
+);
+
+export const recipesAdminRoutes: ReactNode = (
+  <Stack.Group>
+    <Stack.Screen name="AdminRecipes" component={AdminRecipesScreen} />
+    <Stack.Screen name="AdminRecipeEditor" component={RecipeEditorScreen} />
+  </Stack.Group>
+);

@@ -1,0 +1,166 @@
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { RecipeDetail } from '@/api/generated';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { ChipRow } from '@/components/ChipRow';
+import { DiscardDialog } from '@/components/DiscardDialog';
+import { Notice } from '@/components/Notice';
+import { Picture } from '@/components/Picture';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SettingGroup } from '@/components/SettingGroup';
+import { SettingRow } from '@/components/SettingRow';
+import { useToast } from '@/components/ToastProvider';
+import { radii, spacing } from '@/constants/layout';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { RECIPE_CATEGORIES } from '@/utils/recipes/filters';
+import { RECIPE_LIMITS } from '@/utils/recipes/recipeForm';
+
+import { FieldMessage } from './FieldMessage';
+import { FormTextField } from './FormTextField';
+import { IngredientsField } from './IngredientsField';
+import { NutritionPreview } from './NutritionPreview';
+import { useRecipeEditor } from '../hooks/useRecipeEditor';
+
+interface RecipeEditorProps {
+  /** Omitted for a new recipe. */
+  recipe?: RecipeDetail;
+  onSaved: () => void;
+}
+
+export function RecipeEditor({ recipe, onSaved }: RecipeEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { form, choosePhoto, saveRecipe, saveError } = useRecipeEditor(recipe);
+  const { control } = form;
+  const { errors, isDirty, isSubmitting, isSubmitted } = form.formState;
+  const [imageUri, category, isPublished] = useWatch({
+    control,
+    name: ['imageUri', 'category', 'isPublished'],
+  });
+  const guard = useDiscardGuard(isDirty);
+
+  const submit = form.handleSubmit(async (values) => {
+    if (!(await saveRecipe(values))) return;
+    showToast({
+      message: t(values.isPublished ? 'recipes.admin.savedPublished' : 'recipes.admin.savedDraft'),
+    });
+    guard.allowLeaving();
+    onSaved();
+  });
+
+  function changePublished(value: boolean): void {
+    form.setValue('isPublished', value, { shouldDirty: true });
+    if (isSubmitted) void form.trigger('imageUri');
+  }
+
+  const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
+  const footerError = hasFieldErrors ? t('recipes.admin.errors.checkFields') : saveError;
+  const footer = (
+    <>
+      {footerError ? <Notice variant="error" message={footerError} /> : null}
+      <Button label={t('recipes.admin.save')} loading={isSubmitting} onPress={() => void submit()} />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t(recipe ? 'recipes.detail.edit' : 'recipes.admin.newRecipe')} />}
+      footer={footer}
+    >
+      <View style={styles.photoRow}>
+        <Picture image={imageUri} fallbackIcon={ChefHat} style={styles.photo} />
+        <Button
+          label={t(imageUri ? 'recipes.admin.changePhoto' : 'recipes.admin.addPhoto')}
+          icon={ImagePlus}
+          variant="tonal"
+          size="small"
+          onPress={() => void choosePhoto()}
+        />
+      </View>
+      <FieldMessage message={errors.imageUri?.message} />
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('recipes.admin.titleLabel')}
+        maxCharacters={RECIPE_LIMITS.titleLength}
+      />
+      <FormTextField
+        control={control}
+        name="summary"
+        label={t('recipes.admin.summary')}
+        multiline
+        maxCharacters={RECIPE_LIMITS.summaryLength}
+      />
+      <AppText variant="smallStrong" color="body">
+        {t('recipes.filters.meal')}
+      </AppText>
+      <ChipRow wrap>
+        {RECIPE_CATEGORIES.map((value) => (
+          <Chip
+            key={value}
+            label={t(`recipes.categories.${value}`)}
+            selected={value === category}
+            onPress={() => form.setValue('category', value, { shouldDirty: true })}
+          />
+        ))}
+      </ChipRow>
+      <View style={styles.numberRow}>
+        <FormTextField
+          control={control}
+          name="servings"
+          label={t('recipes.detail.servings')}
+          inputMode="numeric"
+          containerStyle={styles.numberField}
+        />
+        <FormTextField
+          control={control}
+          name="minutes"
+          label={t('recipes.admin.minutes')}
+          inputMode="numeric"
+          suffix={t('recipes.admin.minuteUnit')}
+          containerStyle={styles.numberField}
+        />
+      </View>
+
+      <SectionHeader title={t('recipes.detail.ingredients')} />
+      <IngredientsField form={form} />
+      <NutritionPreview form={form} />
+
+      <SectionHeader title={t('recipes.detail.method')} />
+      <FormTextField
+        control={control}
+        name="instructions"
+        label={t('recipes.admin.steps')}
+        hint={t('recipes.admin.stepsHint')}
+        multiline
+        style={styles.steps}
+      />
+      <SettingGroup>
+        <SettingRow
+          label={t('recipes.admin.published')}
+          description={t('recipes.admin.publishedHint')}
+          checked={isPublished}
+          onCheckedChange={changePublished}
+        />
+      </SettingGroup>
+      <DiscardDialog {...guard.dialogProps} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  photoRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
+  photo: { width: 148, height: 111, borderRadius: radii.card },
+  numberRow: { flexDirection: 'row', gap: spacing.md },
+  numberField: { flex: 1 },
+  steps: { minHeight: 200 },
+});
