@@ -9,7 +9,8 @@ export const { useRecipePagesInfiniteQuery, useAdminRecipePagesInfiniteQuery } =
       recipePages: build.infiniteQuery<RecipePage, ListRecipesApiArg, string | null>({
         infiniteQueryOptions: cursorPaging,
         query: createPageRequest('/recipes'),
-        providesTags: ['recipes'],
+        providesTags: (_pages, _error, { favourites }) =>
+          favourites ? ['recipes', 'recipeFavourites'] : ['recipes'],
       }),
       adminRecipePages: build.infiniteQuery<RecipePage, ListAdminRecipesApiArg, string | null>({
         infiniteQueryOptions: cursorPaging,

@@ -42,6 +42,7 @@ export function LogRecipeSheet({ recipe, slot, onClose }: LogRecipeSheetProps): 
   return (
     <AmountSheet
       item={serving}
+      portions={[serving]}
       submitLabel={t('food.addTo', { meal: t(`food.mealNames.${meal}`) })}
       onSubmit={(item) => logFood([item], { date, meal })}
       onClose={onClose}

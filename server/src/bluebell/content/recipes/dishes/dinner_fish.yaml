@@ -16,7 +16,7 @@ recipes:
   - Heat the oven to 200°C/400°F. Toss the potatoes with half the oil and roast for 18 minutes.
   - Add the asparagus and tomatoes, turned in the remaining oil. Nestle in the salmon, season, and lay the lemon on top.
   - Roast for 12 minutes, until the salmon flakes and reaches 63°C/145°F. Scatter with the dill.
-  cover: plate; row asparagus x7 at back; row salmon x1 at front with lemon herb; props lemon dill tomato
+  cover: plate; row asparagus x7 at back_left; scatter potato tomato x7 at back_right; row salmon x1 at front with lemon herb; props lemon dill tomato
 - title: Miso-glazed salmon with pak choi
   summary: Sweet, savoury and burnished under the grill in minutes.
   servings: 2
