@@ -65,6 +65,8 @@ test('an opened favourite can be found and logged after an offline restart', asy
   await app.pressButton('Show favourites');
   await expect(page.getByTestId('recipe-card').filter({ visible: true })).toHaveText([/^Minestrone/]);
 
+  // The response cache is written on an interval.
+  await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('getRecipe(')));
   await app.setOnline(false);
   await app.restart();
   await app.navigate('Recipes');
