@@ -2,6 +2,7 @@ import axios from 'axios';
 import Constants from 'expo-constants';
 import type { ComponentType } from 'react';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
 import { registerBackgroundTasks } from '@/background/registerBackgroundTasks';
@@ -53,10 +54,10 @@ export async function createDevApp(): Promise<ComponentType> {
 
   return function DevApp() {
     return (
-      <>
+      <SafeAreaProvider>
         <App services={services} />
         {!isPanelHidden && <DevPanel context={context} onSignIn={signIn} />}
-      </>
+      </SafeAreaProvider>
     );
   };
 }

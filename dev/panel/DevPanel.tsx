@@ -1,7 +1,6 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Chip } from '@/components/Chip';
@@ -34,7 +33,7 @@ export function DevPanel({ context, onSignIn }: DevPanelProps): ReactNode {
   const close = (): void => setIsOpen(false);
   const { settings, http } = context;
   return (
-    <SafeAreaProvider style={styles.overlay}>
+    <>
       <Pressable
         role="button"
         aria-label="Dev panel"
@@ -62,12 +61,11 @@ export function DevPanel({ context, onSignIn }: DevPanelProps): ReactNode {
         <TrackersSection context={context} />
         <WalksSection context={context} />
       </BottomSheet>
-    </SafeAreaProvider>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   handle: {
     position: 'absolute',
     top: '45%',

@@ -83,6 +83,12 @@ test('settings', async ({ app }) => {
     await app.pressButton('Close');
   }
 
+  await app.pressButton(/^Name/);
+  await fillField(app, 'Name', 'Grace');
+  await app.pressButton('Close');
+  await captureScreen(app, 'settings-discard');
+  await app.pressButton('Discard');
+
   await app.setOnline(false);
   await chooseOption(app, 'Imperial');
   await app.getText('Pregnant or breastfeeding').scrollIntoViewIfNeeded();

@@ -1,13 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
 import { AppText } from './AppText';
+import { DiscardCard } from './DiscardDialog';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScreenFooter } from './ScreenFooter';
@@ -24,32 +26,59 @@ interface BottomSheetProps {
   footer?: ReactNode;
   /** Pass false when `children` contains its own list. */
   scroll?: boolean;
+  /** Makes the close button, the scrim and Android back ask before they call `onClose`. */
+  isDirty?: boolean;
 }
 
-export function BottomSheet({ visible, title, onClose, children, footer, scroll = true }: BottomSheetProps) {
+export function BottomSheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+  isDirty = false,
+}: BottomSheetProps) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const contentStyle = [styles.content, { paddingBottom: footer ? spacing.sm : bottom + spacing.lg }];
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  if (isConfirmingDiscard && !visible) setIsConfirmingDiscard(false);
+  const keepEditing = () => setIsConfirmingDiscard(false);
+
+  function requestClose() {
+    if (!isDirty) return onClose();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(true);
+  }
 
   return (
-    <Overlay visible={visible} label={title} onClose={onClose} bottomInset={bottom}>
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={isConfirmingDiscard ? keepEditing : requestClose}
+      bottomInset={bottom}
+    >
       <View style={styles.spacer} />
-      <SlideIn offset={320} style={styles.sheet}>
+      <SlideIn offset={320} aria-hidden={isConfirmingDiscard} style={styles.sheet}>
         <View style={styles.header}>
           <AppText variant="cardTitle" role="heading" style={styles.title}>
             {title}
           </AppText>
-          <IconButton icon={X} label={t('common.close')} variant="muted" size={32} onPress={onClose} />
+          <IconButton icon={X} label={t('common.close')} variant="muted" size={32} onPress={requestClose} />
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={contentStyle}>{children}</FormScrollView>
         ) : (
           <View style={[styles.fixedContent, contentStyle]}>{children}</View>
         )}
         {footer ? <ScreenFooter bottomInset={bottom}>{footer}</ScreenFooter> : null}
       </SlideIn>
+      {isConfirmingDiscard && (
+        <View style={[StyleSheet.absoluteFill, styles.discardScrim]}>
+          <DiscardCard onDiscard={onClose} onKeepEditing={keepEditing} />
+        </View>
+      )}
     </Overlay>
   );
 }
@@ -74,4 +103,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.screen, paddingTop: spacing.xs },
   fixedContent: { flexShrink: 1 },
+  discardScrim: { backgroundColor: colors.scrim },
 });

@@ -1,18 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DialogCard } from './DialogCard';
+import { Overlay } from './Overlay';
 
-interface DiscardDialogProps {
-  visible: boolean;
+interface DiscardCardProps {
   onDiscard: () => void;
   onKeepEditing: () => void;
 }
 
-export function DiscardDialog({ visible, onDiscard, onKeepEditing }: DiscardDialogProps) {
+interface DiscardDialogProps extends DiscardCardProps {
+  visible: boolean;
+}
+
+export function DiscardCard({ onDiscard, onKeepEditing }: DiscardCardProps) {
   const { t } = useTranslation();
   return (
-    <ConfirmDialog
-      visible={visible}
+    <DialogCard
       title={t('common.discardTitle')}
       message={t('common.discardMessage')}
       confirmLabel={t('common.discard')}
@@ -21,5 +24,15 @@ export function DiscardDialog({ visible, onDiscard, onKeepEditing }: DiscardDial
       onConfirm={onDiscard}
       onCancel={onKeepEditing}
     />
+  );
+}
+
+/** For a screen. A sheet asks by itself, through BottomSheet's `isDirty`. */
+export function DiscardDialog({ visible, ...cardProps }: DiscardDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Overlay visible={visible} label={t('common.discardTitle')} onClose={cardProps.onKeepEditing}>
+      <DiscardCard {...cardProps} />
+    </Overlay>
   );
 }

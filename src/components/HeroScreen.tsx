@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
 import { BackButton } from './BackButton';
+import { FormScrollView } from './FormScrollView';
 import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 import { Picture, type PictureSource } from './Picture';
 import { ScreenFooter } from './ScreenFooter';
@@ -44,12 +45,12 @@ export function HeroScreen({
 
   return (
     <KeyboardAvoidingContainer bottomInset={insets.bottom} style={{ backgroundColor }} testID={testID}>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <FormScrollView bounces={false} contentContainerStyle={styles.content}>
         <View style={{ height: height * heightRatio }}>
           {hero ?? <Picture image={image} style={styles.picture} />}
         </View>
         <View style={[styles.panel, { backgroundColor, paddingBottom }]}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
       {footer ? <ScreenFooter bottomInset={insets.bottom}>{footer}</ScreenFooter> : null}
       <View style={[styles.leading, { top: insets.top + spacing.md }]}>
         {leading !== 'none' && <BackButton kind={leading} onPress={onBack} floating />}

@@ -1,10 +1,12 @@
 import type { ReactNode, Ref } from 'react';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { MAX_FONT_SCALE } from '@/constants/typography';
+
+import { useRevealAboveKeyboard } from './FormScrollView';
 
 export interface InputFrameProps extends TextInputProps {
   leading?: ReactNode;
@@ -24,8 +26,11 @@ export function InputFrame({
   ...inputProps
 }: InputFrameProps) {
   const [isFocused, setIsFocused] = useState(false);
+  const frameRef = useRef<View>(null);
+  useRevealAboveKeyboard(frameRef, isFocused);
+
   return (
-    <View style={[styles.frame, isFocused && styles.focused, invalid && styles.invalid]}>
+    <View ref={frameRef} style={[styles.frame, isFocused && styles.focused, invalid && styles.invalid]}>
       {leading}
       <TextInput
         maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,5 +1,5 @@
-import { type ReactNode, useRef, useState } from 'react';
-import { KeyboardAvoidingView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Keyboard, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 interface KeyboardAvoidingContainerProps {
   children: ReactNode;
@@ -9,7 +9,31 @@ interface KeyboardAvoidingContainerProps {
   testID?: string;
 }
 
-/** Uses padding on both platforms, because an edge-to-edge Android window is not resized by the keyboard. */
+/** Returns the window position of the keyboard's top edge, or undefined while it is hidden. */
+function useKeyboardTop(): number | undefined {
+  const [top, setTop] = useState(() => (Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined));
+
+  useEffect(() => {
+    // Only iOS emits the `Will` events.
+    const subscriptions = [
+      Keyboard.addListener('keyboardWillShow', (event) => {
+        Keyboard.scheduleLayoutAnimation(event);
+        setTop(event.endCoordinates.screenY);
+      }),
+      Keyboard.addListener('keyboardDidShow', (event) => setTop(event.endCoordinates.screenY)),
+      Keyboard.addListener('keyboardWillHide', () => setTop(undefined)),
+      Keyboard.addListener('keyboardDidHide', () => setTop(undefined)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+
+  return top;
+}
+
+/**
+ * Pads the part that the keyboard covers, because an edge-to-edge Android window is not resized.
+ * KeyboardAvoidingView is unsuitable: it ignores a keyboard that stays open from the previous screen.
+ */
 export function KeyboardAvoidingContainer({
   children,
   bottomInset,
@@ -17,20 +41,21 @@ export function KeyboardAvoidingContainer({
   testID,
 }: KeyboardAvoidingContainerProps) {
   const containerRef = useRef<View>(null);
-  // KeyboardAvoidingView measures itself relative to its parent, so it needs the parent's window offset.
-  const [topOffset, setTopOffset] = useState(0);
-  const measureTopOffset = () =>
-    containerRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTopOffset(pageY));
+  const [bottom, setBottom] = useState(0);
+  const keyboardTop = useKeyboardTop();
+  // iOS can report a top of 0 when "Prefer Cross-Fade Transitions" is on.
+  const paddingBottom = keyboardTop ? Math.max(0, bottom - bottomInset - keyboardTop) : 0;
+  const measureBottom = () =>
+    containerRef.current?.measure((_x, _y, _width, height, _pageX, pageY) => setBottom(pageY + height));
 
   return (
-    <View ref={containerRef} onLayout={measureTopOffset} style={[styles.fill, style]} testID={testID}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={topOffset - bottomInset}
-        style={styles.fill}
-      >
-        {children}
-      </KeyboardAvoidingView>
+    <View
+      ref={containerRef}
+      onLayout={measureBottom}
+      style={[styles.fill, style, { paddingBottom }]}
+      testID={testID}
+    >
+      {children}
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { tones } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -38,6 +39,8 @@ export function Notice({
   testID,
 }: NoticeProps) {
   const { tint, text: color } = VARIANTS[variant].palette;
+  useAnnouncement(variant === 'error' ? message : null);
+
   return (
     <View
       role={variant === 'error' ? 'alert' : undefined}

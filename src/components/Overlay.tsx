@@ -1,23 +1,27 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Modal, Pressable, StyleSheet } from 'react-native';
+import { Keyboard, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { colors } from '@/constants/colors';
 
+import { RevealFieldContext } from './FormScrollView';
 import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 import { useModalQueue } from './ModalQueueProvider';
 
 interface OverlayProps {
   visible: boolean;
   label: string;
-  /** Called by the Android back button and by a tap on the scrim. */
+  /** Called by the Android back button and by a tap on the scrim while the keyboard is hidden. */
   onClose: () => void;
   bottomInset?: number;
   children: ReactNode;
 }
 
-/** The modal and scrim behind sheets and dialogs. */
+/**
+ * The modal and scrim behind sheets and dialogs. Never nest two: when both close at once, iOS dismisses
+ * only the inner one, and the outer one then blocks the app.
+ */
 export function Overlay({ visible, label, onClose, bottomInset = 0, children }: OverlayProps) {
   const queue = useModalQueue();
   const isMotionReduced = useReducedMotion();
@@ -33,6 +37,8 @@ export function Overlay({ visible, label, onClose, bottomInset = 0, children }: 
     };
   }, [queue, visible]);
 
+  const handleScrimPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
+
   return (
     <Modal
       visible={visible && isPresented}
@@ -45,8 +51,8 @@ export function Overlay({ visible, label, onClose, bottomInset = 0, children }: 
     >
       <GestureHandlerRootView style={styles.scrim}>
         <KeyboardAvoidingContainer bottomInset={bottomInset}>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          {children}
+          <Pressable aria-hidden tabIndex={-1} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
+          <RevealFieldContext value={null}>{children}</RevealFieldContext>
         </KeyboardAvoidingContainer>
       </GestureHandlerRootView>
     </Modal>

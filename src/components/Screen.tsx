@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, useContext } from 'react';
-import { RefreshControl, ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { RefreshControl, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 
+import { FormScrollView } from './FormScrollView';
 import { KeyboardAvoidingContainer } from './KeyboardAvoidingContainer';
 import { ScreenFooter } from './ScreenFooter';
 
@@ -49,8 +50,7 @@ export function Screen({
     >
       <View style={{ paddingTop: insets.top }}>{header}</View>
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={
             onRefresh && (
               <RefreshControl refreshing={refreshing} onRefresh={onRefresh} colors={[colors.primary]} />
@@ -64,7 +64,7 @@ export function Screen({
           ]}
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View
           style={[

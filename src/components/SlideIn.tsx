@@ -12,14 +12,19 @@ interface SlideInProps {
   children: ReactNode;
   /** The starting distance below the final position. */
   offset: number;
+  'aria-hidden'?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SlideIn({ children, offset, style }: SlideInProps) {
+export function SlideIn({ children, offset, style, ...viewProps }: SlideInProps) {
   const translateY = useSharedValue(useReducedMotion() ? 0 : offset);
   useEffect(() => {
     translateY.set(withTiming(0, { duration: 260, easing: Easing.out(Easing.cubic) }));
   }, [translateY]);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateY: translateY.get() }] }));
-  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[style, animatedStyle]} {...viewProps}>
+      {children}
+    </Animated.View>
+  );
 }

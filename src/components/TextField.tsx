@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatNumber } from '@/utils/numbers';
 import { countCharacters } from '@/utils/text';
 
@@ -34,6 +35,7 @@ export function TextField({
   const { t } = useTranslation();
   const characterCount = countCharacters(value);
   const isTooLong = maxCharacters !== undefined && characterCount > maxCharacters;
+  useAnnouncement(error);
 
   return (
     <View style={[styles.field, containerStyle]}>

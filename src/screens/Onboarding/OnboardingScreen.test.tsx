@@ -26,6 +26,20 @@ it('asks for a choice before leaving the goal step', async () => {
   expect(screen.getByText('Choose one to continue.')).toBeOnTheScreen();
 });
 
+it('continues at the next question after termination, with earlier answers behind it', async () => {
+  const phone = await renderOnboarding();
+  await pressText('Burn fat');
+  await pressText('Continue');
+  screen.unmount();
+
+  await phone.restart();
+  await renderScreen(() => <OnboardingScreen onFinish={jest.fn()} />, { phone });
+
+  expect(screen.getByRole('radio', { name: /Beginner/ })).toBeOnTheScreen();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
+  expect(screen.getByRole('radio', { name: /Burn fat/ })).toBeChecked();
+});
+
 it('saves every answer in metric units, and keeps them for a retry after a failed save', async () => {
   const phone = await renderOnboarding();
   for (const text of ['Burn fat', 'Continue', 'Beginner', 'Continue', 'Yes, low impact', 'Continue'])

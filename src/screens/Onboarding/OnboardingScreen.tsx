@@ -1,17 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { getLocales } from 'expo-localization';
-import { useState } from 'react';
 
-import { type ProfileInput, type ProfilePatch, useSaveProfileMutation } from '@/api/generated';
+import { type ProfileInput, useSaveProfileMutation } from '@/api/generated';
 import { useUser } from '@/hooks/useUser';
-import type { ProfileAnswers } from '@/screens/Profile/profileDraft';
 import { useServices } from '@/services/ServicesContext';
 
 import { HealthStep } from './components/HealthStep';
 import { NotificationsStep } from './components/NotificationsStep';
 import { PlanSummary } from './components/PlanSummary';
 import { QuestionStep } from './components/QuestionStep';
+import { StepRestorer } from './components/StepRestorer';
 import { QUESTION_STEPS, type StepName } from './steps';
+import { useOnboardingProgress } from './useOnboardingProgress';
 
 // Each step is a route, so that the back gesture and the Android back button return to the previous one.
 const StepStack = createNativeStackNavigator<Record<StepName, undefined>>();
@@ -20,21 +19,16 @@ interface OnboardingScreenProps {
   onFinish: () => void;
 }
 
-function createInitialAnswers(): ProfileAnswers {
-  return { unitSystem: getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric' };
-}
-
 export function OnboardingScreen({ onFinish }: OnboardingScreenProps) {
   const { clock } = useServices();
   const providerName = useUser()?.displayName ?? '';
-  const [answers, setAnswers] = useState(createInitialAnswers);
+  const { answers, step: savedStep, saveProgress, clearProgress } = useOnboardingProgress();
   const [saveProfile, { data: profile, error }] = useSaveProfileMutation();
-  const addAnswers = (patch: ProfilePatch) => setAnswers((previous) => ({ ...previous, ...patch }));
 
   async function saveAnswers(waterRemindersEnabled: boolean) {
     // The last step is reachable only after every question has been answered.
     const profileInput = { ...answers, waterRemindersEnabled, timeZone: clock.getTimeZone() } as ProfileInput;
-    await saveProfile({ profileInput });
+    if ((await saveProfile({ profileInput })).data) clearProgress();
   }
 
   if (profile) return <PlanSummary profile={profile} onFinish={onFinish} />;
@@ -43,16 +37,20 @@ export function OnboardingScreen({ onFinish }: OnboardingScreenProps) {
       {QUESTION_STEPS.map((step, index) => (
         <StepStack.Screen key={step} name={step}>
           {({ navigation }) => (
-            <QuestionStep
-              // The name from Apple or Google can load after the first step has mounted.
-              key={providerName}
-              step={step}
-              answers={{ displayName: providerName, ...answers }}
-              onAnswer={(patch) => {
-                addAnswers(patch);
-                navigation.navigate(QUESTION_STEPS[index + 1] ?? 'health');
-              }}
-            />
+            <>
+              {index === 0 && <StepRestorer step={savedStep} />}
+              <QuestionStep
+                // The name from Apple or Google can load after the first step has mounted.
+                key={providerName}
+                step={step}
+                answers={{ displayName: providerName, ...answers }}
+                onAnswer={(patch) => {
+                  const nextStep = QUESTION_STEPS[index + 1] ?? 'health';
+                  saveProgress(patch, nextStep);
+                  navigation.navigate(nextStep);
+                }}
+              />
+            </>
           )}
         </StepStack.Screen>
       ))}
@@ -60,7 +58,7 @@ export function OnboardingScreen({ onFinish }: OnboardingScreenProps) {
         {({ navigation }) => (
           <HealthStep
             onAnswer={(healthSync) => {
-              addAnswers({ healthSync });
+              saveProgress({ healthSync }, 'notifications');
               navigation.navigate('notifications');
             }}
           />

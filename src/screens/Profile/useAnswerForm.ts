@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import type { ProfilePatch } from '@/api/generated';
 import { useServices } from '@/services/ServicesContext';
@@ -10,6 +11,7 @@ export interface AnswerForm {
   answers: ProfileAnswers;
   draft: ProfileDraft;
   error: string | null;
+  isDirty: boolean;
   updateDraft: (changes: Partial<ProfileDraft>) => void;
   submit: () => void;
 }
@@ -21,13 +23,15 @@ export function useAnswerForm(
   onValid: (patch: ProfilePatch) => void,
 ): AnswerForm {
   const { clock } = useServices();
-  const [draft, setDraft] = useState(() => createDraft(answers));
+  const [initialDraft] = useState(() => createDraft(answers));
+  const [draft, setDraft] = useState(initialDraft);
   const [error, setError] = useState<string | null>(null);
 
   return {
     answers,
     draft,
     error,
+    isDirty: !shallowEqual(draft, initialDraft),
     updateDraft(changes) {
       setDraft((previous) => ({ ...previous, ...changes }));
       setError(null);

@@ -26,6 +26,17 @@ it('shows a calorie target that was changed offline', async () => {
   expect(screen.getByText('1,500 kcal')).toBeOnTheScreen();
 });
 
+it('keeps a typed answer when she closes its sheet and then keeps editing', async () => {
+  await renderOfflineSettings();
+  await pressText('Daily calories');
+  fireEvent.changeText(screen.getByLabelText('Daily calories'), '1500');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressText('Keep editing');
+
+  expect(screen.getByLabelText('Daily calories')).toHaveDisplayValue('1500');
+});
+
 it('warns about unsynced changes before signing out', async () => {
   await renderOfflineSettings();
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/Notice';
 import { OptionCard } from '@/components/OptionCard';
 import { spacing } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 type Option<Value> = Omit<ComponentProps<typeof OptionCard>, 'selected' | 'onPress'> & { value: Value };
 
@@ -16,6 +17,7 @@ interface OptionGroupProps<Value> {
 }
 
 export function OptionGroup<Value>({ label, options, value, onChange, error }: OptionGroupProps<Value>) {
+  useAnnouncement(error);
   return (
     <>
       {error ? <Notice variant="warning" message={error} /> : null}

@@ -1,6 +1,6 @@
-import type { ComponentProps } from 'react';
+import { type ComponentProps, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
@@ -64,6 +64,7 @@ export function BirthYearField(form: AnswerForm) {
 
 export function HeightField(form: AnswerForm) {
   const { t } = useTranslation();
+  const inchesRef = useRef<TextInput>(null);
   if (form.draft.unitSystem === 'metric') {
     return (
       <FigureField
@@ -83,12 +84,15 @@ export function HeightField(form: AnswerForm) {
           name="height"
           label={t('onboarding.height.feet')}
           unit={t('onboarding.height.feetUnit')}
+          enterKeyHint="next"
+          onSubmitEditing={() => inchesRef.current?.focus()}
           error={null}
           containerStyle={styles.column}
         />
         <FigureField
           form={form}
           name="heightInches"
+          ref={inchesRef}
           label={t('onboarding.height.inches')}
           unit={t('onboarding.height.inchUnit')}
           error={null}

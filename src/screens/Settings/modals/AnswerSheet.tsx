@@ -25,6 +25,7 @@ export function AnswerSheet({ question, onClose }: AnswerSheetProps) {
       visible
       title={t(`onboarding.${question}.title`)}
       onClose={onClose}
+      isDirty={form.isDirty}
       footer={<Button label={t('common.save')} onPress={form.submit} />}
     >
       <AnswerField question={question} form={form} />
