@@ -67,4 +67,8 @@ test('the coach uploads and publishes a video, and a member plays it', async ({ 
   await secondApp.pressButton('Start workout');
   await expect(secondApp.getText('Workout done!')).toBeVisible({ timeout: 30_000 });
   expect(JSON.stringify(await secondApp.listCalls('speech.speak'))).toContain('Garden wall sit.');
+
+  await app.pressButton('Unpublish');
+  await app.page.getByRole('button', { name: 'Unpublish' }).last().click();
+  await expect(app.getText('Removed from the Library')).toBeVisible();
 });

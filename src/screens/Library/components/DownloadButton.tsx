@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Download from 'lucide-react-native/icons/download';
-import X from 'lucide-react-native/icons/x';
+import Square from 'lucide-react-native/icons/square';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +13,8 @@ import { MIN_TOUCH_TARGET } from '@/constants/layout';
 import { useDownload } from '../hooks/useDownload';
 import { RemoveDownloadDialog } from '../modals/RemoveDownloadDialog';
 
+const MIN_VISIBLE_PERCENT = 4;
+
 export function DownloadButton({ video }: { video: VideoSummary }): ReactNode {
   const { t } = useTranslation();
   const { status, percent, start, remove } = useDownload(video);
@@ -21,10 +23,10 @@ export function DownloadButton({ video }: { video: VideoSummary }): ReactNode {
   if (status === 'running') {
     return (
       <View>
-        <IconButton variant="floating" icon={X} label={t('library.download.cancel')} onPress={remove} />
+        <IconButton variant="floating" icon={Square} filled color="primary" label={t('library.download.cancel')} onPress={remove} />
         <View style={styles.ring}>
           <ProgressRing
-            progress={percent / 100}
+            progress={Math.max(percent, MIN_VISIBLE_PERCENT) / 100}
             label={t('library.download.progress')}
             size={MIN_TOUCH_TARGET}
             strokeWidth={4}

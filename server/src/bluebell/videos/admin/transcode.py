@@ -22,11 +22,15 @@ THUMBNAIL_POSITION = 0.25
 
 # FFmpeg's transpose filter arguments for each counter-clockwise display rotation, in degrees.
 ROTATION_TRANSPOSES = {90: ["cclock"], 180: ["clock", "clock"], 270: ["clock"]}
-# The output colour options also tone-map the HDR footage that phones record by default.
 SCALE_ARGUMENTS = (
     f"w='min(iw,{MAX_SIDE_PIXELS})':h='min(ih,{MAX_SIDE_PIXELS})':force_original_aspect_ratio=decrease:"
-    "force_divisible_by=2:out_range=tv:out_color_matrix=bt709:out_primaries=bt709:out_transfer=bt709"
+    "force_divisible_by=2:out_range=tv:out_color_matrix=bt709"
 )
+# Phones record HDR by default. Mapping its colours is slow, so other footage skips it.
+HDR_SCALE_ARGUMENTS = f"{SCALE_ARGUMENTS}:out_primaries=bt709:out_transfer=bt709"
+# ITU-T H.273 code points.
+PQ_TRANSFER = 16
+HLG_TRANSFER = 18
 BT709 = 1
 
 
@@ -50,6 +54,7 @@ class _VideoEncoder:
         self._output = output
         self._stream = output.add_stream("libx264", FRAME_RATE, options={"crf": "23", "preset": "veryfast"})
         self._graph = Graph()
+        is_hdr = first_frame.color_trc in (PQ_TRANSFER, HLG_TRANSFER)
         transposes = ROTATION_TRANSPOSES.get(first_frame.rotation % 360, [])
         source_arguments = (
             f"video_size={first_frame.width}x{first_frame.height}:pix_fmt={first_frame.format.name}:"
@@ -58,7 +63,7 @@ class _VideoEncoder:
         self._graph.link_nodes(
             self._graph.add("buffer", source_arguments),
             self._graph.add("fps", f"{FRAME_RATE}:start_time=0"),
-            self._graph.add("scale", SCALE_ARGUMENTS),
+            self._graph.add("scale", HDR_SCALE_ARGUMENTS if is_hdr else SCALE_ARGUMENTS),
             self._graph.add("format", "yuv420p"),
             *(self._graph.add("transpose", direction) for direction in transposes),
             # Frames carry the display matrix, which would rotate the upright picture again.
