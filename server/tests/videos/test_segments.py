@@ -4,8 +4,7 @@ from itertools import pairwise
 import pytest
 
 from bluebell.content.workouts import load_workouts
-from bluebell.signing import UrlBuilder
-from bluebell.videos.segments import build_filmed_segments, build_starter_segments, estimate_speech_sec
+from bluebell.videos.segments import build_filmed_segments, estimate_speech_sec, get_starter_segments
 
 FILMED_CUES = [
     {"at_sec": 10, "name": "Squat", "tip": "Sit back."},
@@ -15,8 +14,7 @@ FILMED_CUES = [
 
 @pytest.fixture(scope="module")
 def timelines():
-    urls = UrlBuilder(settings=None, base_url="", timestamp=0)
-    return [(workout, build_starter_segments(workout, urls)) for workout in load_workouts().values()]
+    return [(workout, get_starter_segments(workout.id, base_url="")) for workout in load_workouts().values()]
 
 
 def join_cues(*segments):

@@ -7,7 +7,6 @@ import { FakeError } from '@test/FakeServer';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
 
-
 import { AdminVideosScreen } from './AdminVideosScreen';
 import { VideoEditorScreen } from './VideoEditorScreen';
 

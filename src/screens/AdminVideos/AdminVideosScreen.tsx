@@ -63,7 +63,11 @@ export function AdminVideosScreen({ navigation }: ScreenProps<'AdminVideos'>): R
           icon={Clapperboard}
           eyebrow={isPlayable ? t(`plan.categories.${video.category}`) : undefined}
           title={video.title}
-          subtitle={isPlayable ? describeVideo(video) : t(`adminVideos.${video.failure ? 'failed' : 'processing'}.title`)}
+          subtitle={
+            isPlayable
+              ? describeVideo(video)
+              : t(`adminVideos.${video.failure ? 'failed' : 'processing'}.title`)
+          }
           trailing={video.status !== 'published' && <StatusBadge status={video.status} />}
           chevron={video.status === 'published'}
           onPress={() => navigation.navigate('AdminVideoEditor', { videoId: video.id })}

@@ -9,7 +9,6 @@ import { FakeError } from '@test/FakeServer';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
 
-
 import { LibrarySection } from './LibrarySection';
 import { SavedVideosScreen } from './SavedVideosScreen';
 import { getVideoDownloads } from './VideoDownloads';
@@ -56,7 +55,10 @@ describe('Library', () => {
   it('reverts a favourite that the server did not record', async () => {
     const phone = createPhone();
     let respond = (_response: FakeError): void => undefined;
-    phone.server.respond('PUT /videos/video-1/favourite', () => new Promise((resolve) => (respond = resolve)));
+    phone.server.respond(
+      'PUT /videos/video-1/favourite',
+      () => new Promise((resolve) => (respond = resolve)),
+    );
     await renderScreen(LibrarySection, { phone });
 
     fireEvent.press(await screen.findByLabelText(/Core Basics/));

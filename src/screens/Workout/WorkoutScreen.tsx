@@ -19,6 +19,7 @@ import { listExercises } from '@/utils/workoutSegments';
 
 import { ExerciseList } from './components/ExerciseList';
 import { StartActions } from './components/StartActions';
+import { useHeroHeightRatio, WorkoutHero } from './components/WorkoutHero';
 import { WorkoutPlaceholder } from './components/WorkoutPlaceholder';
 import { useWorkoutVideo } from './hooks/useWorkoutVideo';
 
@@ -29,6 +30,7 @@ export function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>): Re
   const day = usePlan().plan?.days.find(({ id }) => id === planDayId);
   const { skipDay } = usePlanActions();
   const [isSkipping, setIsSkipping] = useState(false);
+  const heroHeightRatio = useHeroHeightRatio();
   if (!video) return <WorkoutPlaceholder error={error} onRetry={refetch} />;
 
   const exercises = listExercises(video.segments);
@@ -42,7 +44,8 @@ export function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>): Re
 
   return (
     <HeroScreen
-      image={{ uri: video.thumbUrl }}
+      hero={<WorkoutHero imageUri={video.thumbUrl} />}
+      heightRatio={heroHeightRatio}
       leading="back"
       action={<VideoActions video={video} canDownload={uri !== null} />}
       footer={

@@ -128,10 +128,6 @@ def _choose_video(
     random: Random,
 ) -> Candidate:
     """Every rule but `is_allowed` yields when no candidate meets it."""
-    allowed_candidates = [item for item in candidates if is_allowed(item, day_index, preferences)]
-    if not allowed_candidates:
-        raise ConflictError("no_suitable_video", f"No video fits day_index={day_index} with {preferences}")
-
     categories = _rank_categories(day_index, preferences.goal)
     target_minutes = calculate_target_minutes(day_index)
     used_ids = set(scheduled_video_ids.values())
@@ -152,7 +148,16 @@ def _choose_video(
         level_rank = levels_by_preference.index(candidate.level)
         return (candidate.id in nearby_ids, candidate.category not in categories, level_rank, cost)
 
-    return min(allowed_candidates, key=rank_candidate)
+    # Ranking is the slow part, so the whole catalogue is ranked only when no exact match is allowed.
+    exact_matches = [
+        item
+        for item in candidates
+        if item.level is preferences.level and item.category in categories and item.id not in nearby_ids
+    ]
+    for pool in (exact_matches, candidates):
+        if allowed_candidates := [item for item in pool if is_allowed(item, day_index, preferences)]:
+            return min(allowed_candidates, key=rank_candidate)
+    raise ConflictError("no_suitable_video", f"No video fits day_index={day_index} with {preferences}")
 
 
 def _rank_categories(day_index: int, goal: Goal) -> tuple[Category, ...]:

@@ -31,7 +31,7 @@ class VideoListQuery(RequestSchema):
     limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
     cursor: Annotated[str | None, Field(max_length=2000)] = None
 
-    def build_conditions(self, user_id: UUID) -> list[ColumnElement[bool]]:
+    def build_conditions(self) -> list[ColumnElement[bool]]:
         if self.ids:
             conditions: list[ColumnElement[bool]] = [
                 Video.id.in_(self.ids),
@@ -52,7 +52,7 @@ class VideoListQuery(RequestSchema):
         if self.low_impact:
             conditions.append(Video.low_impact.is_(True))
         if self.favourites:
-            conditions.append(service.build_favourite_condition(user_id))
+            conditions.append(service.IS_FAVOURITE)
         return conditions
 
 
@@ -61,7 +61,7 @@ async def list_videos(
     viewer: CurrentViewer, session: SessionDependency, filters: Annotated[VideoListQuery, Query()]
 ) -> VideoPage:
     """List published videos, newest first, or best match first when there is a `query`."""
-    conditions = filters.build_conditions(viewer.user.id)
+    conditions = filters.build_conditions()
     page = PageRequest(filters.limit, filters.cursor)
     return await service.list_videos(session, viewer, filters.query, conditions, page)
 

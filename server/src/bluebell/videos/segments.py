@@ -3,9 +3,10 @@
 import math
 from collections import Counter
 from collections.abc import Iterable, Sequence
+from functools import lru_cache
+from uuid import UUID
 
-from bluebell.content.workouts import Interval, StarterWorkout
-from bluebell.signing import UrlBuilder
+from bluebell.content.workouts import Interval, load_workouts
 from bluebell.videos.models import StoredCue
 from bluebell.videos.schemas import SpokenCue, VideoSegment
 
@@ -34,7 +35,7 @@ def _fit_cues(start_sec: int, duration_sec: int, candidates: Iterable[tuple[int,
 
 
 def _build_work_segment(
-    interval: Interval, start_sec: int, repeat_index: int, needs_setup_cue: bool, urls: UrlBuilder
+    interval: Interval, start_sec: int, repeat_index: int, needs_setup_cue: bool, base_url: str
 ) -> VideoSegment:
     exercise = interval.exercise
     name = f"{exercise.name}, {interval.side} side" if interval.side else exercise.name
@@ -55,7 +56,7 @@ def _build_work_segment(
         start_sec=start_sec,
         duration_sec=interval.work_sec,
         side=interval.side,
-        thumb_url=urls.build_url(f"/exercises/{exercise.slug}/still"),
+        thumb_url=f"{base_url}/exercises/{exercise.slug}/still",
         tip=tip,
         cues=_fit_cues(start_sec, interval.work_sec, candidates),
     )
@@ -87,13 +88,14 @@ def _build_rest_segment(
     )
 
 
-def build_starter_segments(workout: StarterWorkout, urls: UrlBuilder) -> list[VideoSegment]:
+@lru_cache(maxsize=64)
+def get_starter_segments(video_id: UUID, base_url: str) -> list[VideoSegment]:
     """An exercise's set-up cue is spoken once: in the rest before it if it fits, else as it starts."""
     segments: list[VideoSegment] = []
     repeat_counts: Counter[str] = Counter()
     previous: Interval | None = None
     start_sec = 0
-    for interval in workout.list_intervals():
+    for interval in load_workouts()[video_id].list_intervals():
         exercise = interval.exercise
         needs_setup_cue = exercise.slug not in repeat_counts
         if previous:
@@ -102,7 +104,7 @@ def build_starter_segments(workout: StarterWorkout, urls: UrlBuilder) -> list[Vi
             segments.append(rest)
             start_sec += rest.duration_sec
         repeat_index = repeat_counts[exercise.slug]
-        segments.append(_build_work_segment(interval, start_sec, repeat_index, needs_setup_cue, urls))
+        segments.append(_build_work_segment(interval, start_sec, repeat_index, needs_setup_cue, base_url))
         start_sec += interval.work_sec
         repeat_counts[exercise.slug] += 1
         previous = interval

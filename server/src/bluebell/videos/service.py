@@ -1,12 +1,12 @@
 """The catalogue as one member sees it: her locks, favourites and kcal estimates."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Select, Uuid, delete, exists, func, literal, select
+from sqlalchemy import ColumnElement, Integer, Uuid, bindparam, delete, exists, func, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,12 +20,32 @@ from bluebell.signing import UrlBuilder
 from bluebell.videos.models import RELEASED_STATUSES, Favourite, Video, VideoStatus
 from bluebell.videos.schemas import VideoDetail, VideoPage, VideoSummary
 from bluebell.videos.search import SearchDocument, rank_documents
-from bluebell.videos.segments import build_filmed_segments, build_starter_segments
+from bluebell.videos.segments import build_filmed_segments, get_starter_segments
 
 # Longer than any workout with its pauses, and short enough that an ended entitlement soon applies.
 STREAM_URL_LIFETIME_SEC = 3 * 60 * 60
 # Used for the kcal estimate until the member has a profile.
 DEFAULT_WEIGHT_KG = 70.0
+
+# These run for every catalogue page, so they are built once and load no ORM objects.
+IS_FAVOURITE = exists().where(Favourite.user_id == bindparam("user_id"), Favourite.video_id == Video.id)
+_SELECT_SUMMARIES = select(
+    Video.id,
+    Video.title,
+    Video.category,
+    Video.level,
+    Video.focus,
+    Video.duration_sec,
+    Video.premium,
+    Video.low_impact,
+    Video.met,
+    IS_FAVOURITE.label("is_favourite"),
+    select(Profile.weight_kg).where(Profile.user_id == bindparam("user_id")).label("weight_kg"),
+)
+_SUMMARY_COLUMN_NAMES = _SELECT_SUMMARIES.selected_columns.keys()
+_SELECT_DETAIL = _SELECT_SUMMARIES.add_columns(
+    Video.status, Video.description, Video.has_own_audio, Video.cues
+).where(Video.id == bindparam("video_id"))
 
 
 @dataclass(frozen=True)
@@ -54,31 +74,19 @@ def build_stream_url(urls: UrlBuilder, video_id: UUID) -> str:
     return urls.build_signed_url(f"/videos/{video_id}/stream", STREAM_URL_LIFETIME_SEC)
 
 
-def build_favourite_condition(user_id: UUID) -> ColumnElement[bool]:
-    return exists().where(Favourite.user_id == user_id, Favourite.video_id == Video.id)
-
-
-def _select_videos(user_id: UUID) -> Select[Video, bool, Any]:
-    weight_kg = select(Profile.weight_kg).where(Profile.user_id == user_id).scalar_subquery()
-    return select(Video, build_favourite_condition(user_id), weight_kg)
-
-
-def _build_summary(viewer: Viewer, video: Video, is_favourite: bool, weight_kg: float | None) -> VideoSummary:
-    is_locked = not viewer.access.can_access_video(video.id, is_premium=video.premium)
-    return VideoSummary(
-        id=video.id,
-        title=video.title,
-        category=video.category,
-        level=video.level,
-        focus=video.focus,
-        duration_sec=video.duration_sec,
-        thumb_url=build_thumbnail_url(viewer.urls, video.id),
-        stream_url=None if is_locked else build_stream_url(viewer.urls, video.id),
-        kcal_estimate=calculate_kcal(video.met, weight_kg or DEFAULT_WEIGHT_KG, video.duration_sec),
-        premium=video.premium,
-        low_impact=video.low_impact,
-        is_locked=is_locked,
-        is_favourite=is_favourite,
+def _build_summary(viewer: Viewer, row: Sequence[Any]) -> VideoSummary:
+    """`row` starts with the columns of `_SELECT_SUMMARIES`."""
+    values = dict(zip(_SUMMARY_COLUMN_NAMES, row, strict=False))
+    video_id, weight_kg = values["id"], values["weight_kg"] or DEFAULT_WEIGHT_KG
+    is_locked = not viewer.access.can_access_video(video_id, is_premium=values["premium"])
+    return VideoSummary.model_validate(
+        values
+        | {
+            "thumb_url": build_thumbnail_url(viewer.urls, video_id),
+            "stream_url": None if is_locked else build_stream_url(viewer.urls, video_id),
+            "kcal_estimate": calculate_kcal(values["met"], weight_kg, values["duration_sec"]),
+            "is_locked": is_locked,
+        }
     )
 
 
@@ -108,16 +116,18 @@ async def list_videos(
     page: PageRequest,
 ) -> VideoPage:
     search_conditions, sort_column = await build_search(session, query)
-    statement = _select_videos(viewer.user.id).where(*conditions, *search_conditions)
+    statement = _SELECT_SUMMARIES.where(*conditions, *search_conditions).params(user_id=viewer.user.id)
     rows, next_cursor = await fetch_row_page(session, statement, page, [sort_column], descending=True)
-    return VideoPage(items=[_build_summary(viewer, *row) for row in rows], next_cursor=next_cursor)
+    return VideoPage(items=[_build_summary(viewer, row) for row in rows], next_cursor=next_cursor)
 
 
 async def get_summaries(
     session: AsyncSession, viewer: Viewer, video_ids: Collection[UUID]
 ) -> dict[UUID, VideoSummary]:
-    rows = await session.execute(_select_videos(viewer.user.id).where(Video.id.in_(video_ids)))
-    return {row[0].id: _build_summary(viewer, *row) for row in rows}
+    rows = await session.execute(
+        _SELECT_SUMMARIES.where(Video.id.in_(video_ids)), {"user_id": viewer.user.id}
+    )
+    return {row.id: _build_summary(viewer, row) for row in rows}
 
 
 def create_not_found_error(video_id: UUID) -> NotFoundError:
@@ -127,18 +137,16 @@ def create_not_found_error(video_id: UUID) -> NotFoundError:
 async def get_detail(session: AsyncSession, viewer: Viewer, video_id: UUID) -> VideoDetail:
     """Return a released video. An admin can also read a draft, to preview it."""
     statuses = (*RELEASED_STATUSES, VideoStatus.DRAFT) if viewer.user.is_admin else RELEASED_STATUSES
-    result = await session.execute(
-        _select_videos(viewer.user.id).where(Video.id == video_id, Video.status.in_(statuses))
-    )
-    if (row := result.first()) is None:
+    result = await session.execute(_SELECT_DETAIL, {"user_id": viewer.user.id, "video_id": video_id})
+    video = result.first()
+    if video is None or video.status not in statuses:
         raise create_not_found_error(video_id)
-    video, is_favourite, weight_kg = row
-    if workout := load_workouts().get(video.id):
-        segments = build_starter_segments(workout, viewer.urls)
+    if video_id in load_workouts():
+        segments = get_starter_segments(video_id, viewer.urls.base_url)
     else:
         segments = build_filmed_segments(video.cues, video.duration_sec, has_own_audio=video.has_own_audio)
     return VideoDetail(
-        **dict(_build_summary(viewer, video, is_favourite, weight_kg)),
+        **dict(_build_summary(viewer, video)),
         description=video.description,
         has_own_audio=video.has_own_audio,
         segments=segments,

@@ -2,11 +2,12 @@
 
 import shutil
 from dataclasses import dataclass
+from functools import cache
 from pathlib import Path
 from uuid import UUID
 
 from bluebell.content.exercises import REST_SLUG, get_clip_path
-from bluebell.content.workouts import StarterWorkout
+from bluebell.content.workouts import StarterWorkout, load_workouts
 from bluebell.context import Context
 from bluebell.settings import Settings
 from bluebell.videos.assembly import ClipInterval, calculate_content_hash
@@ -53,10 +54,15 @@ def list_clip_intervals(workout: StarterWorkout) -> list[ClipInterval]:
     return clip_intervals
 
 
+@cache
+def _get_content_hash(video_id: UUID) -> str:
+    return calculate_content_hash(list_clip_intervals(load_workouts()[video_id]))
+
+
 async def get_assembled_file(context: Context, workout: StarterWorkout) -> Path:
     """A cached file is returned without waiting for the CPU runner."""
     settings = context.settings
-    cache = AssemblyCache(settings.media_directory / "video_cache", settings.video_cache_bytes)
-    intervals = list_clip_intervals(workout)
-    cached_path = cache.find_file(calculate_content_hash(intervals))
-    return cached_path or await context.cpu.run(cache.get_or_assemble, intervals)
+    assembly_cache = AssemblyCache(settings.media_directory / "video_cache", settings.video_cache_bytes)
+    if cached_path := assembly_cache.find_file(_get_content_hash(workout.id)):
+        return cached_path
+    return await context.cpu.run(assembly_cache.get_or_assemble, list_clip_intervals(workout))

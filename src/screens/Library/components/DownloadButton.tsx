@@ -23,7 +23,14 @@ export function DownloadButton({ video }: { video: VideoSummary }): ReactNode {
   if (status === 'running') {
     return (
       <View>
-        <IconButton variant="floating" icon={Square} filled color="primary" label={t('library.download.cancel')} onPress={remove} />
+        <IconButton
+          variant="floating"
+          icon={Square}
+          filled
+          color="primary"
+          label={t('library.download.cancel')}
+          onPress={remove}
+        />
         <View style={styles.ring}>
           <ProgressRing
             progress={Math.max(percent, MIN_VISIBLE_PERCENT) / 100}
