@@ -1,7 +1,7 @@
 # Writes a first post, comments on it, deletes it, and asks the coach a question.
 appId: ${APPLICATION_ID || 'com.example.bluebell'}
 ---
-- runFlow: sign-in.yaml
+- runFlow: subflows/sign-in.yaml
 - tapOn: Community
 - tapOn: New post
 - inputText: My first day

@@ -1,7 +1,7 @@
-# Logs a food by search, deletes and restores it, then photographs a meal. Needs a development build and `npm run dev`.
+# Logs a food by search, deletes and restores it, then photographs a meal.
 appId: ${APPLICATION_ID || 'com.example.bluebell'}
 ---
-- runFlow: sign-in.yaml
+- runFlow: subflows/sign-in.yaml
 - tapOn: Food
 - tapOn: Add to breakfast
 - tapOn: Search for a food or drink

@@ -1,9 +1,7 @@
-# Records a free walk across a termination, and shares it. Needs a signed-in member who uses metric units.
+# Records a free walk across a termination, and shares it.
 appId: ${APPLICATION_ID || 'com.example.bluebell'}
 ---
-- launchApp:
-    permissions:
-      all: allow
+- runFlow: subflows/sign-in.yaml
 - setLocation:
     latitude: 51.45
     longitude: -0.97
@@ -14,8 +12,7 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - travel:
     points: ['51.4500,-0.97', '51.4555,-0.97']
     speed: 3
-- stopApp
-- launchApp
+- runFlow: subflows/open-app.yaml
 - tapOn: Walk in progress.*
 - travel:
     points: ['51.4555,-0.97', '51.4610,-0.97']

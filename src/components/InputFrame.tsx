@@ -28,6 +28,7 @@ export function InputFrame({
   const [isFocused, setIsFocused] = useState(false);
   const frameRef = useRef<View>(null);
   useRevealAboveKeyboard(frameRef, isFocused);
+  const hasNumberPad = inputProps.inputMode === 'numeric' || inputProps.inputMode === 'decimal';
 
   return (
     <View ref={frameRef} style={[styles.frame, isFocused && styles.focused, invalid && styles.invalid]}>
@@ -36,6 +37,8 @@ export function InputFrame({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondary}
         cursorColor={colors.primary}
+        // iOS number pads have no return key. With this hint, iOS adds a Done button above them.
+        enterKeyHint={hasNumberPad ? 'done' : undefined}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -10,8 +10,6 @@ export function NumberField({ unit, decimal = false, ...fieldProps }: NumberFiel
   return (
     <TextField
       inputMode={decimal ? 'decimal' : 'numeric'}
-      // iOS number pads have no return key. With this hint, iOS adds a Done button above them.
-      enterKeyHint="done"
       autoCorrect={false}
       suffix={unit}
       {...fieldProps}

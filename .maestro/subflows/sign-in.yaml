@@ -1,7 +1,12 @@
-# Signs in a new member by email and finishes Onboarding. Needs a development build and `npm run dev`.
+# Signs in a new member by email and finishes Onboarding.
 appId: ${APPLICATION_ID || 'com.example.bluebell'}
 ---
-- launchApp
+- launchApp:
+    clearState: true
+    clearKeychain: true
+    permissions:
+      all: allow
+- runFlow: open-app.yaml
 - evalScript: ${output.email = 'maestro-' + Date.now() + '@example.com'}
 - tapOn: Continue with email
 - inputText: ${output.email}
@@ -26,6 +31,10 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - tapOn: Continue
 - tapOn: No, or I'd rather not say
 - tapOn: Continue
+# Her answers so far survive a termination.
+- runFlow: open-app.yaml
+- tapOn:
+    id: birthYear-input
 - inputText: '1992'
 - tapOn: Continue
 - tapOn: Metric

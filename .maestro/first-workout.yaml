@@ -1,0 +1,24 @@
+# The core loop: sign-in, Onboarding, day 1 across a termination, and its points. Plays in real time.
+appId: ${APPLICATION_ID || 'com.example.bluebell'}
+---
+- runFlow: subflows/sign-in.yaml
+- tapOn: Start
+- tapOn: Start workout
+- extendedWaitUntil:
+    visible: 3 of \d+
+    timeout: 240000
+- runFlow: subflows/open-app.yaml
+- tapOn: Resume
+- tapOn: Resume at .*
+- extendedWaitUntil:
+    visible: Day 1 done!
+    timeout: 900000
+- assertVisible: .*\+10.*
+- scrollUntilVisible:
+    element: Just right.*
+- tapOn: Just right.*
+- tapOn: Done
+- assertVisible: Day 2 of 30.*
+- tapOn: 10 points
+- scrollUntilVisible:
+    element: Workout finished
