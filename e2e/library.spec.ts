@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { FOOTAGE_PATH, getVideoCards, openLibrary, openWorkout, uploadVideo } from './support/library';
+import {
+  FOOTAGE_PATH,
+  getVideoCards,
+  openLibrary,
+  openWorkout,
+  saveOpenWorkout,
+  uploadVideo,
+} from './support/library';
 import { waitForVideoTime } from './support/workouts';
 
 test('a member searches with a typo, filters, and keeps a favourite', async ({ app }) => {
@@ -34,8 +41,7 @@ test('a saved workout plays after an offline restart', async ({ app }) => {
   await app.launch(await createAccount());
   await openLibrary(app);
   await openWorkout(app, 'Meet the Wall');
-  await app.pressButton('Save for offline');
-  await expect(app.getText('Meet the Wall is ready to play offline')).toBeVisible();
+  await saveOpenWorkout(app);
 
   await app.setOnline(false);
   await app.restart();

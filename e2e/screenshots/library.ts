@@ -3,7 +3,14 @@ import { readFileSync } from 'node:fs';
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { FOOTAGE_PATH, getVideoCards, openLibrary, openWorkout, uploadVideo } from '../support/library';
+import {
+  FOOTAGE_PATH,
+  getVideoCards,
+  openLibrary,
+  openWorkout,
+  saveOpenWorkout,
+  uploadVideo,
+} from '../support/library';
 import { finishPlanDays } from '../support/workouts';
 
 const TWO_YEARS_MS = 2 * 365 * 24 * 60 * 60 * 1000;
@@ -45,8 +52,7 @@ test('downloads and history', async ({ app }) => {
   await openLibrary(app);
   for (const title of ['Meet the Wall', 'Stand Taller']) {
     await openWorkout(app, title);
-    await app.pressButton('Save for offline');
-    await expect(app.getText(`${title} is ready to play offline`)).toBeVisible();
+    await saveOpenWorkout(app);
     await app.pressButton('Back');
   }
 

@@ -19,6 +19,11 @@ export async function openWorkout(app: Preview, title: string): Promise<void> {
   await getVideoCards(app).getByText(title, { exact: true }).click();
 }
 
+export async function saveOpenWorkout(app: Preview): Promise<void> {
+  await app.pressButton('Save for offline');
+  await app.page.getByRole('button', { name: 'Saved. Remove from this phone' }).waitFor();
+}
+
 export async function uploadVideo(app: Preview, file: string | Buffer): Promise<void> {
   const chooser = app.page.waitForEvent('filechooser');
   await app.pressButton('Upload a video');

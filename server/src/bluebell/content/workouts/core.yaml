@@ -26,7 +26,7 @@
 
 - slug: core_beginnings
   title: Core Beginnings
-  description: Start with a well-made crunch and the slow, useful dead bug.
+  description: Learn a well-made crunch and the slow, useful dead bug.
   level: beginner
   focus: abs
   minutes: 10

@@ -119,7 +119,7 @@
 
 - slug: kick_start
   title: Kick Start
-  description: Front kicks lead the way, with marching to let you catch your breath.
+  description: Front kicks are the star here, with marching to let you catch your breath.
   level: beginner
   focus: legs
   minutes: 18

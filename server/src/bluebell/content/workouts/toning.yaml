@@ -64,9 +64,9 @@
     - { phase: main, rounds: 2, work_sec: 30, rest_sec: 15, exercises: [tricep_kickback, overhead_press, wall_kickback, wall_push_up] }
     - { phase: cool_down, work_sec: 40, rest_sec: 10, exercises: [wall_roll_down, forward_fold, chest_opener] }
 
-- slug: kind_to_knees
-  title: Kind to Knees
-  description: Tone your legs with no squatting at all, thanks to good mornings and bridges.
+- slug: legs_without_lunges
+  title: Legs Without Lunges
+  description: Tone your legs with no lunges or deep squats, thanks to good mornings and bridges.
   level: beginner
   focus: legs
   minutes: 12
@@ -313,7 +313,7 @@
 
 - slug: split_decision
   title: Split Decision
-  description: Split squats give each leg its own turn, then sumo squats reunite them.
+  description: Your legs work together in sumo squats and take turns in split squats.
   level: intermediate
   focus: legs
   minutes: 15
@@ -517,7 +517,7 @@
 
 - slug: armed_and_ready
   title: Armed and Ready
-  description: Push-ups do the heavy lifting and tricep kickbacks finish the job.
+  description: Tricep kickbacks prepare the way and push-ups do the heavy lifting.
   level: advanced
   focus: upper_body
   minutes: 12

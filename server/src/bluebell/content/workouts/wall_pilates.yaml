@@ -39,7 +39,7 @@
 
 - slug: first_wall_bridge
   title: First Wall Bridge
-  description: Get to know the wall bridge, then add kickbacks to feel exactly where your glutes are.
+  description: Kickbacks show you exactly where your glutes are, ready for the wall bridge.
   level: beginner
   focus: glutes
   minutes: 10
@@ -329,7 +329,7 @@
 
 - slug: wall_lift_off
   title: Wall Lift-Off
-  description: Press into the wall and rise, first in a bridge and then on the march.
+  description: Press into the wall and rise, in both a classic bridge and a marching one.
   level: intermediate
   focus: glutes
   minutes: 15
