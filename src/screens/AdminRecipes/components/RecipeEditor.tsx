@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { RecipeDetail } from '@/api/generated';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
+import { ChipGroup } from '@/components/ChipGroup';
 import { DiscardDialog } from '@/components/DiscardDialog';
+import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { Picture } from '@/components/Picture';
 import { Screen } from '@/components/Screen';
@@ -25,7 +24,6 @@ import { RECIPE_CATEGORIES } from '@/utils/recipes/filters';
 import { RECIPE_LIMITS } from '@/utils/recipes/recipeForm';
 
 import { FieldMessage } from './FieldMessage';
-import { FormTextField } from './FormTextField';
 import { IngredientsField } from './IngredientsField';
 import { NutritionPreview } from './NutritionPreview';
 import { useRecipeEditor } from '../hooks/useRecipeEditor';
@@ -100,19 +98,13 @@ export function RecipeEditor({ recipe, onSaved }: RecipeEditorProps): ReactNode 
         multiline
         maxCharacters={RECIPE_LIMITS.summaryLength}
       />
-      <AppText variant="smallStrong" color="body">
-        {t('recipes.filters.meal')}
-      </AppText>
-      <ChipRow wrap>
-        {RECIPE_CATEGORIES.map((value) => (
-          <Chip
-            key={value}
-            label={t(`recipes.categories.${value}`)}
-            selected={value === category}
-            onPress={() => form.setValue('category', value, { shouldDirty: true })}
-          />
-        ))}
-      </ChipRow>
+      <ChipGroup
+        label={t('recipes.filters.meal')}
+        values={RECIPE_CATEGORIES}
+        value={category}
+        getLabel={(value) => t(`recipes.categories.${value}`)}
+        onChange={(value) => form.setValue('category', value, { shouldDirty: true })}
+      />
       <View style={styles.numberRow}>
         <FormTextField
           control={control}

@@ -11,6 +11,7 @@ import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { DiscardDialog } from '@/components/DiscardDialog';
+import { FormTextField } from '@/components/FormTextField';
 import { spacing } from '@/constants/layout';
 import {
   createFoodDraft,
@@ -20,7 +21,6 @@ import {
   suggestGrams,
 } from '@/utils/recipes/recipeForm';
 
-import { FormTextField } from '../components/FormTextField';
 import { IngredientSearch } from '../components/IngredientSearch';
 
 interface IngredientSheetProps {
