@@ -61,7 +61,7 @@ export function FoodScreen(): ReactNode {
       icon={ChefHat}
       variant="tonal"
       size="small"
-      onPress={() => navigation.navigate('Recipes')}
+      onPress={() => navigation.navigate('Recipes', { date })}
     />
   );
 
