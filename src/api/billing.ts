@@ -1,11 +1,10 @@
-import { api, type PackagePage, type PointsLedgerPage, type VideoPage } from './generated';
+import { api, type PackagePage, type PointsLedgerPage } from './generated';
 import { createPageRequest, cursorPaging } from './paging';
 
 export const {
   useAdminPackagePagesInfiniteQuery,
   useLedgerPagesInfiniteQuery,
   usePackagePagesInfiniteQuery,
-  useVideoChoicePagesInfiniteQuery,
 } = api
   // A package's detail includes her available points, which purchases and reservations change.
   .enhanceEndpoints({ endpoints: { getPackage: { providesTags: ['packages', 'points', 'billing'] } } })
@@ -25,11 +24,6 @@ export const {
         infiniteQueryOptions: cursorPaging,
         query: createPageRequest('/admin/packages'),
         providesTags: ['packages'],
-      }),
-      videoChoicePages: build.infiniteQuery<VideoPage, { query: string; premium: boolean }, string | null>({
-        infiniteQueryOptions: cursorPaging,
-        query: createPageRequest('/videos'),
-        providesTags: ['videos'],
       }),
     }),
   });

@@ -5,8 +5,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useVideoChoicePagesInfiniteQuery } from '@/api/billing';
 import type { VideoSummary } from '@/api/generated';
+import { useVideoPagesInfiniteQuery } from '@/api/videos';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -39,7 +39,7 @@ export function WorkoutPickerSheet({
   const { height } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
-  const videos = useVideoChoicePagesInfiniteQuery({ query, premium: true }, { skip: !visible });
+  const videos = useVideoPagesInfiniteQuery({ query, premium: true }, { skip: !visible });
 
   return (
     <BottomSheet
