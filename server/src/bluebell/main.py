@@ -1,9 +1,10 @@
-"""The API. Run it with `uvicorn --factory bluebell.main:create_app`."""
+"""The API. Run it with `bluebell serve`."""
 
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
 
+import structlog
 from fastapi import FastAPI
 
 from bluebell import health
@@ -15,11 +16,14 @@ from bluebell.error_handlers import add_error_handlers
 from bluebell.errors import ErrorResponse
 from bluebell.events import EventBus, RedisEventBus
 from bluebell.jobs import CeleryJobQueue, JobQueue
+from bluebell.log_setup import configure_logging
 from bluebell.registry import DOMAINS
-from bluebell.request_logging import RequestLoggingMiddleware, configure_logging
+from bluebell.request_logging import RequestLoggingMiddleware
 from bluebell.settings import Settings
 
 POOL_TIMEOUT_SEC = 10
+
+logger = structlog.get_logger()
 
 
 @asynccontextmanager
@@ -31,7 +35,9 @@ async def _open_resources(app: FastAPI) -> AsyncIterator[None]:
             for resource in domain.resources:
                 if resource not in context.resources:
                     context.resources[resource] = await stack.enter_async_context(resource.open(context))
+        logger.info("api_started", version=app.version)
         yield
+    logger.info("api_stopped")
 
 
 def create_api() -> FastAPI:

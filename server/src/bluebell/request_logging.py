@@ -7,22 +7,6 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 logger = structlog.get_logger()
 
 
-def configure_logging(level: str) -> None:
-    """Write one JSON object per line to standard output."""
-    structlog.configure(
-        processors=[
-            structlog.contextvars.merge_contextvars,
-            structlog.processors.add_log_level,
-            structlog.processors.TimeStamper(fmt="iso"),
-            structlog.processors.format_exc_info,
-            structlog.processors.JSONRenderer(),
-        ],
-        wrapper_class=structlog.make_filtering_bound_logger(level),
-        logger_factory=structlog.WriteLoggerFactory(),
-        cache_logger_on_first_use=True,
-    )
-
-
 class RequestLoggingMiddleware:
     """Logs each request under an id that the response repeats in `X-Request-Id`.
 

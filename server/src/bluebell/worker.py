@@ -3,27 +3,37 @@
 import asyncio
 from typing import Any
 
+import structlog
 from celery import Celery
 
 from bluebell.clock import Clock
 from bluebell.context import open_context
 from bluebell.jobs import CeleryJobQueue, Job, create_celery
+from bluebell.log_setup import configure_logging
 from bluebell.registry import JOBS
-from bluebell.request_logging import configure_logging
 from bluebell.settings import Settings
 
 MAX_RETRY_COUNT = 6
+
+logger = structlog.get_logger()
 
 
 def create_worker(settings: Settings, *, clock: Clock | None = None) -> Celery:
     configure_logging(settings.log_level)
     celery = create_celery(settings)
+    celery.conf.update(worker_hijack_root_logger=False, worker_redirect_stdouts=False)
     job_queue = CeleryJobQueue(settings)
 
     def register_job(job: Job[...]) -> None:
         async def run_job(*args: Any, **kwargs: Any) -> None:
-            async with open_context(settings, clock, job_queue) as context:
-                await job.run(context, *args, **kwargs)
+            structlog.contextvars.bind_contextvars(job=job.name)
+            try:
+                async with open_context(settings, clock, job_queue) as context:
+                    await job.run(context, *args, **kwargs)
+            except Exception as error:
+                logger.error("job_failed", exc_info=error)
+                raise
+            logger.info("job_finished")
 
         @celery.task(
             name=job.name,
