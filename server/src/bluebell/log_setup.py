@@ -21,7 +21,9 @@ class LibraryLogHandler(logging.Handler):
 
     def emit(self, record: logging.LogRecord) -> None:
         error = record.exc_info[1] if record.exc_info else None
-        structlog.get_logger().log(record.levelno, str(record.msg).strip(), logger=record.name, exc_info=error)
+        structlog.get_logger().log(
+            record.levelno, str(record.msg).strip(), logger=record.name, exc_info=error
+        )
 
 
 def configure_logging(level: str) -> None:
@@ -38,5 +40,6 @@ def configure_logging(level: str) -> None:
         cache_logger_on_first_use=True,
     )
     logging.basicConfig(level=logging.WARNING, handlers=[LibraryLogHandler()], force=True)
+    logging.captureWarnings(capture=True)
     # Uvicorn's own command gives this logger a handler that prints client addresses and signed URLs.
     logging.getLogger("uvicorn.access").disabled = True

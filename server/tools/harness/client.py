@@ -64,7 +64,9 @@ class Member:
 
 class UnexpectedStatusError(Exception):
     def __init__(self, request: Request, response: Response) -> None:
-        super().__init__(f"{request.method} {request.path} returned {response.status}: {response.body[:300]!r}")
+        super().__init__(
+            f"{request.method} {request.path} returned {response.status}: {response.body[:300]!r}"
+        )
 
 
 class Client:

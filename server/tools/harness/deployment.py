@@ -23,6 +23,7 @@ from dev.store import PUBLIC_KEY_PEM
 from tools.harness.client import LOOPBACK_HOST, Client, Member, Request
 from tools.harness.processes import ManagedProcess, find_free_port, wait_until
 
+SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 BLUEBELL_EXECUTABLE = Path(sys.executable).with_name("bluebell")
 
 Result = TypeVar("Result")
@@ -60,6 +61,8 @@ class Deployment:
         }
         self.settings = Settings(**values)
         self._environment = {name.upper(): value for name, value in values.items()}
+        # An installed package has cached bytecode. Compiling at each start would add seconds and memory.
+        self._environment["PYTHONDONTWRITEBYTECODE"] = ""
 
     def start_server(self, *command: str | Path) -> HttpServer:
         server = HttpServer(command, self.directory / f"server_{uuid4().hex}.log", self._environment)

@@ -19,6 +19,7 @@ from bluebell.registry import RECORD_TYPES
 from dev.logins import LoginKind
 from tools.harness import records
 from tools.harness.client import Client, Member
+from tools.harness.community import grow_community
 from tools.harness.deployment import Deployment
 
 ACTIVE_MEMBER_SHARE = 0.1
@@ -82,7 +83,7 @@ async def _copy_member(context: Context, template_id: UUID, user_ids: list[UUID]
     await asyncio.gather(*(_copy_rows(context, tables[name], template_id, user_ids) for name in table_names))
 
 
-async def analyse_database(context: Context) -> None:
+async def _analyse_database(context: Context) -> None:
     """Do now what autovacuum would otherwise do during the measurements."""
     async with context.engine.execution_options(isolation_level="AUTOCOMMIT").connect() as connection:
         await connection.execute(text("VACUUM ANALYZE"))
@@ -101,7 +102,9 @@ class Population:
         deployment.run_transaction(lambda session, _: session.execute(backdate))
         with closing(Client(api_port)) as client:
             for member in (self._inactive_template, self._active_template):
-                client.require_success(member.build_request("PATCH", "/me/profile", {"acceptedGuidelines": True}))
+                client.require_success(
+                    member.build_request("PATCH", "/me/profile", {"acceptedGuidelines": True})
+                )
             _push_history(client, self._active_template)
 
     def grow_to(self, member_count: int, active_share: float = ACTIVE_MEMBER_SHARE) -> None:
@@ -111,6 +114,12 @@ class Population:
             (self._inactive_template, self.inactive_ids, member_count - active_count),
         ):
             new_ids = [uuid4() for _ in range(target_count - len(user_ids))]
-            self._deployment.run_with_context(partial(_copy_member, template_id=template.id, user_ids=new_ids))
+            self._deployment.run_with_context(
+                partial(_copy_member, template_id=template.id, user_ids=new_ids)
+            )
             user_ids.extend(new_ids)
-        self._deployment.run_with_context(analyse_database)
+        self.grow_posts_to(member_count)
+
+    def grow_posts_to(self, post_count: int) -> None:
+        self._deployment.run_with_context(partial(grow_community, post_count=post_count))
+        self._deployment.run_with_context(_analyse_database)

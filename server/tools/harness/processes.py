@@ -33,6 +33,13 @@ def wait_until(condition: Callable[[], object], description: str) -> None:
     raise TimeoutError(f"Timed out after {DEFAULT_TIMEOUT_SEC} s waiting until {description}")
 
 
+def _is_alive(process: psutil.Process) -> bool:
+    try:
+        return process.status() != psutil.STATUS_ZOMBIE
+    except psutil.NoSuchProcess:
+        return False
+
+
 class ManagedProcess:
     """A child process that can be killed and started again. Its output is appended to `log_path`."""
 
@@ -63,8 +70,8 @@ class ManagedProcess:
     def send_signal(self, signal_number: signal.Signals) -> None:
         self._process.send_signal(signal_number)
 
-    def wait_for_exit(self) -> int:
-        return int(self._process.wait(DEFAULT_TIMEOUT_SEC))
+    def wait_for_exit(self) -> int | None:
+        return self._process.wait(DEFAULT_TIMEOUT_SEC)
 
     def kill(self) -> None:
         """Send SIGKILL to the process and its descendants, as the failure of their host would."""
@@ -72,10 +79,19 @@ class ManagedProcess:
             return
         # A suspended parent cannot start a child between the listing and the kill.
         self._process.suspend()
-        for process in [*self._process.children(recursive=True), self._process]:
+        children = self._process.children(recursive=True)
+        for child in children:
             with suppress(psutil.NoSuchProcess):
-                process.kill()
+                child.kill()
+        # PostgreSQL refuses to restart while a child of its previous run holds the shared memory.
+        wait_until(lambda: not any(map(_is_alive, children)), "the child processes have died")
+        self._process.kill()
         self.wait_for_exit()
+
+    def terminate(self) -> None:
+        if self._process.is_running():
+            self.send_signal(signal.SIGTERM)
+            self.wait_for_exit()
 
     def get_resident_mib(self) -> float:
         return self._process.memory_info().rss / MEBIBYTE

@@ -6,6 +6,7 @@ from bluebell.auth.dependencies import CurrentUser
 from bluebell.foods import service
 from bluebell.foods.schemas import FoodPage
 from bluebell.pagination import DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE
+from bluebell.schemas import Text
 
 MAX_QUERY_LENGTH = 100
 
@@ -15,7 +16,7 @@ router = APIRouter(prefix="/foods", tags=["foods"])
 @router.get("")
 async def search_foods(
     user: CurrentUser,
-    query: Annotated[str, Query(max_length=MAX_QUERY_LENGTH)] = "",
+    query: Annotated[Text, Query(max_length=MAX_QUERY_LENGTH)] = "",
     limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE,
     cursor: Annotated[str, Query(pattern=r"^[0-9]{0,9}$")] = "",
 ) -> FoodPage:
