@@ -1,4 +1,3 @@
-
 import type { Route } from '@playwright/test';
 import { subDays } from 'date-fns/subDays';
 import { randomUUID } from 'node:crypto';
