@@ -22,6 +22,8 @@ async function renderPlayer(overrides: Partial<VideoDetail> = {}) {
 
 const playTo = (endSec: number) => act(async () => FakeVideoPlayer.latest.playTo(endSec));
 
+afterEach(() => jest.useRealTimers());
+
 it('leaves her own music playing', async () => {
   const { player } = await renderPlayer();
   expect(player.audioMixingMode).toBe('mixWithOthers');
@@ -62,4 +64,15 @@ it('resumes from a fresh URL after the stream fails', async () => {
   );
   await act(async () => player.emit('statusChange', { status: 'error' }));
   await waitFor(() => expect([player.source, player.currentTime]).toEqual(['http://api.test/fresh.mp4', 30]));
+});
+
+it('offers Play after the system pauses the video', async () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  const { player } = await renderPlayer();
+  await act(async () => jest.advanceTimersByTime(5000));
+
+  await act(async () => player.pause());
+  await act(async () => jest.advanceTimersByTime(1500));
+
+  expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
 });

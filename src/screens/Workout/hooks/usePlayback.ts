@@ -3,6 +3,8 @@ import { useVideoPlayer, type VideoPlayer, type VideoPlayerStatus } from 'expo-v
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 const TIME_UPDATE_INTERVAL_SEC = 0.25;
+/** A seek also stops playback, but for less than this or with a `loading` status. */
+const INTERRUPTION_DELAY_MS = 1500;
 
 interface PlaybackOptions {
   /** Only the first value is used: a refetched URL must not restart the video. */
@@ -13,6 +15,8 @@ interface PlaybackOptions {
   getPositionSec: () => number;
   onTimeUpdate: (positionSec: number, playbackRate: number) => void;
   onEnd: () => void;
+  /** The system paused the video, such as for a call or for unplugged headphones. */
+  onInterruption: () => void;
 }
 
 export interface Playback {
@@ -83,6 +87,15 @@ export function usePlayback(options: PlaybackOptions): Playback {
     options.onTimeUpdate(player.currentTime, player.playbackRate);
     options.onEnd();
   });
+
+  const [hasStopped, setHasStopped] = useState(false);
+  useEventListener(player, 'playingChange', ({ isPlaying }) => setHasStopped(!isPlaying));
+  const reportInterruption = useEffectEvent(() => !player.playing && options.onInterruption());
+  useEffect(() => {
+    if (!hasStopped || !shouldPlay || status !== 'readyToPlay') return;
+    const timer = setTimeout(() => reportInterruption(), INTERRUPTION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [hasStopped, shouldPlay, status]);
 
   return { player, status, retry, seek };
 }

@@ -72,6 +72,7 @@ export function useWorkoutPlayer({ video, planDayId, uri, onEnd }: WorkoutPlayer
       speech.stop();
       speech.speak(cue.text);
     },
+    onInterruption: pause,
     onEnd() {
       setIsPaused(true);
       onEnd();
