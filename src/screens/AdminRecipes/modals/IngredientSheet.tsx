@@ -10,7 +10,6 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { spacing } from '@/constants/layout';
 import {
@@ -34,7 +33,6 @@ export function IngredientSheet({ ingredient, onSubmit, onClose }: IngredientShe
   const { t } = useTranslation();
   const [draft, setDraft] = useState(() => ingredient && createIngredientDraft(ingredient));
   const [hasTypedGrams, setHasTypedGrams] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const form = useForm({ resolver: zodResolver(ingredientSchema), defaultValues: draft?.text });
   const { control } = form;
   const { isDirty, isSubmitted } = form.formState;
@@ -73,7 +71,8 @@ export function IngredientSheet({ ingredient, onSubmit, onClose }: IngredientShe
     <BottomSheet
       visible
       title={t(ingredient ? 'recipes.admin.ingredient.edit' : 'recipes.admin.addIngredient')}
-      onClose={isDirty ? () => setIsConfirmingClose(true) : onClose}
+      onClose={onClose}
+      isDirty={isDirty}
       footer={<Button label={t('common.done')} onPress={() => void submit()} />}
     >
       <FormTextField
@@ -124,11 +123,6 @@ export function IngredientSheet({ ingredient, onSubmit, onClose }: IngredientShe
         label={t('recipes.admin.ingredient.note')}
         placeholder={t('recipes.admin.ingredient.notePlaceholder')}
         autoCapitalize="none"
-      />
-      <DiscardDialog
-        visible={isConfirmingClose}
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirmingClose(false)}
       />
     </BottomSheet>
   );

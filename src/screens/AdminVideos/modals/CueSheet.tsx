@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,7 +7,6 @@ import { StyleSheet, View } from 'react-native';
 import type { TimedCue } from '@/api/generated';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { DiscardDialog } from '@/components/DiscardDialog';
 import { FormTextField } from '@/components/FormTextField';
 import { spacing } from '@/constants/layout';
 import { createCueSchema, toCueFields, VIDEO_LIMITS } from '@/utils/videos/videoForm';
@@ -23,7 +22,6 @@ interface CueSheetProps {
 
 export function CueSheet({ cue, otherCues, durationSec, onSubmit, onClose }: CueSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const { control, handleSubmit, formState } = useForm({
     defaultValues: toCueFields(cue),
     resolver: zodResolver(createCueSchema(durationSec, otherCues)),
@@ -33,7 +31,8 @@ export function CueSheet({ cue, otherCues, durationSec, onSubmit, onClose }: Cue
     <BottomSheet
       visible
       title={t(cue.name ? 'adminVideos.cues.edit' : 'adminVideos.cues.add')}
-      onClose={formState.isDirty ? () => setIsDiscarding(true) : onClose}
+      onClose={onClose}
+      isDirty={formState.isDirty}
       footer={<Button label={t('common.done')} onPress={() => void handleSubmit(onSubmit)()} />}
     >
       <View style={styles.timeRow}>
@@ -60,11 +59,6 @@ export function CueSheet({ cue, otherCues, durationSec, onSubmit, onClose }: Cue
         name="tip"
         label={t('adminVideos.cues.tip')}
         maxCharacters={VIDEO_LIMITS.cueTip}
-      />
-      <DiscardDialog
-        visible={isDiscarding}
-        onDiscard={onClose}
-        onKeepEditing={() => setIsDiscarding(false)}
       />
     </BottomSheet>
   );

@@ -23,7 +23,8 @@ interface AmountSheetProps {
 export function AmountSheet(props: AmountSheetProps): ReactNode {
   const { item, portions = listUnitPortions(item), submitLabel, onSubmit, onClose, renderControls } = props;
   const { t } = useTranslation();
-  const [amount, setAmount] = useState(() => createAmount(item));
+  const [initialAmount] = useState(() => createAmount(item));
+  const [amount, setAmount] = useState(initialAmount);
   const [status, setStatus] = useState<'editing' | 'saving' | 'failed'>('editing');
 
   async function submit(): Promise<void> {
@@ -42,7 +43,13 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
   );
 
   return (
-    <BottomSheet visible title={item.name} onClose={onClose} footer={submitButton}>
+    <BottomSheet
+      visible
+      title={item.name}
+      onClose={onClose}
+      isDirty={amount.gramsText !== initialAmount.gramsText}
+      footer={submitButton}
+    >
       {status === 'failed' && <Notice variant="error" message={t('sync.saveFailed')} />}
       <AmountEditor amount={amount} portions={portions} onChange={setAmount} />
       {renderControls?.(amount.item)}

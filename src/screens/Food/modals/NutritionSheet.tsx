@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { DiscardDialog } from '@/components/DiscardDialog';
 import { Notice } from '@/components/Notice';
 import type { FoodItem } from '@/utils/food/foodItem';
 import type { Nutrition } from '@/utils/food/nutritionSchema';
@@ -29,7 +28,6 @@ export function NutritionSheet(props: NutritionSheetProps): ReactNode {
   const form = useNutritionForm(initialItem);
   const { isDirty, isSubmitting } = form.formState;
   const [hasFailed, setHasFailed] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const submit = form.handleSubmit(async (nutrition) => {
     if (await onSubmit(nutrition)) onClose();
@@ -40,17 +38,13 @@ export function NutritionSheet(props: NutritionSheetProps): ReactNode {
     <BottomSheet
       visible
       title={title}
-      onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={onClose}
+      isDirty={isDirty}
       footer={<Button label={submitLabel} loading={isSubmitting} onPress={() => void submit()} />}
     >
       {hasFailed && <Notice variant="error" message={t('sync.saveFailed')} />}
       <NutritionFields form={form} weightLabel={weightLabel} />
       {children}
-      <DiscardDialog
-        visible={isConfirmingDiscard}
-        onDiscard={onClose}
-        onKeepEditing={() => setIsConfirmingDiscard(false)}
-      />
     </BottomSheet>
   );
 }
