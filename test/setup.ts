@@ -16,6 +16,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 100 }),
 }));
 jest.mock('expo-video', () => jest.requireActual('./fakeExpoVideo'));
+// Jest loads a build of Swipeable whose callbacks are not worklets. The e2e tests cover the swipe.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
 
 // Screens run against the real store and outbox, which update on their own schedule. Tests wait with
 // `findBy` and `waitFor`, so React need not warn about updates outside `act`.

@@ -33,6 +33,7 @@ export function Badge({ label, tone = 'neutral', icon: Icon, onPrimary = false }
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   badge: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -40,5 +41,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radii.badge,
   },
-  label: { fontWeight: '700' },
+  label: { flexShrink: 1, fontWeight: '700' },
 });

@@ -20,7 +20,7 @@ export function useRevealAboveKeyboard(fieldRef: RefObject<View | null>, isFocus
 }
 
 /** A vertical ScrollView whose buttons work with the keyboard open, and whose focused field stays visible. */
-export function FormScrollView(props: Omit<ScrollViewProps, 'onLayout' | 'onScroll'>) {
+export function FormScrollView({ onScroll, ...props }: Omit<ScrollViewProps, 'onLayout'>) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportHeight = useRef(0);
@@ -40,9 +40,12 @@ export function FormScrollView(props: Omit<ScrollViewProps, 'onLayout' | 'onScro
         ref={scrollRef}
         innerViewRef={contentRef as RefObject<View>}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={100}
+        scrollEventThrottle={32}
         onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
-        onScroll={({ nativeEvent }) => (scrollOffset.current = nativeEvent.contentOffset.y)}
+        onScroll={(event) => {
+          scrollOffset.current = event.nativeEvent.contentOffset.y;
+          onScroll?.(event);
+        }}
         {...props}
       />
     </RevealFieldContext>

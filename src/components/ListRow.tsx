@@ -63,7 +63,7 @@ export function ListRow({
           {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
         </View>
         {value ? (
-          <AppText variant="bodyStrong" style={styles.value}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} style={styles.value}>
             {value}
           </AppText>
         ) : null}

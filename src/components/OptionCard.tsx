@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -34,6 +35,8 @@ export function OptionCard({
   onPress,
   trailing,
 }: OptionCardProps) {
+  // Beside the picture, large text would break inside its words.
+  const hasPicture = !useIsTextLarge() && Boolean(image);
   return (
     <Touchable
       role="radio"
@@ -41,8 +44,8 @@ export function OptionCard({
       onPress={onPress}
       style={[styles.card, selected && styles.selectedCard]}
     >
-      <View style={[styles.content, Boolean(image) && styles.contentWithPicture]}>
-        {image ? <Picture image={image} style={styles.picture} /> : null}
+      <View style={[styles.content, hasPicture && styles.contentWithPicture]}>
+        {hasPicture && <Picture image={image} style={styles.picture} />}
         {icon && <IconTile icon={icon} size={44} />}
         <View style={styles.text}>
           <AppText variant="button">{title}</AppText>

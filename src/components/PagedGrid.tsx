@@ -1,12 +1,12 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { flattenPages } from '@/api/paging';
 import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { PagedList, type PagedQuery } from './PagedList';
 
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 const ROW_SKELETON_HEIGHT = 190;
 
 export interface GridRow<Item> {
@@ -29,7 +29,7 @@ export function PagedGrid<Item extends { id: string }>({
   renderItem,
   ...listProps
 }: PagedGridProps<Item>): ReactNode {
-  const columnCount = useWindowDimensions().fontScale >= SINGLE_COLUMN_FONT_SCALE ? 1 : 2;
+  const columnCount = useIsTextLarge() ? 1 : 2;
   const items = flattenPages(query.currentData);
   const rows = items.flatMap(({ id }, index) =>
     index % columnCount === 0 ? { id, items: items.slice(index, index + columnCount) } : [],

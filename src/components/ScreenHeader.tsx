@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
@@ -22,7 +23,14 @@ export function ScreenHeader({ title, leading = 'back', onBack, action, children
       <View style={sideStyle}>{leading !== 'none' && <BackButton kind={leading} onPress={onBack} />}</View>
       {children ? <View style={styles.content}>{children}</View> : null}
       {!children && title ? (
-        <AppText variant="section" role="heading" align="center" numberOfLines={2} style={styles.title}>
+        <AppText
+          variant="section"
+          role="heading"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </AppText>
       ) : null}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 
@@ -15,8 +16,17 @@ export function ScreenTitle({ title, eyebrow, action }: ScreenTitleProps) {
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        {eyebrow ? <AppText variant="caption">{eyebrow}</AppText> : null}
-        <AppText variant="title" role="heading" numberOfLines={2}>
+        {eyebrow ? (
+          <AppText variant="caption" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {eyebrow}
+          </AppText>
+        ) : null}
+        <AppText
+          variant="title"
+          role="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {title}
         </AppText>
       </View>

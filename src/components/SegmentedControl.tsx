@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, shadows } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
   label,
 }: SegmentedControlProps<Value>) {
+  const isTextLarge = useIsTextLarge();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -30,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, isTextLarge ? styles.labelWidth : styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText
@@ -51,7 +53,9 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.track },
-  target: { flex: 1, minHeight: MIN_TOUCH_TARGET, padding: 3 },
+  target: { minHeight: MIN_TOUCH_TARGET, padding: 3 },
+  equalWidth: { flex: 1 },
+  labelWidth: { flexGrow: 1, flexShrink: 1 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: radii.card - 3 },
   selected: { backgroundColor: colors.card, boxShadow: shadows.raised },
 });

@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { minWidth: 64, fontVariant: ['tabular-nums'] },
+  value: { minWidth: 96, fontVariant: ['tabular-nums'] },
 });

@@ -40,7 +40,9 @@ export function ToastProvider({ children }: ToastProviderProps) {
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), toast.onUndo ? UNDO_DURATION_MS : DURATION_MS);
+    // The timer can fire after a newer toast is set and before this effect is cleaned up.
+    const hideToast = () => setToast((current) => (current === toast ? null : current));
+    const timer = setTimeout(hideToast, toast.onUndo ? UNDO_DURATION_MS : DURATION_MS);
     return () => clearTimeout(timer);
   }, [toast]);
 

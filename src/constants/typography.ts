@@ -32,3 +32,5 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+/** For text that does not scroll away, such as a header, so that it leaves room for the content. */
+export const MAX_FIXED_FONT_SCALE = 1.3;

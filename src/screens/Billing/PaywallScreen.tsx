@@ -8,6 +8,7 @@ import { Celebration } from '@/components/Celebration';
 import { HeroScreen } from '@/components/HeroScreen';
 import { spacing } from '@/constants/layout';
 import { useEntitlement } from '@/hooks/useEntitlement';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { ScreenProps } from '@/navigation/types';
 import celebrateImage from '@assets/illustrations/celebrate.webp';
 import premiumImage from '@assets/illustrations/premium.webp';
@@ -17,16 +18,15 @@ import { PremiumBenefits } from './components/PremiumBenefits';
 import { useCheckout } from './hooks/useCheckout';
 
 const SHORT_WINDOW_HEIGHT = 780;
-const LARGE_FONT_SCALE = 1.3;
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactNode {
   const { t } = useTranslation();
   const { premiumActive } = useEntitlement();
   const checkout = useCheckout();
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
   const isShortWindow = height < SHORT_WINDOW_HEIGHT;
   // With large text a fixed footer would fill the screen, so the actions scroll with the content.
-  const isTextLarge = fontScale > LARGE_FONT_SCALE;
+  const isTextLarge = useIsTextLarge();
   const actions = premiumActive ? (
     <Button label={t('common.continue')} onPress={navigation.goBack} />
   ) : (

@@ -10,9 +10,6 @@ import { TestPhone } from '@test/TestPhone';
 import { CalorieCard } from './components/CalorieCard';
 import { FoodScreen } from './FoodScreen';
 
-// Jest loads a build of Swipeable whose callbacks are not worklets. The e2e tests cover the swipe.
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
-
 async function createPhone(...entries: FoodRecord[]) {
   const phone = new TestPhone();
   await (await phone.signIn()).records.save(foodRecords, ...entries);

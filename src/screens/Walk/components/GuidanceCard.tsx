@@ -12,6 +12,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { colors, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { useProfile } from '@/hooks/useProfile';
 import { calculateBearing } from '@/utils/geo/geodesy';
 import { formatDistance, formatLength } from '@/utils/units';
@@ -61,10 +62,20 @@ export function GuidanceCard({ walk, onMinimise }: { walk: ActiveWalk; onMinimis
     <View style={[styles.card, !isRecording(walk) && styles.pausedCard]}>
       <View style={styles.tile}>{symbol}</View>
       <View style={styles.text}>
-        <AppText variant="statistic" color="onPrimary" numberOfLines={1}>
+        <AppText
+          variant="statistic"
+          color="onPrimary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {title}
         </AppText>
-        <AppText variant="small" color="onPrimaryMuted" numberOfLines={2}>
+        <AppText
+          variant="small"
+          color="onPrimaryMuted"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {detail}
         </AppText>
       </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import type { MapLine, MapMarker } from '@/services/MapView';
 import { useServices } from '@/services/ServicesContext';
 import type { Coordinate } from '@/utils/geo/types';
@@ -74,7 +75,12 @@ export function RouteEditorMap({ editor, dispatch }: RouteEditorMapProps): React
         onPress={(coordinate) => dispatch({ type: 'mapPressed', coordinate })}
       />
       <View aria-live="polite" style={styles.hint}>
-        <AppText variant="caption" color="onPrimary" align="center">
+        <AppText
+          variant="caption"
+          color="onPrimary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        >
           {hint}
         </AppText>
       </View>

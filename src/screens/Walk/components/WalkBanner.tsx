@@ -11,6 +11,7 @@ import { AppText } from '@/components/AppText';
 import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { useNow } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -38,15 +39,20 @@ export function WalkBanner(): ReactNode {
       <Touchable onPress={() => navigation.navigate('LiveWalk')} style={styles.row}>
         <Icon size={22} color={colors.onPrimary} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" color="onPrimary">
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} color="onPrimary">
             {t(isRecording(walk) ? 'walks.banner.recording' : 'walks.banner.paused')}
           </AppText>
-          <AppText variant="caption" color="onPrimaryMuted" style={styles.figures}>
+          <AppText
+            variant="caption"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            color="onPrimaryMuted"
+            style={styles.figures}
+          >
             {formatDistance(walk.statistics.distanceM, unitSystem)} · {duration}
           </AppText>
         </View>
         <View style={styles.pill}>
-          <AppText variant="smallStrong" color="primary">
+          <AppText variant="smallStrong" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} color="primary">
             {t('walks.banner.open')}
           </AppText>
         </View>
