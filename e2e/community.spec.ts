@@ -2,6 +2,9 @@ import { createAccount } from './support/accounts';
 import { createAuthor, createPost, PHOTO_PATH, reportPost, STREAM_URL, syncWalk } from './support/community';
 import { expect, test } from './support/fixtures';
 
+// In order, because these tests share one feed, and a long post pushes others out of the rendered rows.
+test.describe.configure({ mode: 'default' });
+
 test("a post reported by three members leaves another member's open feed", async ({ app, secondApp }) => {
   const [author, reader, reporter] = await Promise.all([
     createAuthor('Tess'),
@@ -53,7 +56,7 @@ test('a draft survives a restart, and a post written offline is sent on reconnec
   await app.pressButton('Achievement');
   await app.pressButton(/^2\.41 km/);
 
-  await app.setOnline(false);
+  await app.setDevSetting('isOnline', false);
   await app.restart();
   await app.openTab('Community');
   await expect(app.page.getByTestId(/^post-/).first()).toBeVisible();
@@ -63,7 +66,7 @@ test('a draft survives a restart, and a post written offline is sent on reconnec
   await app.pressButton('Agree and post');
   await expect(app.getText(/^Saved on this phone/)).toBeVisible();
 
-  await app.setOnline(true);
+  await app.setDevSetting('isOnline', true);
   const card = app.page.getByTestId(/^post-/).filter({ hasText: text });
   await expect(card).toContainText('2.41 km');
   const { items } = (await account.api.get('/posts', { params: { authorId: account.id } })).data;

@@ -1,14 +1,12 @@
 import asyncio
-from io import BytesIO
-from uuid import uuid4
 
 import pytest
-from PIL import Image
 
 from bluebell.meals.analyser import service
 from bluebell.meals.analyser.recognition import Recognition
 from bluebell.meals.analyser.service import ANALYSER
 from dev.meal_analyser import Outcome, SwitchableAnalyser
+from tests.media.test_media import upload_image
 
 
 @pytest.fixture
@@ -19,12 +17,7 @@ def outcomes(context, monkeypatch):
 
 
 async def upload_photo(member, purpose="meal"):
-    file = BytesIO()
-    Image.new("RGB", (32, 32)).save(file, "JPEG")
-    response = await member.post(
-        "/media", data={"id": str(uuid4()), "purpose": purpose}, files={"file": file.getvalue()}
-    )
-    return response.json()["id"]
+    return (await upload_image(member, purpose=purpose)).json()["id"]
 
 
 async def analyse_new_photo(member, purpose="meal"):

@@ -4,7 +4,7 @@ import os
 import socket
 import subprocess
 import sys
-from contextlib import asynccontextmanager
+from contextlib import asynccontextmanager, suppress
 
 import pytest
 import uvicorn
@@ -65,6 +65,15 @@ async def receive_event(websocket):
     return json.loads(await websocket.recv())
 
 
+async def wait_until_subscribed(listener, member):
+    """A process closes its sockets until it has subscribed to Redis."""
+    async with asyncio.timeout(TIMEOUT_SEC):
+        while True:
+            async with open_socket(listener, subprotocols=["bearer", member.token]) as websocket:
+                with suppress(ConnectionClosed):
+                    return await receive_event(websocket)
+
+
 async def receive_close_code(websocket):
     with pytest.raises(ConnectionClosed):
         await websocket.recv()
@@ -101,6 +110,7 @@ async def test_event_published_through_one_process_reaches_a_client_on_another(
     clock.instant = SystemClock().now()
     author, reader = await accept_guidelines(context, await create_member()), await create_member()
     monkeypatch.setattr(context, "event_bus", RedisEventBus(context.settings))
+    await wait_until_subscribed(listener, reader)
 
     async with open_socket(listener, subprotocols=["bearer", reader.token]) as websocket:
         await receive_event(websocket)

@@ -8,15 +8,12 @@ from functools import cache
 from pathlib import Path
 
 import numpy as np
-from threadpoolctl import threadpool_limits  # type: ignore[import-untyped]
 
 from bluebell.meals.analyser.backbone import Backbone, Features, FloatArray, read_input_image
 
 
 @cache
 def get_process_backbone(backbone_path: Path) -> Backbone:
-    # One process runs per core, so BLAS must not start threads of its own.
-    threadpool_limits(1)
     return Backbone(backbone_path)
 
 

@@ -47,7 +47,8 @@ export function CommunityScreen(): ReactNode {
 
   function openCompose(): void {
     navigation.navigate('Compose');
-    // Her post will appear at the top.
+    // Her post will appear at the top of Everyone.
+    setScope('everyone');
     scrollToTop();
   }
 

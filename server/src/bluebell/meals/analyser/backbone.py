@@ -12,6 +12,7 @@ from ai_edge_litert import schema_py_generated as schema
 from ai_edge_litert.interpreter import Interpreter
 from numpy.typing import NDArray
 from PIL import Image, ImageOps
+from threadpoolctl import threadpool_limits  # type: ignore[import-untyped]
 
 from bluebell.meals.analyser.backbone_file import read_backbone_file
 
@@ -72,6 +73,8 @@ class Backbone:
     """One LiteRT interpreter on one thread. Not thread-safe."""
 
     def __init__(self, model_path: Path) -> None:
+        # Process-wide. On busy cores, BLAS threads wait for each other for longer than the network runs.
+        threadpool_limits(1)
         # The file exposes only its final embedding, so the outputs are replaced in memory.
         model = schema.ModelT.InitFromPackedBuf(read_backbone_file(model_path), 0)
         model.subgraphs[0].outputs = sorted(
