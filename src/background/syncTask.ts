@@ -1,3 +1,34 @@
-import type { Services } from '@/services/Services';
+import { EMPTY, filter, Observable, switchMap } from 'rxjs';
 
-export function registerSyncTask(_services: Services): void {}
+import type { Services } from '@/services/Services';
+import { getSessionManager } from '@/session/SessionManager';
+import { refreshTrackers, watchTrackers } from '@/trackers/refreshTrackers';
+import { refreshReminders } from '@/trackers/reminders';
+
+/** Syncs the signed-in member's records, reminders and health store, with or without a screen. */
+export function registerSyncTask(services: Services): void {
+  const { backgroundScheduler, crashReporter } = services;
+  const sessions = getSessionManager(services);
+
+  backgroundScheduler.defineTask(async () => {
+    const member = await sessions.restore();
+    return member ? refreshTrackers(member) : true;
+  });
+
+  // Not an effect's cleanup: Android also unmounts the screens when she swipes the app away.
+  sessions.state$
+    .pipe(
+      filter(({ status }) => status !== 'loading'),
+      switchMap((state) => {
+        if (state.status === 'signedIn') {
+          backgroundScheduler.enable().catch(crashReporter.reportError);
+          return new Observable(() => watchTrackers(state.member));
+        }
+        Promise.all([backgroundScheduler.disable(), refreshReminders(services)]).catch(
+          crashReporter.reportError,
+        );
+        return EMPTY;
+      }),
+    )
+    .subscribe();
+}

@@ -14,8 +14,13 @@ export interface LocalNotification {
 export interface Push {
   /** Asks for permission and creates the Android channels. Returns whether it is granted. */
   register(): Promise<boolean>;
+  hasPermission(): Promise<boolean>;
+  /** Opens the system settings in which she can allow notifications. */
+  openSettings(): Promise<void>;
+  /** Does nothing when `notification.at` has passed. */
   schedule(notification: LocalNotification): Promise<void>;
   cancel(ids: string[]): Promise<void>;
-  /** Emits the channel of each notification that she taps. */
+  listScheduledIds(): Promise<string[]>;
+  /** Emits the channel of each notification that she taps. A tap that came first waits for the subscriber. */
   opened$: Observable<NotificationChannel>;
 }

@@ -5,7 +5,7 @@ import type { ApiError } from '@/api/apiError';
 import type { Clock } from '@/services/Clock';
 import type { FileStorage } from '@/services/FileStorage';
 import type { StoredRecord, SyncRecord } from '@/store/recordsSlice';
-import type { DateRange } from '@/utils/dates';
+import type { DateRange, LocalDate } from '@/utils/dates';
 
 import type { PartitionStore, RecordChange } from './PartitionStore';
 import { listLiveRecords } from './recordSelectors';
@@ -19,10 +19,19 @@ import {
 
 const toFilePath = (type: AnyRecordType, id: string): string => `records/${type.name}/${id}.json`;
 
+/** A change made on this phone. */
+export interface RecordEdit {
+  typeName: string;
+  id: string;
+  /** For a removal, the date that the record had. */
+  date?: LocalDate;
+  isNew: boolean;
+}
+
 /** A member's records on this phone. Every write is on disk before its promise resolves. */
 export class RecordRepository {
-  /** Emits the type name after each change made on this phone. */
-  readonly edited$ = new Subject<string>();
+  /** Emits each change made on this phone, once it is on disk. */
+  readonly edited$ = new Subject<RecordEdit>();
   private readonly mutex = new Mutex();
 
   constructor(
@@ -192,6 +201,11 @@ export class RecordRepository {
 
   private async commitEdits(type: AnyRecordType, edits: Omit<SyncRecord, 'updatedAt'>[]): Promise<void> {
     const nowMs = this.clock.now().getTime();
+    const events = edits.map((edit): RecordEdit => {
+      const previous = this.partitions.find(type.name, edit.id)?.record;
+      const { date }: { id: string; date?: LocalDate } = { ...previous, ...edit };
+      return { typeName: type.name, id: edit.id, date, isNew: !previous };
+    });
     await this.commit(
       type,
       edits.map((edit) => {
@@ -201,7 +215,7 @@ export class RecordRepository {
         return { record: { ...edit, updatedAt: new Date(updatedAtMs).toISOString() }, status: 'pending' };
       }),
     );
-    this.edited$.next(type.name);
+    for (const event of events) this.edited$.next(event);
   }
 
   /** Writes whole records: each file field to its file, then the other fields to their partitions. */

@@ -1,8 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { type ProfileInput, useSaveProfileMutation } from '@/api/generated';
+import { useSave } from '@/hooks/useSave';
 import { useUser } from '@/hooks/useUser';
 import { useServices } from '@/services/ServicesContext';
+import { useMember } from '@/session/hooks';
+import { logWeight } from '@/trackers/weights';
 
 import { HealthStep } from './components/HealthStep';
 import { NotificationsStep } from './components/NotificationsStep';
@@ -21,6 +24,8 @@ interface OnboardingScreenProps {
 
 export function OnboardingScreen({ onFinish }: OnboardingScreenProps) {
   const { clock } = useServices();
+  const member = useMember();
+  const save = useSave();
   const providerName = useUser()?.displayName ?? '';
   const { answers, step: savedStep, saveProgress, clearProgress } = useOnboardingProgress();
   const [saveProfile, { data: profile, error }] = useSaveProfileMutation();
@@ -28,7 +33,11 @@ export function OnboardingScreen({ onFinish }: OnboardingScreenProps) {
   async function saveAnswers(waterRemindersEnabled: boolean) {
     // The last step is reachable only after every question has been answered.
     const profileInput = { ...answers, waterRemindersEnabled, timeZone: clock.getTimeZone() } as ProfileInput;
-    if ((await saveProfile({ profileInput })).data) clearProgress();
+    const { data: savedProfile } = await saveProfile({ profileInput });
+    if (!savedProfile) return;
+    clearProgress();
+    // Her trend starts from this weight.
+    await save(logWeight(member, savedProfile.weightKg, clock.now()));
   }
 
   if (profile) return <PlanSummary profile={profile} onFinish={onFinish} />;

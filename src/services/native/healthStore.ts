@@ -1,5 +1,9 @@
+import { Platform } from 'react-native';
+
 import type { HealthStore } from '../HealthStore';
+import { healthConnect } from './healthConnect';
+import { healthKit } from './healthKit';
 
 export function createHealthStore(): HealthStore {
-  return { requestAccess: async () => false, readSteps: async () => null };
+  return Platform.OS === 'ios' ? healthKit : healthConnect;
 }

@@ -1,4 +1,5 @@
-import type { WaterRecord, WeightRecord } from '@/api/generated';
+import type { FastRecord, StepsRecord, WaterRecord, WeightRecord } from '@/api/generated';
+import { i18next } from '@/locales';
 
 import type { RecordType } from '../RecordType';
 import type { SyncArea } from '../SyncArea';
@@ -6,13 +7,29 @@ import type { SyncArea } from '../SyncArea';
 export const waterRecords: RecordType<WaterRecord> = {
   name: 'water',
   partitionBy: 'date',
-  describe: ({ ml }) => `${ml} ml`,
+  describe: () => i18next.t('trackers.water.title'),
 };
 
 export const weightRecords: RecordType<WeightRecord> = {
   name: 'weight',
   partitionBy: 'month',
-  describe: ({ weightKg }) => `${weightKg} kg`,
+  // The server copies her latest weight to her profile and recalculates her targets.
+  invalidatedTags: ['profile'],
+  describe: () => i18next.t('trackers.weight.title'),
 };
 
-export const trackersArea: SyncArea = { recordTypes: [waterRecords, weightRecords] };
+export const fastRecords: RecordType<FastRecord> = {
+  name: 'fast',
+  partitionBy: 'month',
+  describe: () => i18next.t('trackers.fasting.title'),
+};
+
+export const stepsRecords: RecordType<StepsRecord> = {
+  name: 'steps',
+  partitionBy: 'month',
+  describe: () => i18next.t('trackers.steps.title'),
+};
+
+export const trackersArea: SyncArea = {
+  recordTypes: [waterRecords, weightRecords, fastRecords, stepsRecords],
+};

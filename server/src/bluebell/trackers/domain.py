@@ -1,4 +1,4 @@
 from bluebell.domain import Domain
-from bluebell.trackers.records import WATER, WEIGHT
+from bluebell.trackers.records import FAST, STEPS, WATER, WEIGHT
 
-domain = Domain(record_types=[WATER, WEIGHT])
+domain = Domain(record_types=[WATER, WEIGHT, FAST, STEPS])

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
-import { useServices } from '@/services/ServicesContext';
+import { useMember } from '@/session/hooks';
+import { requestHealthAccess } from '@/trackers/healthAccess';
 
 import { PermissionStep } from './PermissionStep';
 
@@ -16,7 +17,7 @@ interface HealthStepProps {
 
 export function HealthStep({ onAnswer }: HealthStepProps) {
   const { t } = useTranslation();
-  const { healthStore } = useServices();
+  const member = useMember();
   const store = t(Platform.OS === 'ios' ? 'onboarding.health.apple' : 'onboarding.health.android');
   return (
     <PermissionStep
@@ -26,7 +27,7 @@ export function HealthStep({ onAnswer }: HealthStepProps) {
       title={t('onboarding.health.title', { store })}
       subtitle={t('onboarding.health.subtitle')}
       allowLabel={t('onboarding.health.allow')}
-      requestPermission={() => healthStore.requestAccess()}
+      requestPermission={() => requestHealthAccess(member)}
       onAnswer={onAnswer}
     >
       <ListRow icon={Footprints} tone="steps" {...t('onboarding.health.steps', { returnObjects: true })} />

@@ -22,6 +22,8 @@ import { useUser } from '@/hooks/useUser';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { UnitSystemControl } from '@/screens/Profile/components/UnitSystemControl';
 import type { Question } from '@/screens/Profile/parseAnswer';
+import { useCurrentWeightKg } from '@/screens/Trackers/hooks/useWeights';
+import { WeightSheet } from '@/screens/Trackers/modals/WeightSheet';
 import { formatNumber } from '@/utils/numbers';
 import { formatHeight, formatVolume, formatWeight } from '@/utils/units';
 
@@ -33,6 +35,7 @@ export function ProfileGroups() {
   const navigation = useRootNavigation();
   const profile = useProfile();
   const user = useUser();
+  const weightKg = useCurrentWeightKg();
   const changeProfile = useChangeProfile();
   const [openQuestion, setOpenQuestion] = useState<Question | null>(null);
   const { unitSystem } = profile;
@@ -102,11 +105,7 @@ export function ProfileGroups() {
           value={formatHeight(profile.heightCm, unitSystem)}
           {...getRowProps('height')}
         />
-        <SettingRow
-          icon={Weight}
-          value={formatWeight(profile.weightKg, unitSystem)}
-          {...getRowProps('weight')}
-        />
+        <SettingRow icon={Weight} value={formatWeight(weightKg, unitSystem)} {...getRowProps('weight')} />
         <SettingRow
           icon={Flag}
           value={formatWeight(profile.targetWeightKg, unitSystem)}
@@ -119,7 +118,10 @@ export function ProfileGroups() {
           {...getRowProps('pregnancy')}
         />
       </SettingGroup>
-      {openQuestion && <AnswerSheet question={openQuestion} onClose={() => setOpenQuestion(null)} />}
+      {openQuestion === 'weight' && <WeightSheet onClose={() => setOpenQuestion(null)} />}
+      {openQuestion && openQuestion !== 'weight' && (
+        <AnswerSheet question={openQuestion} onClose={() => setOpenQuestion(null)} />
+      )}
     </>
   );
 }

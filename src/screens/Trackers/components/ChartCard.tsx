@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
+
+interface ChartCardProps {
+  title: string;
+  subtitle?: string;
+  children: ReactNode;
+}
+
+export function ChartCard({ title, subtitle, children }: ChartCardProps): ReactNode {
+  return (
+    <Card>
+      <View>
+        <AppText variant="section" role="heading">
+          {title}
+        </AppText>
+        {subtitle ? <AppText variant="small">{subtitle}</AppText> : null}
+      </View>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { useNow, useToday } from '@/hooks/useClock';
+import { useProfile } from '@/hooks/useProfile';
+import { useRecords } from '@/hooks/useRecords';
+import { useServices } from '@/services/ServicesContext';
+import { fastRecords } from '@/sync/areas/trackers';
+import { type Fast, getEatingWindowEnd, getRecentFastRange, listFasts } from '@/utils/trackers/fasting';
+
+const HISTORY_INTERVAL_MS = 30_000;
+
+export interface CurrentFast {
+  now: Date;
+  active?: Fast;
+  /** The latest fast that is over. */
+  previous?: Fast;
+  eatingWindowEnd: Date | null;
+  isOffered: boolean;
+  isLoading: boolean;
+}
+
+export function useIsFastingOffered(): boolean {
+  const { isFastingOffered, isPregnantOrBreastfeeding } = useProfile();
+  // The server's answer is stale while her change to the pregnancy question is queued.
+  return isFastingOffered && !isPregnantOrBreastfeeding;
+}
+
+/** Renders again every `intervalMs`. */
+export function useCurrentFast(intervalMs: number): CurrentFast {
+  const isOffered = useIsFastingOffered();
+  const { records, isLoading } = useRecords(fastRecords, getRecentFastRange(useToday()));
+  // The clock is read on every render, because a record can be newer than the last tick.
+  useNow(intervalMs);
+  const now = useServices().clock.now();
+  const fasts = listFasts(records, now);
+  return {
+    now,
+    active: fasts.find(({ state }) => state === 'active'),
+    previous: fasts.find(({ state }) => state !== 'active'),
+    eatingWindowEnd: getEatingWindowEnd(fasts[0], now),
+    isOffered,
+    isLoading,
+  };
+}
+
+/** Returns every fast that is over, latest first. */
+export function useFastHistory(): { records: Fast[]; isLoading: boolean } {
+  const { records, isLoading } = useRecords(fastRecords);
+  const now = useNow(HISTORY_INTERVAL_MS);
+  return { records: listFasts(records, now).filter(({ state }) => state !== 'active'), isLoading };
+}

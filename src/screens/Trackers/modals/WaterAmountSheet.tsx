@@ -1,0 +1,65 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BottomSheet } from '@/components/BottomSheet';
+import { Button } from '@/components/Button';
+import { NumberField } from '@/components/NumberField';
+import { parseDecimal } from '@/utils/numbers';
+import { formatVolume, fromDisplayVolume, getUnitLabels, type UnitSystem } from '@/utils/units';
+
+// The minimum catches litres typed as millilitres. The maximum is the server's.
+const MIN_ML = 10;
+const MAX_ML = 5000;
+
+interface WaterAmountSheetProps {
+  units: UnitSystem;
+  onAdd: (ml: number) => Promise<boolean>;
+  onClose: () => void;
+}
+
+export function WaterAmountSheet({ units, onAdd, onClose }: WaterAmountSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function submitAmount(): Promise<void> {
+    const ml = fromDisplayVolume(parseDecimal(text) ?? 0, units);
+    if (ml < MIN_ML || ml > MAX_ML) {
+      setError(
+        t('trackers.water.outOfRange', {
+          min: formatVolume(MIN_ML, units),
+          max: formatVolume(MAX_ML, units),
+        }),
+      );
+      return;
+    }
+    setIsSaving(true);
+    if (await onAdd(ml)) onClose();
+    else setError(t('sync.saveFailed'));
+    setIsSaving(false);
+  }
+
+  return (
+    <BottomSheet
+      visible
+      title={t('trackers.water.otherAmount')}
+      onClose={onClose}
+      footer={<Button label={t('trackers.water.addWater')} loading={isSaving} onPress={submitAmount} />}
+    >
+      <NumberField
+        autoFocus
+        decimal={units === 'imperial'}
+        label={t('trackers.water.amount')}
+        unit={getUnitLabels(units).volume}
+        value={text}
+        error={error}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setError(undefined);
+        }}
+        onSubmitEditing={submitAmount}
+      />
+    </BottomSheet>
+  );
+}
