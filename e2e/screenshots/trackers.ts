@@ -31,7 +31,9 @@ async function seedMonth(account: Account): Promise<void> {
     ),
     weight: days
       .filter(({ index }) => index % 3 === 0)
-      .map(({ index, at }) => buildRecord(at, { weightKg: (678 + Math.round(index * 0.8) + (index % 4)) / 10 })),
+      .map(({ index, at }) =>
+        buildRecord(at, { weightKg: (678 + Math.round(index * 0.8) + (index % 4)) / 10 }),
+      ),
     fast: days.slice(0, 12).map(({ index, at }) => {
       const startAt = new Date(+at - 13.7 * HOUR_MS);
       const isBroken = index % 4 === 3;
@@ -45,15 +47,27 @@ async function seedMonth(account: Account): Promise<void> {
       return buildRecord(startedAt, { videoId, title, startedAt, completedSec, kcalBurned, completed: true });
     }),
     food: [
-      buildRecord(now, { meal: 'lunch', source: 'manual', name: 'Lunch', kcal: 963, proteinG: 58, carbG: 104, fatG: 31 }),
+      buildRecord(now, {
+        meal: 'lunch',
+        source: 'manual',
+        name: 'Lunch',
+        kcal: 963,
+        proteinG: 58,
+        carbG: 104,
+        fatG: 31,
+      }),
     ],
   };
-  for (const [typeName, records] of Object.entries(recordsByType)) await account.api.put(`/sync/${typeName}`, { records });
+  for (const [typeName, records] of Object.entries(recordsByType))
+    await account.api.put(`/sync/${typeName}`, { records });
 }
 
 async function captureScrolled(app: Preview, text: string | RegExp, name: string): Promise<void> {
   await app.page.setViewportSize({ width: 360, height: 640 });
-  await app.getText(text).last().evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await app
+    .getText(text)
+    .last()
+    .evaluate((element) => element.scrollIntoView({ block: 'center' }));
   await captureScreen(app, name);
 }
 

@@ -12,7 +12,10 @@ export async function listServerRecords<Content>({ api }: Account, typeName: str
   return data.items.filter(({ isDeleted }) => !isDeleted);
 }
 
-export async function openCard({ page }: Preview, name: 'water' | 'steps' | 'fasting' | 'progress'): Promise<void> {
+export async function openCard(
+  { page }: Preview,
+  name: 'water' | 'steps' | 'fasting' | 'progress',
+): Promise<void> {
   await page.getByTestId(`${name}-card`).getByRole('button').first().click();
 }
 

@@ -223,6 +223,54 @@ const injectedRtkApi = api
         }),
         providesTags: ["sync"],
       }),
+      pushFastRecords: build.mutation<
+        PushFastRecordsApiResponse,
+        PushFastRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/fast`,
+          method: "PUT",
+          body: queryArg.fastRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullFastRecords: build.query<
+        PullFastRecordsApiResponse,
+        PullFastRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/fast`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
+      pushStepsRecords: build.mutation<
+        PushStepsRecordsApiResponse,
+        PushStepsRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/steps`,
+          method: "PUT",
+          body: queryArg.stepsRecordBatch,
+        }),
+        invalidatesTags: ["sync"],
+      }),
+      pullStepsRecords: build.query<
+        PullStepsRecordsApiResponse,
+        PullStepsRecordsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/sync/steps`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["sync"],
+      }),
       getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
         query: () => ({ url: `/me/profile` }),
         providesTags: ["profile"],
@@ -1163,6 +1211,28 @@ export type PullWeightRecordsApiArg = {
   cursor?: string;
   limit?: number;
 };
+export type PushFastRecordsApiResponse =
+  /** status 200 Successful Response */ FastRecordBatch;
+export type PushFastRecordsApiArg = {
+  fastRecordBatch: FastRecordBatch;
+};
+export type PullFastRecordsApiResponse =
+  /** status 200 Successful Response */ FastRecordPage;
+export type PullFastRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type PushStepsRecordsApiResponse =
+  /** status 200 Successful Response */ StepsRecordBatch;
+export type PushStepsRecordsApiArg = {
+  stepsRecordBatch: StepsRecordBatch;
+};
+export type PullStepsRecordsApiResponse =
+  /** status 200 Successful Response */ StepsRecordPage;
+export type PullStepsRecordsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
 export type GetProfileApiResponse =
   /** status 200 Successful Response */ MemberProfile;
 export type GetProfileApiArg = void;
@@ -1835,6 +1905,46 @@ export type WeightRecordBatch = {
 };
 export type WeightRecordPage = {
   items: (WeightRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type FastState = "active" | "completed" | "broken";
+export type FastRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  startAt: string;
+  endAt: string | null;
+  /** The member's local date at `startAt`. Defaults to its UTC date. */
+  date: string;
+  targetHours: number;
+  /** As of `updatedAt`. The timestamps give the current state. */
+  state: FastState;
+};
+export type FastRecordBatch = {
+  records: (FastRecord | Tombstone)[];
+};
+export type FastRecordPage = {
+  items: (FastRecord | Tombstone)[];
+  nextCursor: string;
+  hasMore: boolean;
+};
+export type StepSource = "health_store" | "device";
+export type StepsRecord = {
+  id: string;
+  updatedAt: string;
+  isDeleted: boolean;
+  date: string;
+  steps: number;
+  source: StepSource;
+  /** Counted only while the app was open. */
+  isPartial: boolean;
+};
+export type StepsRecordBatch = {
+  records: (StepsRecord | Tombstone)[];
+};
+export type StepsRecordPage = {
+  items: (StepsRecord | Tombstone)[];
   nextCursor: string;
   hasMore: boolean;
 };
@@ -2643,6 +2753,12 @@ export const {
   usePushWeightRecordsMutation,
   usePullWeightRecordsQuery,
   useLazyPullWeightRecordsQuery,
+  usePushFastRecordsMutation,
+  usePullFastRecordsQuery,
+  useLazyPullFastRecordsQuery,
+  usePushStepsRecordsMutation,
+  usePullStepsRecordsQuery,
+  useLazyPullStepsRecordsQuery,
   useGetProfileQuery,
   useLazyGetProfileQuery,
   useSaveProfileMutation,

@@ -62,7 +62,9 @@ it('saves every answer in metric units, and keeps them for a retry after a faile
   await pressText('Not now');
 
   expect(await screen.findByText('Your plan is ready, Ada')).toBeOnTheScreen();
-  expect(phone.server.requests.findLast(({ method }) => method === 'PUT')?.body).toEqual({
+  expect(
+    phone.server.requests.findLast(({ method, path }) => method === 'PUT' && path === '/me/profile')?.body,
+  ).toEqual({
     displayName: 'Ada',
     goal: 'mobility',
     level: 'beginner',

@@ -261,6 +261,26 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_entitlements")),
     )
     op.create_table(
+        "fasts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("start_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("end_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("target_hours", sa.Integer(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum("active", "completed", "broken", name="faststate", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_fasts_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_fasts")),
+    )
+    op.create_index(op.f("ix_fasts_user_id_version"), "fasts", ["user_id", "version"], unique=False)
+    op.create_table(
         "favourite_videos",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("video_id", sa.Uuid(), nullable=False),
@@ -596,6 +616,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_routes_user_id_version"), "routes", ["user_id", "version"], unique=False)
     op.create_table(
+        "step_days",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("steps", sa.Integer(), nullable=True),
+        sa.Column(
+            "source",
+            sa.Enum("health_store", "device", name="stepsource", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("is_partial", sa.Boolean(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_step_days_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "id", name=op.f("pk_step_days")),
+    )
+    op.create_index(op.f("ix_step_days_user_id_version"), "step_days", ["user_id", "version"], unique=False)
+    op.create_table(
         "sync_counters",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("record_type", sa.Text(), nullable=False),
@@ -891,6 +932,7 @@ def downgrade() -> None:
     op.drop_table("user_sessions")
     op.drop_table("target_periods")
     op.drop_table("sync_counters")
+    op.drop_table("step_days")
     op.drop_table("routes")
     op.drop_table("questions")
     op.drop_table("purchases")
@@ -905,6 +947,7 @@ def downgrade() -> None:
     op.drop_table("food_entries")
     op.drop_table("follows")
     op.drop_table("favourite_videos")
+    op.drop_table("fasts")
     op.drop_table("entitlements")
     op.drop_table("blocks")
     op.drop_table("apple_tokens")
