@@ -1,5 +1,5 @@
 import Wrench from 'lucide-react-native/icons/wrench';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -32,6 +32,13 @@ export function DevPanel({ context, onSignIn }: DevPanelProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const close = (): void => setIsOpen(false);
   const { settings, http } = context;
+
+  // The app keeps its clock offset across restarts and the server does not, so it is sent again.
+  useEffect(() => {
+    const offsetMs = settings.get(clockOffsetSetting);
+    if (offsetMs !== 0) void http.put('/dev/clock', { offsetMs });
+  }, [http, settings]);
+
   return (
     <>
       <Pressable

@@ -3,6 +3,7 @@ import signal
 from contextlib import ExitStack
 from pathlib import Path
 from tempfile import TemporaryDirectory
+from types import FrameType
 
 import uvicorn
 from fastapi import FastAPI
@@ -25,6 +26,13 @@ from dev.settings import DATA_DIRECTORY, create_dev_settings
 from dev.worker import run_worker_threads
 
 GRACEFUL_SHUTDOWN_TIMEOUT_SEC = 2
+
+
+class _GracefulServer(uvicorn.Server):
+    """Treats repeated signals as one: on Ctrl-C, both the terminal and `npm run dev` send SIGINT."""
+
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        self.should_exit = True
 
 
 def _prepare_settings(stack: ExitStack, smtp_port: int, *, is_scratch: bool) -> Settings:
@@ -70,7 +78,7 @@ async def _seed_and_serve(app: FastAPI, mail_sink: MailSink, host: str, port: in
         timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_TIMEOUT_SEC,
     )
     async with mail_sink.serve():
-        await uvicorn.Server(config).serve()
+        await _GracefulServer(config).serve()
 
 
 def _ignore_stop_signals() -> None:
