@@ -3,7 +3,20 @@ from datetime import datetime
 from typing import Annotated, Any, ClassVar
 from uuid import UUID
 
-from sqlalchemy import URL, DateTime, Double, Enum, ForeignKey, MetaData, Text, func, make_url, select
+from sqlalchemy import (
+    URL,
+    DateTime,
+    Double,
+    Enum,
+    ForeignKey,
+    MetaData,
+    Row,
+    Text,
+    bindparam,
+    func,
+    make_url,
+    select,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -19,6 +32,10 @@ NAMING_CONVENTION = {
 
 # The owner column of a member-owned table. The cascade is what purges a deleted account's rows.
 UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+# A row whose columns are read by name.
+AnyRow = Row[*tuple[Any, ...]]
+
+_ACQUIRE_LOCK = select(func.pg_advisory_xact_lock(func.hashtextextended(bindparam("name", type_=Text), 0)))
 
 
 def _list_enum_values(enum_class: type[enum.Enum]) -> list[str]:
@@ -54,4 +71,4 @@ def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
 
 async def acquire_lock(session: AsyncSession, name: str) -> None:
     """Block until this transaction holds the advisory lock `name`; commit or rollback releases it."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))
+    await session.execute(_ACQUIRE_LOCK, {"name": name})

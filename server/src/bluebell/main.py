@@ -1,5 +1,6 @@
 """The API. Run it with `bluebell serve`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 from importlib.metadata import version
@@ -35,6 +36,8 @@ async def _open_resources(app: FastAPI) -> AsyncIterator[None]:
             for resource in domain.resources:
                 if resource not in context.resources:
                     context.resources[resource] = await stack.enter_async_context(resource.open(context))
+        # Otherwise each full collection pauses every request while it scans the imported libraries.
+        gc.freeze()
         logger.info("api_started", version=app.version)
         yield
     logger.info("api_stopped")

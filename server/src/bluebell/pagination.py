@@ -3,16 +3,17 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple, cast
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Select, tuple_
+from sqlalchemy import ColumnElement, Executable, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
+from bluebell.database import AnyRow
 from bluebell.errors import create_field_error
 from bluebell.schemas import Schema
 
@@ -60,6 +61,59 @@ def _decode_cursor(cursor: str, key_adapter: TypeAdapter[tuple[Any, ...]]) -> tu
         raise create_field_error("cursor_invalid", "cursor", "must be a nextCursor of this list") from error
 
 
+class PagedQuery:
+    """A statement and its order. `sort_columns` must be non-null and jointly unique.
+
+    A frequently read list keeps its instance, because building a statement costs more than running it.
+    """
+
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        sort_columns: Sequence[SortColumn],
+        *,
+        descending: bool = False,
+    ) -> None:
+        self._sort_columns = sort_columns
+        self._is_descending = descending
+        column_types: list[Any] = [column.type.python_type for column in sort_columns]
+        self._key_adapter = _get_key_adapter(*column_types)
+        self._first_page_statement = (
+            statement.add_columns(
+                *(column.label(f"sort_{index}") for index, column in enumerate(sort_columns))
+            )
+            .order_by(*(column.desc() if descending else column.asc() for column in sort_columns))
+            .limit(bindparam("row_count"))
+        )
+
+    @cached_property
+    def _next_page_statement(self) -> Executable:
+        key = tuple_(*self._sort_columns)
+        last_key = tuple_(
+            *(
+                bindparam(f"last_{index}", type_=column.type)
+                for index, column in enumerate(self._sort_columns)
+            )
+        )
+        return self._first_page_statement.where(key < last_key if self._is_descending else key > last_key)
+
+    async def fetch_rows(
+        self, session: AsyncSession, page: PageRequest, **parameters: object
+    ) -> tuple[Sequence[AnyRow], str | None]:
+        """Return one page of rows, each ending with its sort key, and the next cursor."""
+        statement: Executable = self._first_page_statement
+        if page.cursor:
+            statement = self._next_page_statement
+            last_key = _decode_cursor(page.cursor, self._key_adapter)
+            parameters |= {f"last_{index}": value for index, value in enumerate(last_key)}
+
+        rows = (await session.execute(statement, {**parameters, "row_count": page.limit + 1})).all()
+        if len(rows) <= page.limit:
+            return rows, None
+        key = tuple(rows[page.limit - 1])[-len(self._sort_columns) :]
+        return rows[: page.limit], urlsafe_b64encode(self._key_adapter.dump_json(key)).decode()
+
+
 async def fetch_row_page(
     session: AsyncSession,
     statement: Select[*Columns],
@@ -68,24 +122,11 @@ async def fetch_row_page(
     *,
     descending: bool = False,
 ) -> tuple[list[tuple[*Columns]], str | None]:
-    """Return one page of rows and the next cursor. `sort_columns` must be non-null and jointly unique."""
-    column_types: list[Any] = [column.type.python_type for column in sort_columns]
-    key_adapter = _get_key_adapter(*column_types)
-    if page.cursor:
-        key, last_key = tuple_(*sort_columns), _decode_cursor(page.cursor, key_adapter)
-        statement = statement.where(key < last_key if descending else key > last_key)
-
-    result = await session.execute(
-        statement.add_columns(*(column.label(f"sort_{index}") for index, column in enumerate(sort_columns)))
-        .order_by(*(column.desc() if descending else column.asc() for column in sort_columns))
-        .limit(page.limit + 1)
+    """Run a `PagedQuery` once, and return its rows without their sort keys."""
+    rows, next_cursor = await PagedQuery(statement, sort_columns, descending=descending).fetch_rows(
+        session, page
     )
-    rows = [tuple(row) for row in result]
-    key_start = -len(sort_columns)
-    next_cursor = None
-    if len(rows) > page.limit:
-        next_cursor = urlsafe_b64encode(key_adapter.dump_json(rows[page.limit - 1][key_start:])).decode()
-    return cast("list[tuple[*Columns]]", [row[:key_start] for row in rows[: page.limit]]), next_cursor
+    return cast("list[tuple[*Columns]]", [tuple(row)[: -len(sort_columns)] for row in rows]), next_cursor
 
 
 async def fetch_page(

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.models import EmailCode, RateLimitHit
@@ -18,6 +18,10 @@ from bluebell.signing import calculate_keyed_hash
 CODE_LIFETIME = timedelta(minutes=10)
 REQUEST_WINDOW = timedelta(hours=1)
 MAX_FAILED_ATTEMPT_COUNT = 5
+
+_COUNT_HITS = select(func.count()).where(
+    RateLimitHit.key_hash == bindparam("key_hash"), RateLimitHit.expires_at > bindparam("now")
+)
 
 
 @dataclass(frozen=True)
@@ -34,11 +38,7 @@ class CodeSubject:
 async def _count_hits(session: AsyncSession, context: Context, key_hash: str) -> int:
     """Lock `key_hash` first, so that concurrent requests cannot all pass one limit."""
     await acquire_lock(session, key_hash)
-    result = await session.execute(
-        select(func.count()).where(
-            RateLimitHit.key_hash == key_hash, RateLimitHit.expires_at > context.clock.now()
-        )
-    )
+    result = await session.execute(_COUNT_HITS, {"key_hash": key_hash, "now": context.clock.now()})
     return result.scalar_one()
 
 

@@ -113,16 +113,20 @@ def schedule_videos(
 ) -> dict[int, UUID]:
     """Return the video id by day index for every day but the rest days, including `kept_video_ids`."""
     video_ids = dict(kept_video_ids)
+    level_matches = [item for item in candidates if item.level is preferences.level]
     # The scarcest videos are chosen first: the free ones, then the longest.
     for day_index in (*DAY_INDEXES[:FREE_DAY_COUNT], *reversed(DAY_INDEXES[FREE_DAY_COUNT:])):
         if day_index not in video_ids and get_day_kind(day_index) is not DayKind.REST:
-            video_ids[day_index] = _choose_video(day_index, preferences, candidates, video_ids, random).id
+            video_ids[day_index] = _choose_video(
+                day_index, preferences, level_matches, candidates, video_ids, random
+            ).id
     return video_ids
 
 
 def _choose_video(
     day_index: int,
     preferences: PlanPreferences,
+    level_matches: Sequence[Candidate],
     candidates: Sequence[Candidate],
     scheduled_video_ids: Mapping[int, UUID],
     random: Random,
@@ -150,9 +154,7 @@ def _choose_video(
 
     # Ranking is the slow part, so the whole catalogue is ranked only when no exact match is allowed.
     exact_matches = [
-        item
-        for item in candidates
-        if item.level is preferences.level and item.category in categories and item.id not in nearby_ids
+        item for item in level_matches if item.category in categories and item.id not in nearby_ids
     ]
     for pool in (exact_matches, candidates):
         if allowed_candidates := [item for item in pool if is_allowed(item, day_index, preferences)]:

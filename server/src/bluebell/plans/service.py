@@ -3,10 +3,10 @@ from datetime import datetime
 from random import Random
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bluebell.database import acquire_lock
+from bluebell.database import AnyRow, acquire_lock
 from bluebell.errors import ConflictError
 from bluebell.plans import rules, schemas
 from bluebell.plans.models import PlanDay
@@ -17,51 +17,59 @@ from bluebell.videos.models import Video, VideoStatus
 from bluebell.videos.schemas import VideoSummary
 from bluebell.videos.service import Viewer, get_summaries
 
+_IS_OWNED = PlanDay.user_id == bindparam("user_id")
+_SELECT_CURRENT_DAYS = (
+    select(PlanDay)
+    .where(_IS_OWNED, PlanDay.cycle == select(func.max(PlanDay.cycle)).where(_IS_OWNED).scalar_subquery())
+    .order_by(PlanDay.day_index)
+)
+# Reading the plan needs no ORM objects, and they are most of its cost.
+_SELECT_CURRENT_DAY_ROWS = _SELECT_CURRENT_DAYS.with_only_columns(
+    *PlanDay.__table__.c["id", "cycle", "day_index", "video_id", "outcome", "done_at"]
+)
+_SELECT_CANDIDATES = (
+    select(*Video.__table__.c[Candidate._fields])
+    .where(Video.status == VideoStatus.PUBLISHED)
+    .order_by(Video.sequence_number)
+)
+
 
 async def _lock_plan(session: AsyncSession, user_id: UUID) -> None:
     await acquire_lock(session, f"plan:{user_id}")
 
 
-async def _list_current_days(session: AsyncSession, user_id: UUID) -> Sequence[PlanDay]:
-    is_owned = PlanDay.user_id == user_id
-    current_cycle = select(func.max(PlanDay.cycle)).where(is_owned).scalar_subquery()
-    days = await session.scalars(
-        select(PlanDay)
-        .where(is_owned, PlanDay.cycle == current_cycle)
-        .order_by(PlanDay.day_index)
-        .execution_options(populate_existing=True)
-    )
-    return days.all()
+async def _list_day_rows(session: AsyncSession, user_id: UUID) -> Sequence[AnyRow]:
+    return (await session.execute(_SELECT_CURRENT_DAY_ROWS, {"user_id": user_id})).all()
 
 
-async def _assign_videos(session: AsyncSession, days: Sequence[PlanDay], profile: Profile) -> None:
-    """Choose the video of each unfinished day of one cycle."""
-    rows = await session.execute(
-        select(*(getattr(Video, name) for name in Candidate._fields))
-        .where(Video.status == VideoStatus.PUBLISHED)
-        .order_by(Video.sequence_number)
-    )
+async def _schedule_videos(
+    session: AsyncSession, profile: Profile, cycle: int, kept_video_ids: dict[int, UUID]
+) -> dict[int, UUID]:
+    candidates = [Candidate(*row) for row in (await session.execute(_SELECT_CANDIDATES)).all()]
+    random = Random(f"{profile.user_id}:{cycle}")
+    return rules.schedule_videos(get_plan_preferences(profile), candidates, kept_video_ids, random)
+
+
+async def _create_cycle(session: AsyncSession, profile: Profile, cycle: int) -> None:
+    video_ids = await _schedule_videos(session, profile, cycle, kept_video_ids={})
+    days = [
+        {"user_id": profile.user_id, "cycle": cycle, "day_index": index, "video_id": video_ids.get(index)}
+        for index in rules.DAY_INDEXES
+    ]
+    await session.execute(insert(PlanDay).execution_options(render_nulls=True), days)
+
+
+async def _regenerate_days(session: AsyncSession, profile: Profile) -> None:
+    """Choose another video for each unfinished day of the current cycle."""
+    await _lock_plan(session, profile.user_id)
+    days = (await session.scalars(_SELECT_CURRENT_DAYS, {"user_id": profile.user_id})).all()
     kept_video_ids = {day.day_index: day.video_id for day in days if day.outcome and day.video_id}
-    random = Random(f"{profile.user_id}:{days[0].cycle}")
-    video_ids = rules.schedule_videos(
-        get_plan_preferences(profile), [Candidate(*row) for row in rows], kept_video_ids, random
-    )
+    video_ids = await _schedule_videos(session, profile, days[0].cycle, kept_video_ids)
     for day in days:
         video_id = video_ids.get(day.day_index)
         if day.video_id and day.video_id != video_id:
             day.replaced_video_ids = list({*day.replaced_video_ids, day.video_id})
-        day.video_id = video_id
-
-
-async def _create_cycle(session: AsyncSession, profile: Profile, cycle: int) -> None:
-    days = [PlanDay(user_id=profile.user_id, cycle=cycle, day_index=index) for index in rules.DAY_INDEXES]
-    await _assign_videos(session, days, profile)
-    session.add_all(days)
-
-
-async def _regenerate_days(session: AsyncSession, profile: Profile) -> None:
-    await _lock_plan(session, profile.user_id)
-    await _assign_videos(session, await _list_current_days(session, profile.user_id), profile)
+            day.video_id = video_id
 
 
 async def apply_profile(
@@ -79,7 +87,7 @@ async def apply_profile(
 async def start_next_cycle(session: AsyncSession, user_id: UUID) -> None:
     await _lock_plan(session, user_id)
     profile = await get_profile(session, user_id)
-    last_day = (await _list_current_days(session, user_id))[-1]
+    last_day = (await _list_day_rows(session, user_id))[-1]
     if last_day.outcome is None:
         raise ConflictError("plan_not_finished", f"Day 30 of cycle={last_day.cycle} is not done or skipped")
     await _create_cycle(session, profile, last_day.cycle + 1)
@@ -87,8 +95,8 @@ async def start_next_cycle(session: AsyncSession, user_id: UUID) -> None:
 
 async def _load_days(
     session: AsyncSession, viewer: Viewer
-) -> tuple[Sequence[PlanDay], dict[UUID, VideoSummary]]:
-    days = await _list_current_days(session, viewer.user.id)
+) -> tuple[Sequence[AnyRow], dict[UUID, VideoSummary]]:
+    days = await _list_day_rows(session, viewer.user.id)
     return days, await get_summaries(session, viewer, {day.video_id for day in days if day.video_id})
 
 
@@ -100,6 +108,7 @@ async def read_plan(session: AsyncSession, viewer: Viewer) -> schemas.Plan:
     open_videos = {day.day_index: videos[day.video_id] for day in days if day.video_id and not day.outcome}
     if not all(rules.is_allowed(video, index, preferences) for index, video in open_videos.items()):
         await _regenerate_days(session, profile)
+        await session.flush()
         days, videos = await _load_days(session, viewer)
 
     states = rules.derive_day_states([day.outcome for day in days])
@@ -112,7 +121,7 @@ async def read_plan(session: AsyncSession, viewer: Viewer) -> schemas.Plan:
         days=[
             schemas.PlanDay(
                 id=day.id,
-                user_id=day.user_id,
+                user_id=viewer.user.id,
                 day_index=day.day_index,
                 kind=rules.get_day_kind(day.day_index),
                 state=state,

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import bindparam, func, or_, select
+from sqlalchemy import ARRAY, Date, Text, any_, bindparam, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.service import get_user
@@ -15,12 +15,26 @@ from bluebell.points.rules import Activity, CompletedWorkout, FinishedWalk
 from bluebell.points.schemas import EarningRules, PointsSummary
 from bluebell.profiles.models import Profile
 
+_SELECT_ACTIVE_DATES = select(func.array_agg(ActiveDate.date)).where(
+    ActiveDate.user_id == bindparam("user_id")
+)
+_SELECT_STREAK_STATE = select(
+    _SELECT_ACTIVE_DATES.scalar_subquery(),
+    select(func.count())
+    .where(LedgerEntry.user_id == bindparam("user_id"), LedgerEntry.reason == LedgerReason.STREAK)
+    .scalar_subquery(),
+)
+_SELECT_RELATED_ENTRIES = select(LedgerEntry.idempotency_key, LedgerEntry.date, LedgerEntry.delta).where(
+    LedgerEntry.user_id == bindparam("user_id"),
+    or_(
+        LedgerEntry.date == any_(bindparam("dates", type_=ARRAY(Date))),
+        LedgerEntry.idempotency_key == any_(bindparam("keys", type_=ARRAY(Text))),
+    ),
+)
 _SELECT_SUMMARY = select(
     SELECT_BALANCE.scalar_subquery(),
     select(Profile.time_zone).where(Profile.user_id == bindparam("user_id")).scalar_subquery(),
-    select(func.array_agg(ActiveDate.date))
-    .where(ActiveDate.user_id == bindparam("user_id"))
-    .scalar_subquery(),
+    _SELECT_ACTIVE_DATES.scalar_subquery(),
 )
 
 
@@ -34,13 +48,12 @@ async def _award_activity_points(
     ledger: LockedLedger, activities: Sequence[CompletedWorkout | FinishedWalk]
 ) -> None:
     related_entries = await ledger.session.execute(
-        select(LedgerEntry.idempotency_key, LedgerEntry.date, LedgerEntry.delta).where(
-            LedgerEntry.user_id == ledger.user_id,
-            or_(
-                LedgerEntry.date.in_({activity.date for activity in activities}),
-                LedgerEntry.idempotency_key.in_({_get_idempotency_key(activity) for activity in activities}),
-            ),
-        )
+        _SELECT_RELATED_ENTRIES,
+        {
+            "user_id": ledger.user_id,
+            "dates": [activity.date for activity in activities],
+            "keys": [_get_idempotency_key(activity) for activity in activities],
+        },
     )
     awarded_keys = set()
     points_by_date: Counter[dt.date | None] = Counter()
@@ -66,15 +79,13 @@ async def _award_activity_points(
 async def _award_streak_bonuses(ledger: LockedLedger, dates: set[dt.date]) -> None:
     """Record `dates` as active, and pay the bonuses that they add, whatever order dates arrive in."""
     session, user_id = ledger.session, ledger.user_id
-    stored_dates = set(await session.scalars(select(ActiveDate.date).where(ActiveDate.user_id == user_id)))
+    date_array, paid_bonus_count = (await session.execute(_SELECT_STREAK_STATE, {"user_id": user_id})).one()
+    stored_dates = set(date_array or ())
     if dates <= stored_dates:
         return
     session.add_all(ActiveDate(user_id=user_id, date=date) for date in dates - stored_dates)
 
-    result = await session.execute(
-        select(func.count()).where(LedgerEntry.user_id == user_id, LedgerEntry.reason == LedgerReason.STREAK)
-    )
-    for bonus_index in range(result.scalar_one(), rules.count_streak_bonuses(stored_dates | dates)):
+    for bonus_index in range(paid_bonus_count, rules.count_streak_bonuses(stored_dates | dates)):
         ledger.add_entry(rules.STREAK_POINTS, LedgerReason.STREAK, f"streak:{bonus_index}")
 
 

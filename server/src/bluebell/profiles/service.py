@@ -4,7 +4,7 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.models import User
@@ -21,6 +21,17 @@ from bluebell.signing import UrlBuilder
 # The fields of `ProfileInput` that are stored on the user row, where the feed reads them.
 USER_FIELD_NAMES = {"display_name", "avatar_media_id"}
 PROFILE_FIELD_NAMES = ProfileInput.model_fields.keys() - USER_FIELD_NAMES
+
+_SELECT_PROFILE = select(Profile).where(Profile.user_id == bindparam("user_id"))
+_SELECT_PROFILE_WITH_USER_FIELDS = _SELECT_PROFILE.add_columns(User.display_name, User.avatar_media_id).join(
+    User
+)
+_SELECT_PERIODS = (
+    select(TargetPeriod)
+    .where(TargetPeriod.user_id == bindparam("user_id"))
+    .order_by(TargetPeriod.effective_date)
+)
+_SELECT_LATEST_PERIOD = _SELECT_PERIODS.order_by(None).order_by(TargetPeriod.effective_date.desc()).limit(1)
 
 
 @dataclass(frozen=True)
@@ -48,7 +59,7 @@ def get_local_date(profile: Profile, instant: datetime) -> date:
 
 
 async def find_profile(session: AsyncSession, user_id: UUID) -> Profile | None:
-    return await session.get(Profile, user_id)
+    return await session.scalar(_SELECT_PROFILE, {"user_id": user_id})
 
 
 def _require_profile(profile: Profile | None) -> Profile:
@@ -85,17 +96,18 @@ async def _store_targets(session: AsyncSession, profile: Profile, now: datetime)
     profile.kcal_target = rules.calculate_kcal_target(profile, today.year)
     session.add(profile)
 
-    is_owned = TargetPeriod.user_id == profile.user_id
-    latest = await session.scalar(
-        select(TargetPeriod).where(is_owned).order_by(TargetPeriod.effective_date.desc()).limit(1)
-    )
+    latest = await session.scalar(_SELECT_LATEST_PERIOD, {"user_id": profile.user_id})
     if latest and (latest.kcal_target, latest.water_target_ml) == (
         profile.kcal_target,
         profile.water_target_ml,
     ):
         return
     # A period can start after today when the member has since moved to an earlier time zone.
-    await session.execute(delete(TargetPeriod).where(is_owned, TargetPeriod.effective_date >= today))
+    await session.execute(
+        delete(TargetPeriod).where(
+            TargetPeriod.user_id == profile.user_id, TargetPeriod.effective_date >= today
+        )
+    )
     session.add(
         TargetPeriod(
             user_id=profile.user_id,
@@ -175,14 +187,10 @@ def _build_targets(source: Profile | TargetPeriod) -> Targets:
 async def read_member_profile(
     session: AsyncSession, user_id: UUID, now: datetime, urls: UrlBuilder
 ) -> MemberProfile:
-    result = await session.execute(
-        select(Profile, User.display_name, User.avatar_media_id).join(User).where(Profile.user_id == user_id)
-    )
+    result = await session.execute(_SELECT_PROFILE_WITH_USER_FIELDS, {"user_id": user_id})
     stored_profile, display_name, avatar_media_id = result.first() or (None, "", None)
     profile = _require_profile(stored_profile)
-    periods = await session.scalars(
-        select(TargetPeriod).where(TargetPeriod.user_id == user_id).order_by(TargetPeriod.effective_date)
-    )
+    periods = await session.scalars(_SELECT_PERIODS, {"user_id": user_id})
     current_year = get_local_date(profile, now).year
     stored_values = {name: getattr(profile, name) for name in PROFILE_FIELD_NAMES}
     return MemberProfile(
