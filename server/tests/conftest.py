@@ -5,6 +5,7 @@ separate connections instead, and every account is deleted afterwards.
 """
 
 from datetime import UTC, datetime
+from unittest.mock import patch
 from uuid import uuid4
 
 import httpx2
@@ -89,7 +90,8 @@ async def context(request, seeded_app):
     async with context.engine.connect() as connection:
         await connection.begin()
         context.session_factory.configure(bind=connection, join_transaction_mode="create_savepoint")
-        yield context
+        with patch.object(context, "autocommit_session_factory", context.session_factory):
+            yield context
         context.session_factory.configure(bind=context.engine)
 
 

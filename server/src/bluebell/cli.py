@@ -7,7 +7,6 @@ import uvicorn
 
 from bluebell.commands import run_with_context
 from bluebell.main import create_api
-from bluebell.migrations import upgrade_database
 from bluebell.registry import DOMAINS, seed_content
 from bluebell.settings import DatabaseSettings, Settings
 from bluebell.worker import create_worker
@@ -25,6 +24,9 @@ app = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 @app.command("migrate")
 def migrate_database() -> None:
     """Apply the pending database migrations."""
+    # Imported here, so that Alembic takes no memory in the API and the worker.
+    from bluebell.migrations import upgrade_database
+
     upgrade_database(DatabaseSettings().database_url)
 
 

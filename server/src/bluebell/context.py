@@ -43,6 +43,9 @@ class Context:
         self.job_queue = job_queue
         self.event_bus = event_bus
         self.session_factory = async_sessionmaker(engine, expire_on_commit=False)
+        self.autocommit_session_factory = async_sessionmaker(
+            engine.execution_options(isolation_level="AUTOCOMMIT")
+        )
         self.cpu = CpuRunner(settings.cpu_concurrency)
         self.resources: dict[Resource[Any], Any] = {}
 

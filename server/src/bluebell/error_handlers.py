@@ -71,7 +71,7 @@ async def handle_client_disconnect(_request: Request, _error: ClientDisconnect) 
 
 
 async def handle_infrastructure_error(_request: Request, error: Exception) -> JSONResponse:
-    logger.error("infrastructure_failure", error_type=type(error).__name__)
+    logger.error("infrastructure_failure", exc_info=error)
     response = ErrorResponse(code="service_unavailable", message="A backing service is unavailable; retry")
     return _create_response(503, response)
 

@@ -3,9 +3,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from bluebell.auth.dependencies import Admin, CurrentUser
-from bluebell.billing.models import Package
 from bluebell.billing.service import get_entitlement
-from bluebell.dependencies import Now, SessionDependency
+from bluebell.dependencies import READ_ONLY, Now, SessionDependency
 from bluebell.packages import service
 from bluebell.packages.schemas import PackageDetail, PackageInput, PackagePage, PackageSummary
 from bluebell.pagination import PageRequestDependency
@@ -15,7 +14,7 @@ from bluebell.videos.dependencies import CurrentViewer
 router = APIRouter(tags=["packages"])
 
 
-@router.get("/packages")
+@router.get("/packages", dependencies=[READ_ONLY])
 async def list_packages(
     user: CurrentUser,
     session: SessionDependency,
@@ -25,10 +24,10 @@ async def list_packages(
 ) -> PackagePage:
     """List the published packages and those that the member owns, newest first."""
     owned_ids = (await get_entitlement(session, user, now)).owned_package_ids
-    return await service.list_packages(session, page, urls, Package.is_published | Package.id.in_(owned_ids))
+    return await service.list_packages(session, page, urls, owned_ids)
 
 
-@router.get("/packages/{package_id}")
+@router.get("/packages/{package_id}", dependencies=[READ_ONLY])
 async def get_package(
     package_id: UUID, viewer: CurrentViewer, session: SessionDependency, now: Now
 ) -> PackageDetail:

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.billing.models import Package
@@ -12,10 +12,20 @@ from bluebell.billing.service import get_entitlement
 from bluebell.database import acquire_lock
 from bluebell.errors import create_field_error
 from bluebell.packages.schemas import PackageDetail, PackageInput, PackagePage, PackageSummary
-from bluebell.pagination import PageRequest, fetch_page
+from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.points.ledger import get_balance
 from bluebell.signing import UrlBuilder
 from bluebell.videos import service as videos
+
+_NEWEST_FIRST = (Package.created_at, Package.id)
+_ALL_PACKAGES = PagedQuery(select(Package), _NEWEST_FIRST, descending=True)
+_OFFERED_PACKAGES = PagedQuery(
+    select(Package).where(
+        Package.is_published | (Package.id == any_(bindparam("owned_ids", type_=ARRAY(Uuid))))
+    ),
+    _NEWEST_FIRST,
+    descending=True,
+)
 
 
 def build_summary(package: Package, urls: UrlBuilder) -> PackageSummary:
@@ -34,12 +44,12 @@ def build_summary(package: Package, urls: UrlBuilder) -> PackageSummary:
 
 
 async def list_packages(
-    session: AsyncSession, page: PageRequest, urls: UrlBuilder, *conditions: ColumnElement[bool]
+    session: AsyncSession, page: PageRequest, urls: UrlBuilder, owned_ids: list[UUID] | None = None
 ) -> PackagePage:
-    packages, next_cursor = await fetch_page(
-        session, select(Package).where(*conditions), page, [Package.created_at, Package.id], descending=True
-    )
-    return PackagePage(items=[build_summary(package, urls) for package in packages], next_cursor=next_cursor)
+    """List the published packages and those in `owned_ids`, or every package when it is None."""
+    query = _ALL_PACKAGES if owned_ids is None else _OFFERED_PACKAGES
+    rows, next_cursor = await query.fetch_rows(session, page, owned_ids=owned_ids)
+    return PackagePage(items=[build_summary(row.Package, urls) for row in rows], next_cursor=next_cursor)
 
 
 async def get_detail(

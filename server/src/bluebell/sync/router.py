@@ -3,7 +3,7 @@ from typing import Annotated, Any
 from fastapi import APIRouter, Query
 
 from bluebell.auth.dependencies import CurrentUser
-from bluebell.dependencies import Now, SessionDependency
+from bluebell.dependencies import READ_ONLY, Now, SessionDependency
 from bluebell.records import MAX_RECORDS_PER_REQUEST, RecordType
 from bluebell.schemas import Schema
 from bluebell.sync import service
@@ -34,13 +34,15 @@ def _add_record_routes(router: APIRouter, record_type: RecordType[Any]) -> None:
     push_records.__annotations__["batch"] = schemas.batch
     name = record_type.name
     router.put(f"/{name}", name=f"push_{name}_records", response_model=schemas.batch)(push_records)
-    router.get(f"/{name}", name=f"pull_{name}_records", response_model=schemas.page)(pull_records)
+    router.get(
+        f"/{name}", name=f"pull_{name}_records", response_model=schemas.page, dependencies=[READ_ONLY]
+    )(pull_records)
 
 
 def create_router(record_types: tuple[RecordType[Any], ...]) -> APIRouter:
     router = APIRouter(prefix="/sync", tags=["sync"])
 
-    @router.get("")
+    @router.get("", dependencies=[READ_ONLY])
     async def get_sync_state(user: CurrentUser, session: SessionDependency) -> SyncState:
         """Return the epoch and each record type's latest cursor."""
         return await service.get_state(session, record_types, user.id)

@@ -31,7 +31,7 @@ class TrackPoint(RoutePoint):
 
 class RouteRecord(Record):
     name: RouteName
-    points: Annotated[list[RoutePoint], Field(min_length=2, max_length=MAX_ROUTE_POINTS)]
+    points: Annotated[list[RoutePoint], Field(min_length=2, max_length=MAX_ROUTE_POINTS, fail_fast=True)]
     distance_m: Count
     created_at: Instant | None = None
 
@@ -42,7 +42,7 @@ class WalkRecord(Record):
     mode: WalkMode
     route_id: UUID | None = None
     route_name: RouteName | None = None
-    track: Annotated[list[TrackPoint], Field(max_length=MAX_TRACK_POINTS)]
+    track: Annotated[list[TrackPoint], Field(max_length=MAX_TRACK_POINTS, fail_fast=True)]
     distance_m: Count
     duration_sec: Count
     elevation_gain_m: Count
