@@ -10,6 +10,8 @@ from bluebell.walks.models import WalkMode
 
 MAX_TRACK_POINTS = 20_000
 MAX_ROUTE_POINTS = 500
+# Far beyond any terrain, so that a faulty altitude fix does not cost the member her walk.
+MAX_ELEVATION_M = 100_000
 MAX_EPOCH_MS = int(dt.datetime(MAX_YEAR, 1, 1, tzinfo=dt.UTC).timestamp() * 1000)
 
 RouteName = Annotated[Text, Field(min_length=1, max_length=60)]
@@ -18,7 +20,9 @@ RouteName = Annotated[Text, Field(min_length=1, max_length=60)]
 class RoutePoint(RequestSchema):
     lat: Annotated[float, Field(ge=-90, le=90)]
     lng: Annotated[float, Field(ge=-180, le=180)]
-    ele: Annotated[float | None, Field(description="Elevation in metres.")] = None
+    ele: Annotated[
+        float | None, Field(ge=-MAX_ELEVATION_M, le=MAX_ELEVATION_M, description="Elevation in metres.")
+    ] = None
 
 
 class TrackPoint(RoutePoint):
