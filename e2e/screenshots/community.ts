@@ -24,19 +24,19 @@ test('feed, post and profile', async ({ app }) => {
   await app.page.getByRole('radio', { name: 'Everyone' }).click();
 
   await card.getByRole('button', { name: '2 comments' }).click();
-  await expect(app.getText('Brilliant work, Amara.')).toBeVisible();
+  await expect(app.getText('Brilliant work.')).toBeVisible();
   await captureScreen(app, 'community-post');
-  await app.pressButton('Options for Amara');
+  await app.pressButton('Options for Sample member A');
   await captureScreen(app, 'community-menu');
   await app.pressButton('Report post');
   await app.page.getByRole('radio', { name: 'Spam or selling' }).click();
   await captureScreen(app, 'community-report');
   await app.pressButton('Close');
 
-  await app.pressButton(/^Amara/);
+  await app.pressButton(/^Sample member A/);
   await expect(app.page.getByRole('button', { name: 'Follow', exact: true })).toBeVisible();
   await captureScreen(app, 'community-profile');
-  await app.pressButton('Block Amara');
+  await app.pressButton('Block Sample member A');
   await captureScreen(app, 'community-block');
   await app.pressButton('Block');
   await expect(app.getText("This post isn't available")).toBeVisible();

@@ -39,7 +39,7 @@ def create_profile_input(display_name: str) -> ProfileInput:
     )
 
 
-DISPLAY_NAMES = {LoginKind.FREE: "Maya", LoginKind.PREMIUM: "Priya", LoginKind.COACH: "Coach Bea"}
+DISPLAY_NAMES = {LoginKind.FREE: "Tester", LoginKind.PREMIUM: "Tester", LoginKind.COACH: "Sample coach"}
 
 
 async def prepare_account(

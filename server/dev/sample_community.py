@@ -22,11 +22,12 @@ from bluebell.videos.models import Category, Video
 from dev.logins import DISPLAY_NAMES, LoginKind, prepare_account
 
 COACH = DISPLAY_NAMES[LoginKind.COACH]
-MEMBER_NAMES = ("Amara", "Chloe", "Ines", "Joanne", "Mei")
+MEMBER_NAMES = [f"Sample member {letter}" for letter in "ABCDE"]
+MEMBER_A, MEMBER_B, MEMBER_C, MEMBER_D, MEMBER_E = MEMBER_NAMES
 QUESTIONS = {
-    "Amara": "Is it all right to train on a fasting day?",
-    "Ines": "What can I do instead of lunges when my knees complain?",
-    "Mei": "How do I stop my neck taking over in crunches?",
+    MEMBER_A: "Is it all right to train on a fasting day?",
+    MEMBER_C: "What can I do instead of lunges when my knees complain?",
+    MEMBER_E: "How do I stop my neck taking over in crunches?",
 }
 
 
@@ -52,35 +53,35 @@ def list_sample_posts(video: Video) -> list[SamplePost]:
     )
     return [
         SamplePost(
-            "Joanne", 3000, "Slow and steady, and not one evening of feeling hungry.", 5,
+            MEMBER_D, 3000, "Slow and steady, and not one evening of feeling hungry.", 5,
             WeightAchievement(change_kg=-2.1, day_count=28),
-            (("Mei", "That's the way to do it!"),),
+            ((MEMBER_E, "That's the way to do it!"),),
         ),
         SamplePost(
-            "Mei", 1500, "Any ideas for a high-protein breakfast that isn't eggs again?", 2,
-            comments=(("Ines", "Greek yoghurt, berries and oats."), (COACH, "Beans on toast counts too.")),
+            MEMBER_E, 1500, "Any ideas for a high-protein breakfast that isn't eggs again?", 2,
+            comments=((MEMBER_C, "Greek yoghurt and berries."), (COACH, "Beans on toast counts too.")),
         ),
         SamplePost(COACH, 300, "A missed day is not a failed plan. Pick up where you left off. 💙", 5),
         SamplePost(
-            "Chloe", 70, "Took the long way home along the river instead of the bus.", 3,
+            MEMBER_B, 70, "Took the long way home along the river instead of the bus.", 3,
             WalkAchievement(distance_m=4210, duration_sec=3120, elevation_gain_m=34),
         ),
         SamplePost(
-            "Ines", 45, "Made this for lunch and it kept me full until dinner.", 4,
+            MEMBER_C, 45, "Made this for lunch and it kept me full until dinner.", 4,
             photo_path=COVERS_DIRECTORY / "baja_fish_tacos.webp",
         ),
         SamplePost(
-            "Amara", 12, "First time holding the wall sit all the way through!", 4,
+            MEMBER_A, 12, "First time holding the wall sit all the way through!", 4,
             workout,
-            (("Chloe", "My legs shake just reading this. Well done!"), (COACH, "Brilliant work, Amara.")),
+            ((MEMBER_B, "My legs shake just reading this. Well done!"), (COACH, "Brilliant work.")),
         ),
     ]  # fmt: skip
 
 
 async def prepare_members(session: AsyncSession, context: Context) -> dict[str, UUID]:
     user_ids = {}
-    for name in MEMBER_NAMES:
-        email = f"sample-{name.lower()}@example.com"
+    for index, name in enumerate(MEMBER_NAMES):
+        email = f"sample-{index}@example.com"
         user_ids[name] = (
             await prepare_account(session, context, LoginKind.FREE, email, display_name=name)
         ).id

@@ -4,7 +4,7 @@ import { createServer, TestPhone } from '../TestPhone';
 
 export const AUTHOR: CommunityMember = {
   id: 'author',
-  displayName: 'Amara',
+  displayName: 'Sample member A',
   avatarUrl: null,
   isCoach: false,
 };

@@ -22,7 +22,7 @@ RECORDS = {
 }
 REQUESTS = [
     *(("PUT", f"/sync/{name}", {"records": [record]}) for name, record in RECORDS.items()),
-    ("PUT", "/me/profile", create_profile_input("Maya")),
+    ("PUT", "/me/profile", create_profile_input("Tester")),
     ("POST", "/posts", {"id": uuid4(), "text": "Hello"}),
     ("POST", f"/posts/{uuid4()}/comments", {"id": uuid4(), "text": "Hello"}),
     ("POST", f"/posts/{uuid4()}/reports", {"reason": "spam"}),

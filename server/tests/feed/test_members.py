@@ -24,7 +24,7 @@ async def test_profile_has_counts_and_no_health_data(author, member, post_id):
 
     assert (await member.get(f"/members/{author.id}")).json() == {
         "id": str(author.id),
-        "displayName": "Maya",
+        "displayName": "Tester",
         "avatarUrl": None,
         "isCoach": False,
         "joinedAt": "2026-11-12T12:00:00.000Z",

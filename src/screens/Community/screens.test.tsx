@@ -14,7 +14,6 @@ import { FakeError } from '@test/FakeServer';
 import { FakeSocket } from '@test/FakeSocket';
 import { renderScreen } from '@test/renderScreen';
 
-
 import { BlockedMembersScreen } from './BlockedMembersScreen';
 import { ComposeScreen } from './ComposeScreen';
 import { GuidelinesScreen } from './GuidelinesScreen';
@@ -109,7 +108,7 @@ it('unblocks a member', async () => {
   });
   await renderScreen(BlockedMembersScreen, { phone });
 
-  await pressButton('Unblock: Amara');
+  await pressButton('Unblock: Sample member A');
 
   expect(await screen.findByText("You haven't blocked anyone")).toBeOnTheScreen();
 });
