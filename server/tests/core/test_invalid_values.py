@@ -15,6 +15,8 @@ RECORDS = {
     "food": records.build_food(NOW),
     "my_food": records.build_my_food(NOW),
     "water": records.build_water(NOW),
+    "steps": records.build_steps(NOW),
+    "fast": records.build_fast(NOW),
     "weight": records.build_weight(NOW),
     "workout": records.build_workout(NOW, uuid4()),
     "route": records.build_route(NOW, point_count=2),

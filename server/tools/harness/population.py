@@ -43,6 +43,8 @@ def _push_history(client: Client, member: Member) -> None:
         "food": (4 * 365, records.build_food),
         "water": (4 * 365, records.build_water),
         "my_food": (20, records.build_my_food),
+        "steps": (365, records.build_steps),
+        "fast": (150, records.build_fast),
         "weight": (52, records.build_weight),
         "workout": (260, lambda at: records.build_workout(at, video_id)),
         "walk": (52, records.build_walk),

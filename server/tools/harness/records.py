@@ -42,6 +42,14 @@ def build_weight(at: datetime) -> Record:
     return _build_record(at, at=at, date=at.date(), weightKg=68 + at.microsecond % 30 / 10)
 
 
+def build_fast(at: datetime) -> Record:
+    return _build_record(at, startAt=at, date=at.date(), targetHours=16, state="active")
+
+
+def build_steps(at: datetime) -> Record:
+    return _build_record(at, date=at.date(), steps=8200, source="health_store")
+
+
 def build_workout(at: datetime, video_id: UUID | str, plan_day_id: str | None = None) -> Record:
     return _build_record(
         at,
