@@ -37,7 +37,7 @@ def record_statements(context):
         ("/recipes?limit=100", 2),
         ("/recipes?query=chicken", 3),
         ("/packages", 3),
-        ("/plan", 5),
+        ("/plan", 4),
         ("/points", 2),
         ("/points/ledger", 2),
         ("/me", 2),

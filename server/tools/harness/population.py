@@ -22,7 +22,6 @@ from tools.harness.client import Client, Member
 from tools.harness.community import grow_community
 from tools.harness.deployment import Deployment
 
-ACTIVE_MEMBER_SHARE = 0.1
 HISTORY_LENGTH = timedelta(days=365)
 # The tables that are copied besides those of the synced records.
 PROFILE_TABLE_NAMES = (
@@ -109,8 +108,7 @@ class Population:
                 )
             _push_history(client, self._active_template)
 
-    def grow_to(self, member_count: int, active_share: float = ACTIVE_MEMBER_SHARE) -> None:
-        active_count = round(member_count * active_share)
+    def grow_to(self, member_count: int, active_count: int) -> None:
         for template, user_ids, target_count in (
             (self._active_template, self.active_ids, active_count),
             (self._inactive_template, self.inactive_ids, member_count - active_count),

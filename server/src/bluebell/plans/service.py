@@ -3,7 +3,7 @@ from datetime import datetime
 from random import Random
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, insert, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.database import AnyRow, acquire_lock
@@ -12,25 +12,34 @@ from bluebell.plans import rules, schemas
 from bluebell.plans.models import PlanDay
 from bluebell.plans.rules import Candidate, DayOutcome
 from bluebell.profiles.models import Profile
-from bluebell.profiles.service import PlanPreferences, get_plan_preferences, get_profile
+from bluebell.profiles.service import (
+    PlanPreferences,
+    create_profile_not_found_error,
+    get_plan_preferences,
+    get_profile,
+)
 from bluebell.videos.models import Video, VideoStatus
 from bluebell.videos.schemas import VideoSummary
 from bluebell.videos.service import Viewer, get_summaries
 
-_IS_OWNED = PlanDay.user_id == bindparam("user_id")
-_SELECT_CURRENT_DAYS = (
-    select(PlanDay)
-    .where(_IS_OWNED, PlanDay.cycle == select(func.max(PlanDay.cycle)).where(_IS_OWNED).scalar_subquery())
-    .order_by(PlanDay.day_index)
+_days, _profiles, _videos = PlanDay.__table__.c, Profile.__table__.c, Video.__table__.c
+_IS_OWNED = _days.user_id == bindparam("user_id")
+_IS_CURRENT = _IS_OWNED & (_days.cycle == select(func.max(_days.cycle)).where(_IS_OWNED).scalar_subquery())
+_SELECT_CURRENT_DAYS = select(PlanDay).where(_IS_CURRENT).order_by(_days.day_index)
+# Reading the plan needs no ORM objects, and they would be most of its cost.
+_SELECT_CURRENT_DAY_ROWS = (
+    select(
+        *_days["id", "cycle", "day_index", "video_id", "outcome", "done_at"],
+        *_profiles["goal", "level", "low_impact"],
+    )
+    .where(_IS_CURRENT, _profiles.user_id == _days.user_id)
+    .order_by(_days.day_index)
 )
-# Reading the plan needs no ORM objects, and they are most of its cost.
-_SELECT_CURRENT_DAY_ROWS = _SELECT_CURRENT_DAYS.with_only_columns(
-    *PlanDay.__table__.c["id", "cycle", "day_index", "video_id", "outcome", "done_at"]
-)
+_SELECT_DAYS_BY_ID = select(PlanDay).where(_IS_OWNED, _days.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
 _SELECT_CANDIDATES = (
-    select(*Video.__table__.c[Candidate._fields])
-    .where(Video.status == VideoStatus.PUBLISHED)
-    .order_by(Video.sequence_number)
+    select(*_videos[Candidate._fields])
+    .where(_videos.status == VideoStatus.PUBLISHED)
+    .order_by(_videos.sequence_number)
 )
 
 
@@ -39,7 +48,11 @@ async def _lock_plan(session: AsyncSession, user_id: UUID) -> None:
 
 
 async def _list_day_rows(session: AsyncSession, user_id: UUID) -> Sequence[AnyRow]:
-    return (await session.execute(_SELECT_CURRENT_DAY_ROWS, {"user_id": user_id})).all()
+    """Return the current cycle's days, each with the profile's plan preferences."""
+    days = (await session.execute(_SELECT_CURRENT_DAY_ROWS, {"user_id": user_id})).all()
+    if not days:
+        raise create_profile_not_found_error()
+    return days
 
 
 async def _schedule_videos(
@@ -101,22 +114,21 @@ async def _load_days(
 
 
 async def read_plan(session: AsyncSession, viewer: Viewer) -> schemas.Plan:
-    profile = await get_profile(session, viewer.user.id)
-    preferences = get_plan_preferences(profile)
     days, videos = await _load_days(session, viewer)
+    preferences = PlanPreferences(days[0].goal, days[0].level, days[0].low_impact)
     # An admin may have made a scheduled video premium or high impact since the plan was generated.
     open_videos = {day.day_index: videos[day.video_id] for day in days if day.video_id and not day.outcome}
     if not all(rules.is_allowed(video, index, preferences) for index, video in open_videos.items()):
-        await _regenerate_days(session, profile)
+        await _regenerate_days(session, await get_profile(session, viewer.user.id))
         await session.flush()
         days, videos = await _load_days(session, viewer)
 
     states = rules.derive_day_states([day.outcome for day in days])
     return schemas.Plan(
         cycle=days[0].cycle,
-        goal=profile.goal,
-        level=profile.level,
-        low_impact=profile.low_impact,
+        goal=preferences.goal,
+        level=preferences.level,
+        low_impact=preferences.low_impact,
         is_finished=days[-1].outcome is not None,
         days=[
             schemas.PlanDay(
@@ -141,7 +153,7 @@ async def lock_days(session: AsyncSession, user_id: UUID, day_ids: Collection[UU
     if not day_ids:
         return {}
     await _lock_plan(session, user_id)
-    days = await session.scalars(select(PlanDay).where(PlanDay.user_id == user_id, PlanDay.id.in_(day_ids)))
+    days = await session.scalars(_SELECT_DAYS_BY_ID, {"user_id": user_id, "ids": list(day_ids)})
     return {day.id: day for day in days}
 
 

@@ -23,6 +23,7 @@ USER_FIELD_NAMES = {"display_name", "avatar_media_id"}
 PROFILE_FIELD_NAMES = ProfileInput.model_fields.keys() - USER_FIELD_NAMES
 
 _SELECT_PROFILE = select(Profile).where(Profile.user_id == bindparam("user_id"))
+_RELOAD_PROFILE = _SELECT_PROFILE.execution_options(populate_existing=True)
 _SELECT_PROFILE_WITH_USER_FIELDS = _SELECT_PROFILE.add_columns(User.display_name, User.avatar_media_id).join(
     User
 )
@@ -62,9 +63,13 @@ async def find_profile(session: AsyncSession, user_id: UUID) -> Profile | None:
     return await session.scalar(_SELECT_PROFILE, {"user_id": user_id})
 
 
+def create_profile_not_found_error() -> NotFoundError:
+    return NotFoundError("profile_not_found", "The account has no profile until Onboarding is finished")
+
+
 def _require_profile(profile: Profile | None) -> Profile:
     if profile is None:
-        raise NotFoundError("profile_not_found", "The account has no profile until Onboarding is finished")
+        raise create_profile_not_found_error()
     return profile
 
 
@@ -75,7 +80,7 @@ async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
 async def _lock_and_find_profile(session: AsyncSession, user_id: UUID) -> Profile | None:
     # An advisory lock, because there is no row to lock before the first save.
     await acquire_lock(session, f"profile:{user_id}")
-    return await session.get(Profile, user_id, populate_existing=True)
+    return await session.scalar(_RELOAD_PROFILE, {"user_id": user_id})
 
 
 def _check_safety_rules(profile: Profile, current_year: int) -> None:
@@ -103,11 +108,12 @@ async def _store_targets(session: AsyncSession, profile: Profile, now: datetime)
     ):
         return
     # A period can start after today when the member has since moved to an earlier time zone.
-    await session.execute(
-        delete(TargetPeriod).where(
-            TargetPeriod.user_id == profile.user_id, TargetPeriod.effective_date >= today
+    if latest and latest.effective_date >= today:
+        await session.execute(
+            delete(TargetPeriod).where(
+                TargetPeriod.user_id == profile.user_id, TargetPeriod.effective_date >= today
+            )
         )
-    )
     session.add(
         TargetPeriod(
             user_id=profile.user_id,
