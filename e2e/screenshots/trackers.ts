@@ -11,6 +11,7 @@ import { GRANTED_PERMISSIONS, HOUR_MS, openCard } from '../support/trackers';
 import { getPlan } from '../support/workouts';
 
 const DAY_COUNT = 30;
+const FINISHED_DAY_COUNT = 28;
 
 const toDate = (at: Date): string => at.toLocaleDateString('en-CA', { timeZone: 'Europe/London' });
 
@@ -22,7 +23,7 @@ function buildRecord(at: Date, content: object): object {
 async function seedMonth(account: Account): Promise<void> {
   const now = new Date();
   const days = Array.from({ length: DAY_COUNT }, (_, index) => ({ index, at: subDays(now, index) }));
-  const planDays = (await getPlan(account)).days.filter(({ video }) => video);
+  const planDays = (await getPlan(account)).days.slice(0, FINISHED_DAY_COUNT);
   const recordsByType = {
     water: days.flatMap(({ index, at }) =>
       Array.from({ length: 5 + ((index * 3) % 5) }, (_, glassIndex) =>
@@ -41,11 +42,26 @@ async function seedMonth(account: Account): Promise<void> {
       const state = index === 0 ? 'active' : isBroken ? 'broken' : 'completed';
       return buildRecord(startAt, { startAt, endAt, state });
     }),
-    workout: planDays.map(({ video }, index) => {
-      const startedAt = subDays(now, index + Math.floor(index / 4));
-      const { id: videoId, title, durationSec: completedSec, kcalEstimate: kcalBurned } = video!;
-      return buildRecord(startedAt, { videoId, title, startedAt, completedSec, kcalBurned, completed: true });
-    }),
+    plan_day: planDays
+      .filter(({ video }) => !video)
+      .map(({ id, dayIndex }) =>
+        buildRecord(subDays(now, FINISHED_DAY_COUNT + 1 - dayIndex), { id, state: 'done' }),
+      ),
+    workout: planDays
+      .filter(({ video }) => video)
+      .map(({ id: planDayId, dayIndex, video }) => {
+        const startedAt = subDays(now, FINISHED_DAY_COUNT + 1 - dayIndex);
+        const { id: videoId, title, durationSec: completedSec, kcalEstimate: kcalBurned } = video!;
+        return buildRecord(startedAt, {
+          planDayId,
+          videoId,
+          title,
+          startedAt,
+          completedSec,
+          kcalBurned,
+          completed: true,
+        });
+      }),
     food: [
       buildRecord(now, {
         meal: 'lunch',

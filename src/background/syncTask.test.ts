@@ -5,7 +5,6 @@ import { buildWater } from '@test/factories/water';
 import { TestPhone } from '@test/TestPhone';
 import { createTrackerPhone, listPendingTimes } from '@test/trackerPhone';
 
-
 import { registerSyncTask } from './syncTask';
 
 /** Runs the task as a new process would: with no screen and no open session. */

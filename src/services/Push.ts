@@ -21,6 +21,6 @@ export interface Push {
   schedule(notification: LocalNotification): Promise<void>;
   cancel(ids: string[]): Promise<void>;
   listScheduledIds(): Promise<string[]>;
-  /** Emits the channel of each notification that she taps. A tap that came first waits for the subscriber. */
+  /** Emits the channel of each notification that she taps. An earlier tap waits for the one subscriber. */
   opened$: Observable<NotificationChannel>;
 }

@@ -6,7 +6,6 @@ import { MEMBER_ID } from '@test/factories/account';
 import { TestPhone } from '@test/TestPhone';
 import { createTrackerPhone } from '@test/trackerPhone';
 
-
 import { getStepCounter } from './StepCounter';
 
 const TODAY = '2027-01-11';

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetNextLiveSessionQuery } from '@/api/generated';
 import { useStoredValue } from '@/hooks/useStoredValue';
-import { navigationRef } from '@/navigation/navigationRef';
 import { useServices } from '@/services/ServicesContext';
 import type { StoredValue } from '@/store/StoredValues';
 import { formatTime } from '@/utils/dates';
@@ -41,11 +40,4 @@ export function useCommunityEffects(): void {
         : push.cancel([REMINDER_ID]);
     change.catch(crashReporter.reportError);
   }, [clock, crashReporter, push, session, t]);
-
-  useEffect(() => {
-    const subscription = push.opened$.subscribe((channel) => {
-      if (channel === 'live') navigationRef.navigate('LiveSession');
-    });
-    return () => subscription.unsubscribe();
-  }, [push]);
 }

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { FastingCard } from './FastingCard';
 import { ProgressCard } from './ProgressCard';
@@ -9,11 +10,9 @@ import { StepsCard } from './StepsCard';
 import { StepsDeniedNotice } from './StepsDeniedNotice';
 import { WaterCard } from './WaterCard';
 
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
-
 /** Each card subscribes to its own records, so that an entry renders one card. */
 export function TrackerCards(): ReactNode {
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const hasTwoColumns = !useIsTextLarge();
   const cardStyle = hasTwoColumns && styles.column;
   return (
     <>

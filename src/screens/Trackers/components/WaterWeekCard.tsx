@@ -15,6 +15,8 @@ import { toDisplayVolume } from '@/utils/units';
 import { ChartCard } from './ChartCard';
 import { formatWaterTotal } from '../format';
 
+const EMPTY_CHART_HEIGHT = 72;
+
 export function WaterWeekCard(): ReactNode {
   const { t } = useTranslation();
   const profile = useProfile();
@@ -39,6 +41,7 @@ export function WaterWeekCard(): ReactNode {
     <ChartCard title={t('trackers.lastSevenDays')} subtitle={getSubtitle()}>
       <WeekBarChart
         tone="water"
+        height={records.length > 0 ? undefined : EMPTY_CHART_HEIGHT}
         data={days.map(({ date, ml }) => ({
           label: formatLocalDate(date, 'EEEEE'),
           value: toDisplayVolume(ml, units),

@@ -8,6 +8,7 @@ import { refreshTrackers } from '@/trackers/refreshTrackers';
 import { getStepCounter } from '@/trackers/StepCounter';
 
 const STEP_REFRESH_INTERVAL_MS = 60_000;
+const ROUTE_BY_CHANNEL = { water: 'Water', fasting: 'Fasting', live: 'LiveSession' } as const;
 
 /** Refreshes at launch, at midnight and on return to the foreground. */
 function useTrackerRefresh(): void {
@@ -43,10 +44,7 @@ function useNotificationTaps(): void {
   const { push } = useMember().services;
   const navigation = useRootNavigation();
   useEffect(() => {
-    const subscription = push.opened$.subscribe((channel) => {
-      if (channel === 'live') navigation.navigate('Main', { screen: 'Community' }, { pop: true });
-      else navigation.navigate(channel === 'water' ? 'Water' : 'Fasting');
-    });
+    const subscription = push.opened$.subscribe((channel) => navigation.navigate(ROUTE_BY_CHANNEL[channel]));
     return () => subscription.unsubscribe();
   }, [push, navigation]);
 }

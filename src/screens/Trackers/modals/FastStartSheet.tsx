@@ -1,4 +1,6 @@
 import { addHours } from 'date-fns/addHours';
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,8 +51,9 @@ export function FastStartSheet({ active, previous, onClose }: FastStartSheetProp
         <DateTimeInput
           mode="date"
           label={t('trackers.fasting.startSheet.date')}
-          minimumDate={addHours(now, -MAX_BACKDATE_HOURS)}
-          maximumDate={now}
+          // Whole days, because iOS resets an open picker whenever a limit changes.
+          minimumDate={startOfDay(addHours(now, -MAX_BACKDATE_HOURS))}
+          maximumDate={endOfDay(now)}
           {...inputProps}
         />
         <DateTimeInput mode="time" label={t('trackers.fasting.startSheet.time')} {...inputProps} />

@@ -44,6 +44,7 @@ export function WaterAmountSheet({ units, onAdd, onClose }: WaterAmountSheetProp
     <BottomSheet
       visible
       title={t('trackers.water.otherAmount')}
+      isDirty={text !== ''}
       onClose={onClose}
       footer={<Button label={t('trackers.water.addWater')} loading={isSaving} onPress={submitAmount} />}
     >

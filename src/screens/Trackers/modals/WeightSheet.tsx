@@ -1,3 +1,5 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { subYears } from 'date-fns/subYears';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -51,6 +53,7 @@ export function WeightSheet({ onClose }: { onClose: () => void }): ReactNode {
     <BottomSheet
       visible
       title={t('trackers.weight.log')}
+      isDirty={form.isDirty}
       onClose={onClose}
       footer={<Button label={t('common.save')} loading={saveState === 'saving'} onPress={form.submit} />}
     >
@@ -71,8 +74,8 @@ export function WeightSheet({ onClose }: { onClose: () => void }): ReactNode {
           mode="date"
           label={t('trackers.weight.date')}
           value={chosenAt}
-          minimumDate={subYears(clock.now(), MAX_BACKDATE_YEARS)}
-          maximumDate={clock.now()}
+          minimumDate={startOfDay(subYears(clock.now(), MAX_BACKDATE_YEARS))}
+          maximumDate={endOfDay(clock.now())}
           onChange={setChosenAt}
         />
       </View>
