@@ -55,12 +55,13 @@ test('a fast stopped after 2 hours is broken, and a new one can start', async ({
     (await listServerRecords<FastRecord>(account, 'fast')).map(({ state }) => state).sort();
   await app.launch(account);
   await openCard(app, 'fasting');
+  await expect(app.getText('No fasts yet')).toBeVisible();
+  await app.setOnline(false);
   await app.pressButton('Start fast');
   await app.pressButton('I understand');
   await expect.poll(() => countPendingNotifications(app, 'fasting')).toBe(1);
 
   await app.setDevSetting('clockOffsetMs', 2 * HOUR_MS);
-  await app.setOnline(false);
   await app.restart();
   await openCard(app, 'fasting');
   await expect(app.getText(/^2:0\d:\d\d$/)).toBeVisible();

@@ -16,7 +16,7 @@ const FINISHED_DAY_COUNT = 28;
 const toDate = (at: Date): string => at.toLocaleDateString('en-CA', { timeZone: 'Europe/London' });
 
 function buildRecord(at: Date, content: object): object {
-  return { id: randomUUID(), updatedAt: new Date().toISOString(), date: toDate(at), at, ...content };
+  return { id: randomUUID(), updatedAt: at, date: toDate(at), at, ...content };
 }
 
 /** Logs 30 days of water, weight, fasts and workouts. Today has food, five glasses and an active fast. */

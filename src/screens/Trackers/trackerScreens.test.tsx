@@ -13,7 +13,6 @@ import { renderScreen } from '@test/renderScreen';
 import { setTimeZone } from '@test/timeZone';
 import { createTrackerPhone } from '@test/trackerPhone';
 
-
 import { TrackerCards } from './components/TrackerCards';
 import { TrackerSettingsGroup } from './components/TrackerSettingsGroup';
 import { FastHistoryScreen } from './FastHistoryScreen';
