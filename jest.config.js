@@ -35,6 +35,7 @@ function createProject(platform, testMatch) {
 
 // Logic tests (.ts) run once. Component tests (.tsx) run on both platforms.
 module.exports = {
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [createProject('ios', ['**/*.test.ts?(x)']), createProject('android', ['**/*.test.tsx'])],
 };

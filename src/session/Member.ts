@@ -29,8 +29,8 @@ export class Member {
   readonly records: RecordRepository;
   readonly jobs: JobQueue;
   readonly outbox: Outbox;
+  readonly queryCache: QueryCache;
   private readonly partitions: PartitionStore;
-  private readonly queryCache: QueryCache;
   private readonly abortController = new AbortController();
   private readonly subscriptions = new Subscription();
 

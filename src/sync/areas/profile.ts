@@ -10,9 +10,11 @@ import type { SyncArea } from '../SyncArea';
 
 const profileJob: JobType<ProfilePatch> = {
   kind: 'profile',
-  async send(change, { http, store }) {
+  async send(change, { http, queryCache, store }) {
     const { data: profile } = await http.patch<MemberProfile>('/me/profile', change);
     store.dispatch(api.util.updateQueryData('getProfile', undefined, () => profile));
+    // The job is removed next, so the profile that replaces it must be on disk first.
+    await queryCache.save();
     store.dispatch(api.util.invalidateTags(['profile']));
   },
   describe: () => i18next.t('sync.profileChange'),
