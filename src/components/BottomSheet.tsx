@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { DiscardCard } from './DiscardDialog';
@@ -62,7 +63,12 @@ export function BottomSheet({
       <View style={styles.spacer} />
       <SlideIn offset={320} aria-hidden={isConfirmingDiscard} style={styles.sheet}>
         <View style={styles.header}>
-          <AppText variant="cardTitle" role="heading" style={styles.title}>
+          <AppText
+            variant="cardTitle"
+            role="heading"
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </AppText>
           <IconButton icon={X} label={t('common.close')} variant="muted" size={32} onPress={requestClose} />

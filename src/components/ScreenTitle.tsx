@@ -6,6 +6,9 @@ import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 
+/** Keeps the longest tab title in one piece beside its actions on a 360 pt screen. */
+const MAX_TITLE_SCALE = 1.15;
+
 interface ScreenTitleProps {
   title: string;
   eyebrow?: string;
@@ -21,12 +24,7 @@ export function ScreenTitle({ title, eyebrow, action }: ScreenTitleProps) {
             {eyebrow}
           </AppText>
         ) : null}
-        <AppText
-          variant="title"
-          role="heading"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-        >
+        <AppText variant="title" role="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {title}
         </AppText>
       </View>

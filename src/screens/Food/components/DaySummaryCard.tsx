@@ -6,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { LocalDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/numbers';
 
@@ -14,6 +15,7 @@ import { useDayTotals } from '../hooks/useDayTotals';
 
 export function DaySummaryCard({ date }: { date: LocalDate }): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const totals = useDayTotals(date);
   const { eaten, targets, remainingKcal } = totals;
   const isOverTarget = remainingKcal < 0;
@@ -32,7 +34,7 @@ export function DaySummaryCard({ date }: { date: LocalDate }): ReactNode {
         </AppText>
       </View>
       <ProgressBar progress={eaten.kcal / targets.kcalTarget} label={t('food.nutrients.calories')} />
-      <MacroBars totals={totals} direction="row" />
+      <MacroBars totals={totals} direction={isTextLarge ? 'column' : 'row'} />
     </Card>
   );
 }

@@ -33,7 +33,7 @@ export function IngredientChecklist({ recipe }: { recipe: RecipeDetail }): React
           {note ? <AppText variant="caption">{note}</AppText> : null}
         </View>
         <View style={styles.amount}>
-          <AppText variant="bodyStrong" color={color} align="right">
+          <AppText variant="bodyStrong" color={color} align="right" maxFontSizeMultiplier={1.3}>
             {formatMeasure(measure)}
           </AppText>
           <AppText variant="caption" align="right">
