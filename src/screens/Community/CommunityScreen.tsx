@@ -3,7 +3,7 @@ import CircleUser from 'lucide-react-native/icons/circle-user';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community';
@@ -42,6 +42,7 @@ export function CommunityScreen(): ReactNode {
   const newPosts = useNewPostCount(scope, posts);
   const queuedPosts = useJobs(postJob).filter((job) => !posts.some(({ id }) => id === job.id));
   const { menu, openMenu } = useContentMenu();
+  const openPost = useCallback((postId: string) => navigation.navigate('Post', { postId }), [navigation]);
 
   const scrollToTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: true });
 
@@ -123,13 +124,7 @@ export function CommunityScreen(): ReactNode {
           </>
         }
         empty={empty}
-        renderItem={(post) => (
-          <PostCard
-            post={post}
-            onOpen={() => navigation.navigate('Post', { postId: post.id })}
-            onOpenMenu={openMenu}
-          />
-        )}
+        renderItem={(post) => <PostCard post={post} onOpen={openPost} onOpenMenu={openMenu} />}
       />
       <NewPostsPill count={newPosts.count} onPress={() => void showNewPosts()} />
       {menu}

@@ -1,7 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import UserX from 'lucide-react-native/icons/user-x';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { toApiError } from '@/api/apiError';
@@ -27,6 +27,7 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberPr
   const { currentData: profile, error, refetch } = useGetMemberProfileQuery({ memberId });
   const posts = communityApi.useFeedPagesInfiniteQuery({ authorId: memberId });
   const { menu, openMenu } = useContentMenu(isOwn ? undefined : navigation.goBack);
+  const openPost = useCallback((postId: string) => navigation.push('Post', { postId }), [navigation]);
   const [isBlocking, setIsBlocking] = useState(false);
   const title = t(isOwn ? 'community.member.own' : 'community.member.title');
 
@@ -61,13 +62,7 @@ export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberPr
             onAction={() => navigation.navigate('Compose')}
           />
         }
-        renderItem={(post) => (
-          <PostCard
-            post={post}
-            onOpen={() => navigation.push('Post', { postId: post.id })}
-            onOpenMenu={openMenu}
-          />
-        )}
+        renderItem={(post) => <PostCard post={post} onOpen={openPost} onOpenMenu={openMenu} />}
       />
       {profile && (
         <BlockDialog

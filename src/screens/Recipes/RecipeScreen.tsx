@@ -26,7 +26,8 @@ import { IngredientChecklist } from './components/IngredientChecklist';
 import { MethodSteps } from './components/MethodSteps';
 import { RecipeBadges } from './components/RecipeBadges';
 import { RecipeNutritionCard } from './components/RecipeNutritionCard';
-import { useFavouriteRecipes } from './hooks/useFavouriteRecipes';
+import { useFavouriteRecipeIds } from './hooks/useFavouriteRecipeIds';
+import { useSetFavouriteRecipe } from './hooks/useSetFavouriteRecipe';
 import { LogRecipeSheet } from './modals/LogRecipeSheet';
 
 export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): ReactNode {
@@ -34,7 +35,8 @@ export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): Reac
   const { t } = useTranslation();
   const isAdmin = useUser()?.role === 'admin';
   const { currentData: recipe, error, isFetching, refetch } = useGetRecipeQuery({ recipeId });
-  const { isFavourite, toggleFavourite } = useFavouriteRecipes();
+  const isFavourite = useFavouriteRecipeIds().includes(recipeId);
+  const setFavourite = useSetFavouriteRecipe();
   const [isLogging, setIsLogging] = useState(false);
 
   if (toApiError(error).status === 404) {
@@ -78,10 +80,10 @@ export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): Reac
       <IconButton
         icon={Heart}
         variant="floating"
-        label={t(isFavourite(recipeId) ? 'recipes.detail.removeFavourite' : 'recipes.detail.addFavourite')}
-        filled={isFavourite(recipeId)}
-        color={isFavourite(recipeId) ? 'proteinText' : undefined}
-        onPress={() => toggleFavourite(recipeId)}
+        label={t(isFavourite ? 'recipes.detail.removeFavourite' : 'recipes.detail.addFavourite')}
+        filled={isFavourite}
+        color={isFavourite ? 'proteinText' : undefined}
+        onPress={() => setFavourite(recipeId, !isFavourite)}
       />
     </>
   );

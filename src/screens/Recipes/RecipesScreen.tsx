@@ -1,6 +1,6 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Heart from 'lucide-react-native/icons/heart';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -21,7 +21,6 @@ import { countFilters, type RecipeFilters, toListArguments } from '@/utils/recip
 import { NoRecipes } from './components/NoRecipes';
 import { RecipeGrid } from './components/RecipeGrid';
 import { RecipeSearchBar } from './components/RecipeSearchBar';
-import { useFavouriteRecipes } from './hooks/useFavouriteRecipes';
 import { useRecipeList } from './hooks/useRecipeList';
 
 export function RecipesScreen({ navigation, route }: ScreenProps<'Recipes'>): ReactNode {
@@ -31,9 +30,16 @@ export function RecipesScreen({ navigation, route }: ScreenProps<'Recipes'>): Re
   const [showsFavourites, setShowsFavourites] = useState(false);
   const query = useDebouncedValue(searchText.trim());
   const { remainingKcal } = useDayTotals(useToday());
-  const favourites = useFavouriteRecipes();
   const listArguments = { ...toListArguments(filters, remainingKcal), query, favourites: showsFavourites };
   const { pagedQuery, isOffline } = useRecipeList(listArguments);
+
+  const openRecipe = useCallback(
+    (recipeId: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('Recipe', { ...route.params, recipeId });
+    },
+    [navigation, route.params],
+  );
 
   function showAll(): void {
     setSearchText('');
@@ -93,14 +99,10 @@ export function RecipesScreen({ navigation, route }: ScreenProps<'Recipes'>): Re
       <RecipeGrid
         query={pagedQuery}
         searchKey={JSON.stringify(listArguments)}
-        favourites={favourites}
         showsFavouritesOnly={showsFavourites}
         header={renderListHeader()}
         empty={renderEmptyState()}
-        onOpen={(recipeId) => {
-          Keyboard.dismiss();
-          navigation.navigate('Recipe', { ...route.params, recipeId });
-        }}
+        onOpen={openRecipe}
       />
     </Screen>
   );

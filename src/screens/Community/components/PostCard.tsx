@@ -1,7 +1,7 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,13 +26,14 @@ const FEED_LINE_COUNT = 8;
 interface PostCardProps {
   post: FeedPost;
   /** Without it the card is the post's own screen, and shows the whole text. */
-  onOpen?: () => void;
+  onOpen?: (postId: string) => void;
   onOpenMenu: (target: MenuTarget) => void;
 }
 
-export function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode {
+export const PostCard = memo(function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode {
   const { t } = useTranslation();
   const toggleLike = useToggleLike();
+  const openPost = onOpen && (() => onOpen(post.id));
   const heartColor = post.isLiked ? colors.proteinText : colors.body;
   return (
     <Card style={styles.card} testID={`post-${post.id}`}>
@@ -42,7 +43,7 @@ export function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode
         onOpenMenu={() => onOpenMenu({ type: 'post', id: post.id, postId: post.id, author: post.author })}
       />
       {post.hidden && <Notice variant="warning" icon={EyeOff} message={t('community.post.hidden')} />}
-      <OptionalTouchable onPress={onOpen} style={styles.content}>
+      <OptionalTouchable onPress={openPost} style={styles.content}>
         {post.text ? <AppText numberOfLines={onOpen && FEED_LINE_COUNT}>{post.text}</AppText> : null}
         {post.photoUrl ? (
           <PostPhoto uri={post.photoUrl} aspectRatio={post.photoAspectRatio} isUncropped={!onOpen} />
@@ -64,7 +65,7 @@ export function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode
         </Touchable>
         <OptionalTouchable
           aria-label={t('community.post.comments', { count: post.commentCount })}
-          onPress={onOpen}
+          onPress={openPost}
           style={styles.action}
         >
           <MessageCircle size={21} color={colors.body} />
@@ -75,7 +76,7 @@ export function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },

@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPostTag, removeCachedPost } from '@/api/community';
@@ -126,6 +126,11 @@ export function useContentMenu(onPostRemoved?: () => void): {
 } {
   const [target, setTarget] = useState<MenuTarget>();
   const [step, setStep] = useState<Step>('closed');
+  const openMenu = useCallback((nextTarget: MenuTarget) => {
+    setTarget(nextTarget);
+    setStep('menu');
+  }, []);
+
   return {
     menu: target && (
       <ContentMenu
@@ -136,9 +141,6 @@ export function useContentMenu(onPostRemoved?: () => void): {
         onPostRemoved={onPostRemoved}
       />
     ),
-    openMenu(nextTarget) {
-      setTarget(nextTarget);
-      setStep('menu');
-    },
+    openMenu,
   };
 }

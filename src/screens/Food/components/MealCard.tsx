@@ -12,7 +12,6 @@ import { ListRow } from '@/components/ListRow';
 import { spacing } from '@/constants/layout';
 import { useToday } from '@/hooks/useClock';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { foodRecords } from '@/sync/areas/food';
 import type { MealPhoto } from '@/sync/mealPhotos';
 import { addLocalDays } from '@/utils/dates';
 import { type DiarySlot, listSlotEntries } from '@/utils/food/diary';
@@ -21,7 +20,6 @@ import { formatKcal, normaliseItem, sumNutrients } from '@/utils/food/foodItem';
 import { EntryRow } from './EntryRow';
 import { MealPhotoRow } from './MealPhotoRow';
 import { useLogFood } from '../hooks/useLogFood';
-import { useRemoveWithUndo } from '../hooks/useRemoveWithUndo';
 
 interface MealCardProps {
   slot: DiarySlot;
@@ -36,7 +34,6 @@ export function MealCard({ slot, nearbyEntries, photos, onEdit }: MealCardProps)
   const navigation = useRootNavigation();
   const isToday = slot.date === useToday();
   const logFood = useLogFood();
-  const removeEntry = useRemoveWithUndo(foodRecords);
 
   const entries = listSlotEntries(nearbyEntries, slot);
   const previousEntries = listSlotEntries(nearbyEntries, { ...slot, date: addLocalDays(slot.date, -1) });
@@ -63,12 +60,7 @@ export function MealCard({ slot, nearbyEntries, photos, onEdit }: MealCardProps)
         />
       </View>
       {entries.map((entry) => (
-        <EntryRow
-          key={entry.id}
-          entry={entry}
-          onPress={() => onEdit(entry)}
-          onDelete={() => void removeEntry(entry)}
-        />
+        <EntryRow key={entry.id} entry={entry} onEdit={onEdit} />
       ))}
       {photos.map((photo) => (
         <MealPhotoRow key={photo.id} photo={photo} />

@@ -1,18 +1,14 @@
 import Heart from 'lucide-react-native/icons/heart';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
-import { IconButton } from '@/components/IconButton';
-import { SearchField } from '@/components/SearchField';
-import { spacing } from '@/constants/layout';
+import { FilterSearchField } from '@/components/FilterSearchField';
 import { CATEGORIES, type LibraryFilters, MAX_QUERY_LENGTH } from '@/utils/videos/libraryFilters';
 
-import { FilterSheet } from '../modals/FilterSheet';
+import { LibraryFilterSheet } from '../modals/LibraryFilterSheet';
 
 interface LibraryControlsProps {
   searchText: string;
@@ -39,22 +35,15 @@ export function LibraryControls(props: LibraryControlsProps): ReactNode {
 
   return (
     <>
-      <View style={styles.searchRow}>
-        <View style={styles.searchField}>
-          <SearchField
-            value={searchText}
-            onChangeText={onChangeSearchText}
-            placeholder={t('library.search')}
-            maxLength={MAX_QUERY_LENGTH}
-          />
-        </View>
-        <IconButton
-          icon={SlidersHorizontal}
-          label={t('library.filters.title')}
-          variant={filterLabels.length > 0 ? 'primary' : 'outline'}
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </View>
+      <FilterSearchField
+        value={searchText}
+        onChangeText={onChangeSearchText}
+        placeholder={t('library.search')}
+        maxLength={MAX_QUERY_LENGTH}
+        filterLabel={t('library.filters.title')}
+        isFiltered={filterLabels.length > 0}
+        onOpenFilters={() => setIsSheetOpen(true)}
+      />
       <ChipRow>
         <Chip label={t('library.all')} {...getChipProps(undefined)} />
         <Chip label={t('library.favourites')} icon={Heart} {...getChipProps('favourites')} />
@@ -67,7 +56,7 @@ export function LibraryControls(props: LibraryControlsProps): ReactNode {
           {filterLabels.join(' · ')}
         </AppText>
       )}
-      <FilterSheet
+      <LibraryFilterSheet
         visible={isSheetOpen}
         filters={filters}
         onChange={onChangeFilters}
@@ -76,8 +65,3 @@ export function LibraryControls(props: LibraryControlsProps): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  searchField: { flex: 1 },
-});

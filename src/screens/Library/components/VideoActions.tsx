@@ -31,7 +31,7 @@ export function VideoActions({ video, canDownload }: VideoActionsProps): ReactNo
         filled={isFavourite}
         color={isFavourite ? 'proteinText' : undefined}
         label={t(isFavourite ? 'library.removeFavourite' : 'library.addFavourite')}
-        onPress={() => void toggleFavourite(latestVideo)}
+        onPress={() => toggleFavourite(latestVideo)}
       />
       {canDownload && <DownloadButton video={video} />}
     </View>

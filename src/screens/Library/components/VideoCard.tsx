@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -13,7 +13,7 @@ import { describeVideo } from '@/utils/videos/videoText';
 import { useToggleFavourite } from '../hooks/useToggleFavourite';
 import { savedVideos } from '../VideoDownloads';
 
-export function VideoCard({ video }: { video: VideoSummary }): ReactNode {
+export const VideoCard = memo(function VideoCard({ video }: { video: VideoSummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const toggleFavourite = useToggleFavourite();
@@ -27,7 +27,7 @@ export function VideoCard({ video }: { video: VideoSummary }): ReactNode {
       caption={describeVideo(video)}
       locked={video.isLocked}
       favourite={video.isFavourite}
-      onToggleFavourite={() => void toggleFavourite(video)}
+      onToggleFavourite={() => toggleFavourite(video)}
       badge={isSaved && <Badge tone="success" icon={CircleCheck} label={t('library.saved.title')} />}
       onPress={() => {
         Keyboard.dismiss();
@@ -37,7 +37,7 @@ export function VideoCard({ video }: { video: VideoSummary }): ReactNode {
       testID="video-card"
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1 },

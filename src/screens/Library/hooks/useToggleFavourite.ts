@@ -4,7 +4,7 @@ import { describeError } from '@/api/apiError';
 import type { VideoSummary } from '@/api/generated';
 import { flattenPages } from '@/api/paging';
 import { videosApi } from '@/api/videos';
-import { useToast } from '@/components/ToastProvider';
+import { useOptimisticToggle } from '@/hooks/useOptimisticToggle';
 import { useMember } from '@/session/hooks';
 import type { AppStore } from '@/store/createStore';
 
@@ -22,19 +22,19 @@ function patchCachedFavourite(store: AppStore, videoId: string, isFavourite: boo
   }
 }
 
-/** The change shows at once, and is reverted with a message if the server does not record it. */
-export function useToggleFavourite(): (video: Pick<VideoSummary, 'id' | 'isFavourite'>) => Promise<void> {
+export function useToggleFavourite(): (video: Pick<VideoSummary, 'id' | 'isFavourite'>) => void {
   const { t } = useTranslation();
-  const { store, services } = useMember();
-  const { showToast } = useToast();
+  const { store } = useMember();
+  const applyToggle = useOptimisticToggle((error) =>
+    describeError(error, { offline: t('library.favouriteOffline') }),
+  );
 
-  return async ({ id: videoId, isFavourite: wasFavourite }) => {
-    services.haptics.play('tap');
-    patchCachedFavourite(store, videoId, !wasFavourite);
+  return ({ id: videoId, isFavourite: wasFavourite }) => {
     const endpoint = wasFavourite ? endpoints.removeFavourite : endpoints.addFavourite;
-    const { error } = await store.dispatch(endpoint.initiate({ videoId }, { track: false }));
-    if (!error) return;
-    patchCachedFavourite(store, videoId, wasFavourite);
-    showToast({ message: describeError(error, { offline: t('library.favouriteOffline') }) });
+    applyToggle({
+      nextValue: !wasFavourite,
+      patchCache: (isFavourite) => patchCachedFavourite(store, videoId, isFavourite),
+      sendRequest: () => store.dispatch(endpoint.initiate({ videoId }, { track: false })),
+    });
   };
 }

@@ -1,10 +1,8 @@
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/IconButton';
-import { SearchField } from '@/components/SearchField';
+import { FilterSearchField } from '@/components/FilterSearchField';
 import { spacing } from '@/constants/layout';
 import {
   countFilters,
@@ -35,28 +33,19 @@ export function RecipeSearchBar(props: RecipeSearchBarProps): ReactNode {
 
   return (
     <View style={styles.bar}>
-      <View style={styles.searchRow}>
-        <View style={styles.searchField}>
-          <SearchField
-            value={text}
-            onChangeText={onChangeText}
-            placeholder={t('recipes.searchPlaceholder')}
-            maxLength={MAX_RECIPE_QUERY_LENGTH}
-          />
-        </View>
-        {canFilter && (
-          <IconButton
-            icon={SlidersHorizontal}
-            label={
-              filterCount > 0
-                ? t('recipes.filters.titleWithCount', { value: filterCount })
-                : t('recipes.filters.title')
-            }
-            variant={filterCount > 0 ? 'primary' : 'outline'}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-      </View>
+      <FilterSearchField
+        value={text}
+        onChangeText={onChangeText}
+        placeholder={t('recipes.searchPlaceholder')}
+        maxLength={MAX_RECIPE_QUERY_LENGTH}
+        filterLabel={
+          filterCount > 0
+            ? t('recipes.filters.titleWithCount', { value: filterCount })
+            : t('recipes.filters.title')
+        }
+        isFiltered={filterCount > 0}
+        onOpenFilters={canFilter ? () => setIsSheetOpen(true) : undefined}
+      />
       {canFilter && (
         <FilterChips
           options={[...selectedSheetOptions, ...nutrition, ...meal]}
@@ -81,6 +70,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  searchField: { flex: 1 },
 });

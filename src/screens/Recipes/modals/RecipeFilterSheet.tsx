@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
+import { FilterSheet } from '@/components/FilterSheet';
 import { spacing } from '@/constants/layout';
 import {
   countFilters,
@@ -32,20 +31,16 @@ export function RecipeFilterSheet({
 }: RecipeFilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const groups = getFilterGroups();
-  const footer = (
-    <View style={styles.footer}>
-      <Button
-        label={t('common.clear')}
-        variant="secondary"
-        disabled={countFilters(filters) === 0}
-        onPress={() => onChange({})}
-      />
-      <Button label={t('recipes.filters.apply')} onPress={onClose} style={styles.applyButton} />
-    </View>
-  );
 
   return (
-    <BottomSheet visible={visible} title={t('recipes.filters.title')} onClose={onClose} footer={footer}>
+    <FilterSheet
+      visible={visible}
+      title={t('recipes.filters.title')}
+      applyLabel={t('recipes.filters.apply')}
+      canClear={countFilters(filters) > 0}
+      onClear={() => onChange({})}
+      onClose={onClose}
+    >
       {GROUP_NAMES.map((name) => (
         <View key={name} style={styles.group}>
           <AppText variant="label" role="heading">
@@ -54,12 +49,10 @@ export function RecipeFilterSheet({
           <FilterChips wrap options={groups[name]} filters={filters} onChange={onChange} />
         </View>
       ))}
-    </BottomSheet>
+    </FilterSheet>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm, paddingBottom: spacing.xs },
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  applyButton: { flex: 1 },
 });

@@ -1,39 +1,37 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
+import { FilterSheet } from '@/components/FilterSheet';
 import { SettingGroup } from '@/components/SettingGroup';
 import { SettingRow } from '@/components/SettingRow';
-import { spacing } from '@/constants/layout';
 import { LEVELS } from '@/utils/levelSuggestion';
 import { countSheetFilters, LENGTHS, type LibraryFilters } from '@/utils/videos/libraryFilters';
 
-interface FilterSheetProps {
+interface LibraryFilterSheetProps {
   visible: boolean;
   filters: LibraryFilters;
   onChange: (change: LibraryFilters) => void;
   onClose: () => void;
 }
 
-export function FilterSheet({ visible, filters, onChange, onClose }: FilterSheetProps): ReactNode {
+export function LibraryFilterSheet({
+  visible,
+  filters,
+  onChange,
+  onClose,
+}: LibraryFilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const footer = (
-    <View style={styles.footer}>
-      <Button
-        label={t('common.clear')}
-        variant="secondary"
-        disabled={countSheetFilters(filters) === 0}
-        onPress={() => onChange({ level: undefined, length: undefined, lowImpact: false, freeOnly: false })}
-      />
-      <Button label={t('library.filters.apply')} onPress={onClose} style={styles.applyButton} />
-    </View>
-  );
 
   return (
-    <BottomSheet visible={visible} title={t('library.filters.title')} onClose={onClose} footer={footer}>
+    <FilterSheet
+      visible={visible}
+      title={t('library.filters.title')}
+      applyLabel={t('library.filters.apply')}
+      canClear={countSheetFilters(filters) > 0}
+      onClear={() => onChange({ level: undefined, length: undefined, lowImpact: false, freeOnly: false })}
+      onClose={onClose}
+    >
       <ChipGroup
         label={t('library.filters.level')}
         values={[undefined, ...LEVELS]}
@@ -61,11 +59,6 @@ export function FilterSheet({ visible, filters, onChange, onClose }: FilterSheet
           onCheckedChange={(freeOnly) => onChange({ freeOnly })}
         />
       </SettingGroup>
-    </BottomSheet>
+    </FilterSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { flexDirection: 'row', gap: spacing.sm },
-  applyButton: { flex: 1 },
-});

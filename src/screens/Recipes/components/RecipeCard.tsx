@@ -1,0 +1,36 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { RecipeSummary } from '@/api/generated';
+import { MediaCard } from '@/components/MediaCard';
+import { describeRecipe } from '@/utils/recipes/recipeText';
+
+import { useSetFavouriteRecipe } from '../hooks/useSetFavouriteRecipe';
+
+interface RecipeCardProps {
+  recipe: RecipeSummary;
+  isFavourite: boolean;
+  onOpen: (recipeId: string) => void;
+}
+
+export const RecipeCard = memo(function RecipeCard({
+  recipe,
+  isFavourite,
+  onOpen,
+}: RecipeCardProps): ReactNode {
+  const setFavourite = useSetFavouriteRecipe();
+  return (
+    <MediaCard
+      image={recipe.imageUrl}
+      title={recipe.title}
+      caption={describeRecipe(recipe)}
+      favourite={isFavourite}
+      onToggleFavourite={() => setFavourite(recipe.id, !isFavourite)}
+      onPress={() => onOpen(recipe.id)}
+      style={styles.card}
+      testID="recipe-card"
+    />
+  );
+});
+
+const styles = StyleSheet.create({ card: { flex: 1 } });
