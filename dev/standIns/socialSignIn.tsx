@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,7 +15,7 @@ const LABELS = { apple: 'Apple', google: 'Google' };
 /** Overrides the identity's address, so that each e2e test gets its own account. */
 const EMAIL_SETTING_KEY = 'socialEmail';
 
-function SocialButton({ provider, onPress }: SocialButtonProps) {
+function SocialButton({ provider, onPress }: SocialButtonProps): ReactNode {
   return (
     <Touchable onPress={onPress} style={[styles.button, styles[provider]]}>
       <AppText variant="button" color={provider === 'apple' ? 'onPrimary' : 'title'}>

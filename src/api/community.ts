@@ -18,7 +18,7 @@ export type FeedFilter = { scope: FeedScope } | { authorId: string };
 type Cursor = string | null;
 type CacheChange = (dispatch: AppDispatch, getState: () => AppState) => void;
 
-export const getPostTag = (postId: string) => ({ type: 'feed', id: postId }) as const;
+export const getPostTag = (postId: string): { type: 'feed'; id: string } => ({ type: 'feed', id: postId });
 
 export const communityApi = api.injectEndpoints({
   endpoints: (build) => ({

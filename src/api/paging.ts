@@ -11,9 +11,11 @@ export const cursorPaging = {
   getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
 };
 
+type PageRequestBuilder = (page: { queryArg: object | void; pageParam: string | null }) => ApiRequest;
+
 /** Returns the `query` function of an infinite query over `url`. */
-export function createPageRequest(url: string) {
-  return ({ queryArg, pageParam }: { queryArg: object | void; pageParam: string | null }): ApiRequest => ({
+export function createPageRequest(url: string): PageRequestBuilder {
+  return ({ queryArg, pageParam }) => ({
     url,
     params: { ...queryArg, cursor: pageParam },
   });

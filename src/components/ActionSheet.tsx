@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
@@ -23,7 +24,7 @@ interface ActionSheetProps {
   actions: SheetAction[];
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps) {
+export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   const queue = useModalQueue();
 
   // An action may present a system picker or share sheet, which has to wait for this sheet's dismissal.

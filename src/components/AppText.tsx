@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 
 import { type ColorName, colors } from '@/constants/colors';
@@ -13,7 +14,7 @@ export interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function AppText({ variant = 'body', color, align, style, ...textProps }: AppTextProps) {
+export function AppText({ variant = 'body', color, align, style, ...textProps }: AppTextProps): ReactNode {
   const variantStyle = typography[variant];
   const scaleLimit = Math.max(MIN_FONT_SCALE_LIMIT, MAX_SCALED_FONT_SIZE / variantStyle.fontSize);
   return (

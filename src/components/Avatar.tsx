@@ -1,4 +1,5 @@
 import { Image } from 'expo-image';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, tones } from '@/constants/colors';
@@ -21,7 +22,7 @@ function deriveTone(name: string): Tone {
   return AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary';
 }
 
-export function Avatar({ name, imageUrl, size = 40, tone = deriveTone(name) }: AvatarProps) {
+export function Avatar({ name, imageUrl, size = 40, tone = deriveTone(name) }: AvatarProps): ReactNode {
   const [initial = ''] = Array.from(name.trim());
   return (
     <View

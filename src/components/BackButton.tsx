@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from './IconButton';
@@ -12,7 +13,7 @@ interface BackButtonProps {
   floating?: boolean;
 }
 
-export function BackButton({ kind, onPress, floating = false }: BackButtonProps) {
+export function BackButton({ kind, onPress, floating = false }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, type Tone, tones } from '@/constants/colors';
@@ -15,7 +16,7 @@ interface BadgeProps {
   onPrimary?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon: Icon, onPrimary = false }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon: Icon, onPrimary = false }: BadgeProps): ReactNode {
   const { tint, text } = onPrimary ? ON_PRIMARY_PALETTE : tones[tone];
   // The outer row keeps the badge at its content width inside a column.
   return (

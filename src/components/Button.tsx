@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors, type Tone, tones } from '@/constants/colors';
@@ -56,7 +57,7 @@ export function Button({
   disabled = false,
   style,
   ...touchableProps
-}: ButtonProps) {
+}: ButtonProps): ReactNode {
   const { fill, text, border = colors.transparent } = getPalette(variant, tone);
   const isSmall = size === 'small';
   return (

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/colors';
@@ -10,7 +10,7 @@ interface CardProps extends ComponentProps<typeof OptionalTouchable> {
   padded?: boolean;
 }
 
-export function Card({ padded = true, style, ...containerProps }: CardProps) {
+export function Card({ padded = true, style, ...containerProps }: CardProps): ReactNode {
   return <OptionalTouchable style={[styles.card, padded && styles.padded, style]} {...containerProps} />;
 }
 

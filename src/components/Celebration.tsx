@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -20,7 +20,7 @@ interface ConfettiPieceProps {
   progress: SharedValue<number>;
 }
 
-function ConfettiPiece({ index, progress }: ConfettiPieceProps) {
+function ConfettiPiece({ index, progress }: ConfettiPieceProps): ReactNode {
   const { width, height } = useWindowDimensions();
   // Multiples of irrational numbers, modulo 1, spread the pieces evenly without a random generator.
   const left = ((index * 0.618034) % 1) * width;
@@ -41,7 +41,7 @@ function ConfettiPiece({ index, progress }: ConfettiPieceProps) {
 }
 
 /** Drops confetti over its parent once. */
-export function Celebration() {
+export function Celebration(): ReactNode {
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   useEffect(() => {

@@ -20,7 +20,7 @@ interface ChartFrameProps {
 }
 
 /** Measures the width that a chart needs, and presents the chart to screen readers as one image. */
-export function ChartFrame({ label, height, renderChart }: ChartFrameProps) {
+export function ChartFrame({ label, height, renderChart }: ChartFrameProps): ReactNode {
   const [width, setWidth] = useState(0);
   return (
     <View

@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
@@ -15,7 +16,7 @@ interface ChipProps {
   icon?: LucideIcon;
 }
 
-export function Chip({ label, onPress, selected, icon: Icon }: ChipProps) {
+export function Chip({ label, onPress, selected, icon: Icon }: ChipProps): ReactNode {
   const color = selected ? 'onPrimary' : 'body';
   return (
     <Touchable

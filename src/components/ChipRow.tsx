@@ -9,7 +9,7 @@ interface ChipRowProps {
   wrap?: boolean;
 }
 
-export function ChipRow({ children, wrap = false }: ChipRowProps) {
+export function ChipRow({ children, wrap = false }: ChipRowProps): ReactNode {
   if (wrap) return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView

@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { DialogCard, type DialogCardProps } from './DialogCard';
 import { Overlay } from './Overlay';
 
@@ -5,7 +7,7 @@ interface ConfirmDialogProps extends DialogCardProps {
   visible: boolean;
 }
 
-export function ConfirmDialog({ visible, ...cardProps }: ConfirmDialogProps) {
+export function ConfirmDialog({ visible, ...cardProps }: ConfirmDialogProps): ReactNode {
   return (
     <Overlay visible={visible} label={cardProps.title} onClose={cardProps.onCancel}>
       <DialogCard {...cardProps} />

@@ -7,6 +7,7 @@ import type { DateTimeInputProps } from '@/services/DateTimeInput';
 import { useServices } from '@/services/ServicesContext';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 
 interface DateTimeFieldProps extends Omit<DateTimeInputProps, 'mode'> {
   error?: string | null;
@@ -37,11 +38,7 @@ export function DateTimeField({
         />
         <DateTimeInput mode="time" label={t('community.time.timeOf', { label })} {...inputProps} />
       </View>
-      {error ? (
-        <AppText role="alert" aria-live="polite" variant="small" color="destructiveText">
-          {error}
-        </AppText>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

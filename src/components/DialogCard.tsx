@@ -31,7 +31,7 @@ export function DialogCard({
   onConfirm,
   onCancel,
   children,
-}: DialogCardProps) {
+}: DialogCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.centre}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DialogCard } from './DialogCard';
@@ -12,7 +13,7 @@ interface DiscardDialogProps extends DiscardCardProps {
   visible: boolean;
 }
 
-export function DiscardCard({ onDiscard, onKeepEditing }: DiscardCardProps) {
+export function DiscardCard({ onDiscard, onKeepEditing }: DiscardCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <DialogCard
@@ -28,7 +29,7 @@ export function DiscardCard({ onDiscard, onKeepEditing }: DiscardCardProps) {
 }
 
 /** For a screen. A sheet asks by itself, through BottomSheet's `isDirty`. */
-export function DiscardDialog({ visible, ...cardProps }: DiscardDialogProps) {
+export function DiscardDialog({ visible, ...cardProps }: DiscardDialogProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Overlay visible={visible} label={t('common.discardTitle')} onClose={cardProps.onKeepEditing}>

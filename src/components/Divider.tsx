@@ -1,8 +1,9 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 
-export function Divider() {
+export function Divider(): ReactNode {
   return <View style={styles.divider} />;
 }
 

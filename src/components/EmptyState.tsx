@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
@@ -27,7 +28,7 @@ export function EmptyState({
   actionLabel,
   actionIcon,
   onAction,
-}: EmptyStateProps) {
+}: EmptyStateProps): ReactNode {
   return (
     <Card padded={false} style={styles.card}>
       <IconTile icon={icon} tone={tone} size={64} round />

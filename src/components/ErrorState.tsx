@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from './EmptyState';
@@ -12,7 +13,7 @@ interface ErrorStateProps {
   offline?: boolean;
 }
 
-export function ErrorState({ onRetry, title, message, offline = false }: ErrorStateProps) {
+export function ErrorState({ onRetry, title, message, offline = false }: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState

@@ -31,7 +31,7 @@ export function FeaturedCard({
   action,
   children,
   testID,
-}: FeaturedCardProps) {
+}: FeaturedCardProps): ReactNode {
   return (
     <View style={styles.card} testID={testID}>
       {image ? <Picture image={image} position={PICTURE_POSITION} style={styles.picture} /> : null}

@@ -1,4 +1,4 @@
-import { createContext, type RefObject, use, useCallback, useEffect, useRef } from 'react';
+import { createContext, type ReactNode, type RefObject, use, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, type ScrollViewProps, type View } from 'react-native';
 
 /** Leaves room for the error or hint under a field. */
@@ -20,7 +20,7 @@ export function useRevealAboveKeyboard(fieldRef: RefObject<View | null>, isFocus
 }
 
 /** A vertical ScrollView whose buttons work with the keyboard open, and whose focused field stays visible. */
-export function FormScrollView({ onScroll, ...props }: Omit<ScrollViewProps, 'onLayout'>) {
+export function FormScrollView({ onScroll, ...props }: Omit<ScrollViewProps, 'onLayout'>): ReactNode {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewportHeight = useRef(0);

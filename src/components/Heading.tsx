@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
@@ -11,7 +12,7 @@ interface HeadingProps {
 }
 
 /** The large title and explanation that open a question or a hero panel. */
-export function Heading({ title, subtitle, align }: HeadingProps) {
+export function Heading({ title, subtitle, align }: HeadingProps): ReactNode {
   return (
     <View style={styles.heading}>
       <AppText variant="hero" role="heading" align={align}>

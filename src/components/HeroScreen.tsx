@@ -37,7 +37,7 @@ export function HeroScreen({
   footer,
   background = 'card',
   testID,
-}: HeroScreenProps) {
+}: HeroScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const backgroundColor = colors[background];

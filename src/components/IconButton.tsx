@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type ColorName, colors, shadows } from '@/constants/colors';
@@ -39,7 +40,7 @@ export function IconButton({
   disabled = false,
   style,
   ...touchableProps
-}: IconButtonProps) {
+}: IconButtonProps): ReactNode {
   return (
     <Touchable
       aria-label={label}

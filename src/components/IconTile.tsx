@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Tone, tones } from '@/constants/colors';
@@ -11,7 +12,12 @@ interface IconTileProps {
   round?: boolean;
 }
 
-export function IconTile({ icon: Icon, tone = 'primary', size = 40, round = false }: IconTileProps) {
+export function IconTile({
+  icon: Icon,
+  tone = 'primary',
+  size = 40,
+  round = false,
+}: IconTileProps): ReactNode {
   const borderRadius = round ? radii.full : size / 4;
   return (
     <View

@@ -24,7 +24,7 @@ export function InputFrame({
   onBlur,
   style,
   ...inputProps
-}: InputFrameProps) {
+}: InputFrameProps): ReactNode {
   const [isFocused, setIsFocused] = useState(false);
   const frameRef = useRef<View>(null);
   useRevealAboveKeyboard(frameRef, isFocused);

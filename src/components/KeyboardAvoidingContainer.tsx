@@ -39,7 +39,7 @@ export function KeyboardAvoidingContainer({
   bottomInset,
   style,
   testID,
-}: KeyboardAvoidingContainerProps) {
+}: KeyboardAvoidingContainerProps): ReactNode {
   const containerRef = useRef<View>(null);
   const [bottom, setBottom] = useState(0);
   const keyboardTop = useKeyboardTop();

@@ -13,7 +13,7 @@ interface ListCardProps {
 }
 
 /** A card that separates its children with dividers. */
-export function ListCard({ children, style, testID }: ListCardProps) {
+export function ListCard({ children, style, testID }: ListCardProps): ReactNode {
   return (
     <Card padded={false} style={[styles.card, style]} testID={testID}>
       {Children.map(Children.toArray(children), (child, index) => (

@@ -46,7 +46,7 @@ export function ListRow({
   chevron = false,
   divider = false,
   ...touchableProps
-}: ListRowProps) {
+}: ListRowProps): ReactNode {
   return (
     <View style={[styles.row, divider && styles.divider]}>
       <OptionalTouchable style={styles.main} {...touchableProps}>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
@@ -17,7 +18,7 @@ interface LogoProps {
   onPrimary?: boolean;
 }
 
-export function Logo({ size = 36, showName = false, onPrimary = false }: LogoProps) {
+export function Logo({ size = 36, showName = false, onPrimary = false }: LogoProps): ReactNode {
   const { t } = useTranslation();
   const nameSize = Math.max(14, size * 0.55);
   return (

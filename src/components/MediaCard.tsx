@@ -38,7 +38,7 @@ export function MediaCard({
   onPress,
   style,
   testID,
-}: MediaCardProps) {
+}: MediaCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Card padded={false} style={style} testID={testID}>

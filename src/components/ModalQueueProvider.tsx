@@ -34,7 +34,7 @@ interface ModalQueueProviderProps {
   children: ReactNode;
 }
 
-export function ModalQueueProvider({ children }: ModalQueueProviderProps) {
+export function ModalQueueProvider({ children }: ModalQueueProviderProps): ReactNode {
   const [queue] = useState(() => createModalQueue(DISMISSAL_DURATION_MS));
   return <ModalQueueContext value={queue}>{children}</ModalQueueContext>;
 }

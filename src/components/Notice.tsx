@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { tones } from '@/constants/colors';
@@ -37,7 +38,7 @@ export function Notice({
   actionLabel,
   onAction,
   testID,
-}: NoticeProps) {
+}: NoticeProps): ReactNode {
   const { tint, text: color } = VARIANTS[variant].palette;
   useAnnouncement(variant === 'error' ? message : null);
 

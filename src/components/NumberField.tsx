@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import { TextField, type TextFieldProps } from './TextField';
 
 interface NumberFieldProps extends Omit<TextFieldProps, 'suffix'> {
@@ -6,7 +8,7 @@ interface NumberFieldProps extends Omit<TextFieldProps, 'suffix'> {
 }
 
 /** Holds the text as typed. Read it with `parseDecimal` or `parseWholeNumber`. */
-export function NumberField({ unit, decimal = false, ...fieldProps }: NumberFieldProps) {
+export function NumberField({ unit, decimal = false, ...fieldProps }: NumberFieldProps): ReactNode {
   return (
     <TextField
       inputMode={decimal ? 'decimal' : 'numeric'}

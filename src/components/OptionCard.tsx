@@ -34,7 +34,7 @@ export function OptionCard({
   selected,
   onPress,
   trailing,
-}: OptionCardProps) {
+}: OptionCardProps): ReactNode {
   // Beside the picture, large text would break inside its words.
   const hasPicture = !useIsTextLarge() && Boolean(image);
   return (

@@ -12,7 +12,11 @@ interface OptionalTouchableProps {
 }
 
 /** A button when `onPress` is given, otherwise a plain view. */
-export function OptionalTouchable({ onPress, 'aria-label': label, ...viewProps }: OptionalTouchableProps) {
+export function OptionalTouchable({
+  onPress,
+  'aria-label': label,
+  ...viewProps
+}: OptionalTouchableProps): ReactNode {
   return onPress ? (
     <Touchable onPress={onPress} aria-label={label} {...viewProps} />
   ) : (

@@ -22,7 +22,7 @@ interface OverlayProps {
  * The modal and scrim behind sheets and dialogs. Never nest two: when both close at once, iOS dismisses
  * only the inner one, and the outer one then blocks the app.
  */
-export function Overlay({ visible, label, onClose, bottomInset = 0, children }: OverlayProps) {
+export function Overlay({ visible, label, onClose, bottomInset = 0, children }: OverlayProps): ReactNode {
   const queue = useModalQueue();
   const isMotionReduced = useReducedMotion();
   const [isPresented, setIsPresented] = useState(false);

@@ -1,5 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/constants/colors';
@@ -17,7 +18,13 @@ interface PictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Picture({ image, fallbackIcon: FallbackIcon, label, position, style }: PictureProps) {
+export function Picture({
+  image,
+  fallbackIcon: FallbackIcon,
+  label,
+  position,
+  style,
+}: PictureProps): ReactNode {
   return (
     <View aria-hidden={!label} style={[styles.frame, style]}>
       {FallbackIcon && <FallbackIcon size={22} color={colors.secondary} />}

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
@@ -13,7 +14,7 @@ interface ProgressBarProps {
   height?: number;
 }
 
-export function ProgressBar({ progress, label, tone = 'primary', height = 8 }: ProgressBarProps) {
+export function ProgressBar({ progress, label, tone = 'primary', height = 8 }: ProgressBarProps): ReactNode {
   const { fraction, percent } = useAnimatedProgress(progress);
   const fillStyle = useAnimatedStyle(() => ({ width: `${fraction.get() * 100}%` }));
   return (

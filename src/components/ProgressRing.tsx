@@ -25,7 +25,7 @@ export function ProgressRing({
   strokeWidth = Math.min(16, size / 10),
   tone = 'primary',
   children,
-}: ProgressRingProps) {
+}: ProgressRingProps): ReactNode {
   const { fraction, percent } = useAnimatedProgress(progress);
   const radius = (size - strokeWidth) / 2;
   const circumference = 2 * Math.PI * radius;

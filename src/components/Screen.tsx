@@ -36,7 +36,7 @@ export function Screen({
   refreshing = false,
   contentStyle,
   testID,
-}: ScreenProps) {
+}: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;

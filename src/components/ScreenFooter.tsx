@@ -8,7 +8,7 @@ interface ScreenFooterProps {
   bottomInset: number;
 }
 
-export function ScreenFooter({ children, bottomInset }: ScreenFooterProps) {
+export function ScreenFooter({ children, bottomInset }: ScreenFooterProps): ReactNode {
   return <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{children}</View>;
 }
 

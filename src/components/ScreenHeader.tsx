@@ -16,7 +16,13 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, leading = 'back', onBack, action, children }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  leading = 'back',
+  onBack,
+  action,
+  children,
+}: ScreenHeaderProps): ReactNode {
   const sideStyle = [styles.side, !children && styles.centringSide];
   return (
     <View style={styles.row}>

@@ -15,7 +15,7 @@ interface ScreenTitleProps {
   action?: ReactNode;
 }
 
-export function ScreenTitle({ title, eyebrow, action }: ScreenTitleProps) {
+export function ScreenTitle({ title, eyebrow, action }: ScreenTitleProps): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.text}>

@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -9,13 +10,16 @@ import { spacing } from '@/constants/layout';
 import { IconButton } from './IconButton';
 import { InputFrame, type InputFrameProps } from './InputFrame';
 
+/** The server's limit on every `query` parameter. */
+const MAX_QUERY_LENGTH = 100;
+
 interface SearchFieldProps extends Omit<InputFrameProps, 'leading' | 'trailing' | 'invalid'> {
   value: string;
   onChangeText: (text: string) => void;
   placeholder: string;
 }
 
-export function SearchField(props: SearchFieldProps) {
+export function SearchField(props: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const { value, onChangeText, placeholder } = props;
   return (
@@ -25,6 +29,7 @@ export function SearchField(props: SearchFieldProps) {
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}
+      maxLength={MAX_QUERY_LENGTH}
       leading={<Search size={18} color={colors.secondary} />}
       trailing={
         value ? (

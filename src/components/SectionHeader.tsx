@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
@@ -11,7 +12,7 @@ interface SectionHeaderProps {
   onAction?: () => void;
 }
 
-export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderProps) {
+export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.row}>
       <AppText variant="section" role="heading" style={styles.title}>

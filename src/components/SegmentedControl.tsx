@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, shadows } from '@/constants/colors';
@@ -20,7 +21,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
   label,
-}: SegmentedControlProps<Value>) {
+}: SegmentedControlProps<Value>): ReactNode {
   const isTextLarge = useIsTextLarge();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>

@@ -12,7 +12,7 @@ interface SettingGroupProps {
   footer?: string;
 }
 
-export function SettingGroup({ children, title, footer }: SettingGroupProps) {
+export function SettingGroup({ children, title, footer }: SettingGroupProps): ReactNode {
   return (
     <View style={styles.group}>
       {title ? (

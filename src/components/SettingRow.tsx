@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, type Tone } from '@/constants/colors';
@@ -38,7 +39,7 @@ export function SettingRow({
   onCheckedChange,
   disabled = false,
   testID,
-}: SettingRowProps) {
+}: SettingRowProps): ReactNode {
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={destructive ? 'destructive' : tone} size={32} />}

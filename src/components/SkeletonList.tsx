@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,7 +11,7 @@ interface SkeletonListProps {
   itemHeight?: number;
 }
 
-export function SkeletonList({ count = 4, itemHeight = 72 }: SkeletonListProps) {
+export function SkeletonList({ count = 4, itemHeight = 72 }: SkeletonListProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.list}>

@@ -16,7 +16,7 @@ interface SlideInProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SlideIn({ children, offset, style, ...viewProps }: SlideInProps) {
+export function SlideIn({ children, offset, style, ...viewProps }: SlideInProps): ReactNode {
   const translateY = useSharedValue(useReducedMotion() ? 0 : offset);
   useEffect(() => {
     translateY.set(withTiming(0, { duration: 260, easing: Easing.out(Easing.cubic) }));

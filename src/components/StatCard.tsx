@@ -37,7 +37,7 @@ export function StatCard({
   onPress,
   style,
   testID,
-}: StatCardProps) {
+}: StatCardProps): ReactNode {
   return (
     <Card padded={false} style={[styles.card, style]} testID={testID}>
       <OptionalTouchable onPress={onPress} style={styles.body}>

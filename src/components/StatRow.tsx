@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
@@ -11,7 +12,7 @@ interface StatRowProps {
   onPrimary?: boolean;
 }
 
-export function StatRow({ items, size = 'medium', onPrimary = false }: StatRowProps) {
+export function StatRow({ items, size = 'medium', onPrimary = false }: StatRowProps): ReactNode {
   return (
     <View style={styles.row}>
       {items.map(({ label, value, color }) => (

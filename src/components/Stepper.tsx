@@ -1,5 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -24,7 +25,7 @@ export function Stepper({
   onIncrement,
   canDecrement = true,
   canIncrement = true,
-}: StepperProps) {
+}: StepperProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>

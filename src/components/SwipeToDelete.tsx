@@ -15,7 +15,7 @@ interface SwipeToDeleteProps {
   label?: string;
 }
 
-export function SwipeToDelete({ children, onDelete, label }: SwipeToDeleteProps) {
+export function SwipeToDelete({ children, onDelete, label }: SwipeToDeleteProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
@@ -31,7 +32,7 @@ export function TextField({
   hideLabel = false,
   containerStyle,
   ...inputProps
-}: TextFieldProps) {
+}: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const characterCount = countCharacters(value);
   const isTooLong = maxCharacters !== undefined && characterCount > maxCharacters;

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
@@ -10,7 +11,7 @@ interface TextLinkProps {
   onPress: () => void;
 }
 
-export function TextLink({ label, onPress }: TextLinkProps) {
+export function TextLink({ label, onPress }: TextLinkProps): ReactNode {
   return (
     <Touchable role="link" onPress={onPress} style={styles.link}>
       <AppText variant="caption" style={styles.label}>

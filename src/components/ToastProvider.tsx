@@ -31,7 +31,7 @@ interface ToastProviderProps {
 
 const ToastContext = createContext<ToastControls | null>(null);
 
-export function ToastProvider({ children }: ToastProviderProps) {
+export function ToastProvider({ children }: ToastProviderProps): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -11,7 +12,7 @@ interface ToggleIndicatorProps {
 }
 
 /** Draws a switch's state. The enclosing row is the control, which gives it a full-size touch target. */
-export function ToggleIndicator({ checked }: ToggleIndicatorProps) {
+export function ToggleIndicator({ checked }: ToggleIndicatorProps): ReactNode {
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(checked ? THUMB_TRAVEL : 0, { duration: 150 }) }],
   }));

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 
 import { colors, type Tone, tones } from '@/constants/colors';
@@ -29,7 +30,7 @@ export function TrendChart({
   formatX = formatNumber,
   formatY = (y) => formatNumber(y, 1),
   target,
-}: TrendChartProps) {
+}: TrendChartProps): ReactNode {
   const values = data.map(({ y }) => y).concat(target?.value ?? []);
   const min = values.reduce((lowest, value) => Math.min(lowest, value), Infinity);
   const max = values.reduce((highest, value) => Math.max(highest, value), -Infinity);

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
@@ -30,7 +31,7 @@ export function WeekBarChart({
   height = compact ? 28 : 160,
   highlightIndex = data.length - 1,
   formatValue = formatNumber,
-}: WeekBarChartProps) {
+}: WeekBarChartProps): ReactNode {
   const color = tones[tone].solid;
   const maxValue = Math.max(1, ...data.map(({ value }) => value));
   const getOpacity = (index: number) => (index === highlightIndex ? 1 : 0.3);

@@ -1,4 +1,10 @@
-import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import {
+  combineReducers,
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 
 import { baseApi, type ThunkExtra } from '@/api/baseApi';
 
@@ -13,8 +19,12 @@ const reducer = combineReducers({
   storedValues: storedValuesSlice.reducer,
 });
 
+export type AppState = ReturnType<typeof reducer>;
+export type AppDispatch = ThunkDispatch<AppState, ThunkExtra, UnknownAction>;
+export type AppStore = Store<AppState> & { dispatch: AppDispatch };
+
 /** Each session has its own store, so nothing cached for one member can reach another. */
-export function createStore(extraArgument: ThunkExtra) {
+export function createStore(extraArgument: ThunkExtra): AppStore {
   return configureStore({
     reducer,
     middleware: (getDefaultMiddleware) =>
@@ -28,7 +38,3 @@ export function createStore(extraArgument: ThunkExtra) {
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
 }
-
-export type AppStore = ReturnType<typeof createStore>;
-export type AppState = ReturnType<typeof reducer>;
-export type AppDispatch = AppStore['dispatch'];

@@ -57,6 +57,11 @@ export function formatTime(instant: Date): string {
   return instant.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
 }
 
+/** Rounds the length of one workout or walk to whole minutes, and never down to 0. */
+export function toWholeMinutes(durationSec: number): number {
+  return Math.max(1, Math.round(durationSec / 60));
+}
+
 /** Formats a duration as `m:ss`, or `h:mm:ss` from one hour. */
 export function formatTimer(totalSeconds: number): string {
   const wholeSeconds = Math.max(0, Math.floor(totalSeconds));

@@ -6,7 +6,7 @@ const SPACE_GROUP_SEPARATOR = /(\d)[\s'’](?=\d{3}(\D|$))/g;
 const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
 
 /** Maps full-width and Arabic keypad output to ASCII, and removes spaces between digit groups. */
-function normalizeDigits(text: string): string {
+function normaliseDigits(text: string): string {
   return text
     .normalize('NFKC')
     .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16))
@@ -24,7 +24,7 @@ function parsePointGrouped(digits: string): number {
  * "1,500" is 1500, because `formatNumber` prints it that way.
  */
 export function parseDecimal(text: string): number | null {
-  const digits = normalizeDigits(text);
+  const digits = normaliseDigits(text);
   if (COMMA_GROUPED.test(digits)) return Number(digits.replace(/,/g, ''));
   if (PLAIN_DECIMAL.test(digits)) return Number(digits.replace(',', '.'));
   return POINT_GROUPED.test(digits) ? parsePointGrouped(digits) : null;
@@ -32,7 +32,7 @@ export function parseDecimal(text: string): number | null {
 
 /** Parses a non-negative integer, or returns null. "1,500", "1.500" and "1 500" are all 1500. */
 export function parseWholeNumber(text: string): number | null {
-  const digits = normalizeDigits(text);
+  const digits = normaliseDigits(text);
   const value = POINT_GROUPED.test(digits) ? parsePointGrouped(digits) : parseDecimal(digits);
   return Number.isSafeInteger(value) ? value : null;
 }

@@ -1,7 +1,7 @@
 /** A played stretch of a video, in seconds. */
 export type TimeSpan = [startSec: number, endSec: number];
 
-export const COMPLETION_RATIO = 0.8;
+const COMPLETION_RATIO = 0.8;
 
 /** Returns `spans` with `added` merged in: sorted, with no overlap. */
 export function addSpan(spans: TimeSpan[], added: TimeSpan): TimeSpan[] {

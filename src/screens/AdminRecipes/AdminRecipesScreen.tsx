@@ -20,7 +20,6 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { spacing } from '@/constants/layout';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { ScreenProps } from '@/navigation/types';
-import { MAX_RECIPE_QUERY_LENGTH } from '@/utils/recipes/filters';
 import { describeRecipe } from '@/utils/recipes/recipeText';
 
 const PUBLISHED_BY_STATUS = { all: undefined, published: true, drafts: false };
@@ -84,7 +83,6 @@ export function AdminRecipesScreen({ navigation }: ScreenProps<'AdminRecipes'>):
           value={searchText}
           onChangeText={setSearchText}
           placeholder={t('recipes.searchPlaceholder')}
-          maxLength={MAX_RECIPE_QUERY_LENGTH}
         />
         <SegmentedControl
           label={t('recipes.admin.status')}

@@ -17,7 +17,6 @@ import { SearchField } from '@/components/SearchField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { ScreenProps } from '@/navigation/types';
-import { MAX_QUERY_LENGTH } from '@/utils/videos/libraryFilters';
 import { describeVideo } from '@/utils/videos/videoText';
 
 import { StatusBadge } from './components/StatusBadge';
@@ -78,12 +77,7 @@ export function AdminVideosScreen({ navigation }: ScreenProps<'AdminVideos'>): R
 
   const header = (
     <>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('adminVideos.search')}
-        maxLength={MAX_QUERY_LENGTH}
-      />
+      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('adminVideos.search')} />
       <SegmentedControl
         label={t('adminVideos.tabs.label')}
         options={TABS.map((value) => ({ value, label: t(`adminVideos.tabs.${value}`) }))}

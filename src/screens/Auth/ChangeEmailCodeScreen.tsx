@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useChangeEmailMutation, useRequestEmailChangeMutation } from '@/api/generated';
@@ -6,7 +7,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { CodeStep } from './components/CodeStep';
 
-export function ChangeEmailCodeScreen({ navigation, route }: ScreenProps<'ChangeEmailCode'>) {
+export function ChangeEmailCodeScreen({ navigation, route }: ScreenProps<'ChangeEmailCode'>): ReactNode {
   const { t } = useTranslation();
   const { email } = route.params;
   const { showToast } = useToast();

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestEmailChangeMutation } from '@/api/generated';
@@ -5,7 +6,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { EmailStep } from './components/EmailStep';
 
-export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>) {
+export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): ReactNode {
   const { t } = useTranslation();
   const [requestEmailChange] = useRequestEmailChangeMutation();
 

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/api/generated';
@@ -6,7 +7,7 @@ import { useSessionManager } from '@/session/hooks';
 
 import { CodeStep } from './components/CodeStep';
 
-export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>) {
+export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactNode {
   const { t } = useTranslation();
   const { email } = route.params;
   const sessions = useSessionManager();

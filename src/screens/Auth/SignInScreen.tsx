@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCodeMutation } from '@/api/generated';
@@ -5,7 +6,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 import { EmailStep } from './components/EmailStep';
 
-export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const [requestCode] = useRequestCodeMutation();
 

@@ -1,4 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +22,7 @@ import { SocialButtons } from './components/SocialButtons';
 const PANEL_HEIGHT = 332;
 const MIN_PICTURE_RATIO = 0.3;
 
-export function WelcomeScreen() {
+export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const session = useSessionState();

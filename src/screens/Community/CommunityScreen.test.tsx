@@ -2,6 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { SocketEvent } from '@/api/generated';
 import { postJob } from '@/sync/areas/community';
+import { queueProfileChange } from '@/sync/areas/profile';
+import { buildProfile } from '@test/factories/account';
 import {
   AUTHOR,
   buildLiveSession,
@@ -12,7 +14,6 @@ import {
 import { FakeError } from '@test/FakeServer';
 import { FakeSocket } from '@test/FakeSocket';
 import { renderScreen } from '@test/renderScreen';
-
 
 import { CommunityScreen } from './CommunityScreen';
 
@@ -84,4 +85,16 @@ it('keeps a post that passes the daily limit, and says why it was not posted', a
 
   expect(screen.getByText(/limit of 10 posts/)).toBeOnTheScreen();
   expect(screen.getByText('One more')).toBeOnTheScreen();
+});
+
+it('shows her new name on her posts after she changes it in Settings', async () => {
+  const { phone, member } = await renderFeed({
+    'PATCH /me/profile': buildProfile({ displayName: 'Renamed' }),
+  });
+  phone.server.respond('GET /posts', buildPage(buildPost({ author: { ...AUTHOR, displayName: 'Renamed' } })));
+
+  await queueProfileChange(member, { displayName: 'Renamed' });
+  await member.outbox.flush();
+
+  expect(await screen.findByText('Renamed')).toBeOnTheScreen();
 });

@@ -105,7 +105,7 @@ export function CommunityScreen(): ReactNode {
         ref={listRef}
         query={feed}
         skeletonHeight={160}
-        // Holds her place when a post above it leaves or arrives, unless she is near the top.
+        // Keeps the scroll position when a post above it is added or removed, except near the top.
         maintainVisibleContentPosition={{ autoscrollToTopThreshold: 400 }}
         onRefresh={() => store.dispatch(api.util.invalidateTags(['liveSessions']))}
         header={

@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 
 import { type ProfileInput, useSaveProfileMutation } from '@/api/generated';
 import { useSave } from '@/hooks/useSave';
@@ -22,7 +23,7 @@ interface OnboardingScreenProps {
   onFinish: () => void;
 }
 
-export function OnboardingScreen({ onFinish }: OnboardingScreenProps) {
+export function OnboardingScreen({ onFinish }: OnboardingScreenProps): ReactNode {
   const { clock } = useServices();
   const member = useMember();
   const save = useSave();

@@ -1,7 +1,7 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import StarOff from 'lucide-react-native/icons/star-off';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/apiError';
@@ -17,7 +17,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import type { ScreenProps } from '@/navigation/types';
 import { useSessionManager } from '@/session/hooks';
 
-export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactNode {
   const { t } = useTranslation();
   const sessions = useSessionManager();
   const [deleteAccount, { isLoading, error }] = useDeleteAccountMutation();

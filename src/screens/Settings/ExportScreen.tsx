@@ -3,6 +3,7 @@ import Image from 'lucide-react-native/icons/image';
 import Route from 'lucide-react-native/icons/route';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Table from 'lucide-react-native/icons/table';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/apiError';
@@ -17,7 +18,7 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { useExport } from './hooks/useExport';
 import { useUnsyncedCount } from './hooks/useUnsyncedCount';
 
-export function ExportScreen() {
+export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const unsyncedCount = useUnsyncedCount();
   const { exportData, isExporting, error } = useExport();

@@ -8,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '@/components/AppText';
@@ -25,7 +26,7 @@ import { ProfileCard } from './components/ProfileCard';
 import { ProfileGroups } from './components/ProfileGroups';
 import { SignOutRow } from './components/SignOutRow';
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   const contactSupport = useContactSupport();
   const isAdmin = useUser()?.role === 'admin';

@@ -15,6 +15,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { VideoActions } from '@/screens/Library/components/VideoActions';
 import { usePlan } from '@/screens/Plan/hooks/usePlan';
 import { usePlanActions } from '@/screens/Plan/hooks/usePlanActions';
+import { toWholeMinutes } from '@/utils/dates';
 import { listExercises } from '@/utils/workoutSegments';
 
 import { ExerciseList } from './components/ExerciseList';
@@ -70,7 +71,7 @@ export function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>): Re
       <Card>
         <StatRow
           items={[
-            { label: t('player.minutes'), value: String(Math.max(1, Math.round(video.durationSec / 60))) },
+            { label: t('player.minutes'), value: String(toWholeMinutes(video.durationSec)) },
             { label: t('player.kcal'), value: String(video.kcalEstimate) },
             ...(moveCount > 0 ? [{ label: t('player.moves'), value: String(moveCount) }] : []),
           ]}

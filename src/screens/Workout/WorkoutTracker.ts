@@ -85,7 +85,7 @@ export class WorkoutTracker {
     return span;
   }
 
-  /** Saves her place. From 80% on the workout is also logged, so that termination cannot lose it. */
+  /** Saves the progress. From 80% on the workout is also logged, so that termination cannot lose it. */
   async save(): Promise<void> {
     const { progress } = this;
     if (this.isFinished || progress.watchedSpans.length === 0) return;
@@ -99,7 +99,7 @@ export class WorkoutTracker {
     if (progress.isCompleted && !(await this.isLogged())) await this.logWorkout();
   }
 
-  /** Logs what she played, complete or not, and forgets her place. */
+  /** Logs what she played, complete or not, and removes the saved progress. */
   async finish(): Promise<void> {
     this.isFinished = true;
     try {

@@ -7,6 +7,7 @@ import {
   signInAsync,
 } from 'expo-apple-authentication';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { Provider, SocialSignIn as SocialCredential } from '@/api/generated';
@@ -45,7 +46,7 @@ async function requestGoogleCredential(): Promise<SocialCredential | null> {
   return { provider: 'google', identityToken: idToken, displayName: user.givenName };
 }
 
-function SocialButton({ provider, onPress }: SocialButtonProps) {
+function SocialButton({ provider, onPress }: SocialButtonProps): ReactNode {
   if (provider === 'google')
     return <GoogleSigninButton color="light" onPress={onPress} style={styles.button} />;
   return (

@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { api, type MemberProfile, type ProfilePatch } from '@/api/generated';
+import { listChangedProfileTags } from '@/api/profile';
 import { i18next } from '@/locales';
 import type { Member } from '@/session/Member';
 import type { AppState } from '@/store/createStore';
@@ -15,7 +16,7 @@ const profileJob: JobType<ProfilePatch> = {
     store.dispatch(api.util.updateQueryData('getProfile', undefined, () => profile));
     // The job is removed next, so the profile that replaces it must be on disk first.
     await queryCache.save();
-    store.dispatch(api.util.invalidateTags(['profile']));
+    store.dispatch(api.util.invalidateTags(listChangedProfileTags(change)));
   },
   describe: () => i18next.t('sync.profileChange'),
 };

@@ -3,10 +3,9 @@ import { i18next } from '@/locales';
 import { formatNumber } from '../numbers';
 import { formatDistance, formatLength, formatWeight, type UnitSystem } from '../units';
 import type { Achievement } from './postDraft';
+import { toWholeMinutes } from '../dates';
 
 const MIN_WEIGHT_CHANGE_KG = 0.05;
-
-const toMinutes = (durationSec: number): number => Math.max(1, Math.round(durationSec / 60));
 
 function describeWeightChange(changeKg: number, units: UnitSystem): string {
   if (Math.abs(changeKg) < MIN_WEIGHT_CHANGE_KG) return i18next.t('community.achievement.weightSteady');
@@ -26,12 +25,12 @@ export function describeAchievement(
       return {
         title: achievement.title,
         details: i18next.t('community.achievement.workoutDetails', {
-          minutes: toMinutes(achievement.durationSec),
+          minutes: toWholeMinutes(achievement.durationSec),
           kcal: formatNumber(achievement.kcalBurned),
         }),
       };
     case 'walk': {
-      const minutes = toMinutes(achievement.durationSec);
+      const minutes = toWholeMinutes(achievement.durationSec);
       return {
         title: formatDistance(achievement.distanceM, units),
         details: achievement.elevationGainM

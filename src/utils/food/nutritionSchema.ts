@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { i18next } from '@/locales';
 
 import { formatNumber, parseDecimal } from '../numbers';
-import { countCharacters } from '../text';
+import { createTextSchema } from '../textSchema';
 import { MAX_GRAMS, parseGrams } from './amount';
 
 const MAX_NAME_LENGTH = 200;
@@ -19,13 +19,10 @@ const macronutrientSchema = createNumberSchema(MAX_MACRONUTRIENT_G, (text) => pa
 
 /** Turns the typed text of a quick entry into an item. Only the name and the calories are required. */
 export const nutritionSchema = z.object({
-  name: z
-    .string()
-    .trim()
-    .min(1, { error: () => i18next.t('food.form.nameMissing') })
-    .refine((name) => countCharacters(name) <= MAX_NAME_LENGTH, {
-      error: () => i18next.t('food.form.nameTooLong', { maximum: MAX_NAME_LENGTH }),
-    }),
+  name: createTextSchema(
+    MAX_NAME_LENGTH,
+    i18next.t('food.form.nameTooLong', { maximum: MAX_NAME_LENGTH }),
+  ).min(1, i18next.t('food.form.nameMissing')),
   kcal: createNumberSchema(MAX_KCAL, parseDecimal),
   grams: z
     .string()

@@ -34,7 +34,7 @@ export function unprojectPoint(viewport: Viewport, { x, y }: ScreenPoint): Coord
 }
 
 /** Returns the centre and extent of `coordinates`, or null when there are none. */
-export function calculateBounds(
+function calculateBounds(
   coordinates: readonly Coordinate[],
 ): { center: Coordinate; widthM: number; heightM: number } | null {
   const origin = coordinates[0];

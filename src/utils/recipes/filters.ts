@@ -12,7 +12,6 @@ export const RECIPE_CATEGORIES: RecipeCategory[] = [
   'dessert',
 ];
 /** The server refuses a longer query. */
-export const MAX_RECIPE_QUERY_LENGTH = 100;
 
 export interface RecipeFilters extends Pick<
   ListRecipesApiArg,

@@ -1,10 +1,10 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { Food, MeasureUnit, RecipeDetail, RecipeIngredient } from '@/api/generated';
+import type { MeasureUnit, RecipeDetail, RecipeIngredient } from '@/api/generated';
 import { i18next } from '@/locales';
-import { formatNumber, parseDecimal, parseWholeNumber, roundTo } from '@/utils/numbers';
-import { countCharacters } from '@/utils/text';
+import { formatNumber, parseDecimal, parseWholeNumber } from '@/utils/numbers';
+import { createTextSchema } from '@/utils/textSchema';
 
 import { RECIPE_CATEGORIES } from './filters';
 import { parseQuantity } from './measures';
@@ -52,12 +52,8 @@ export const MEASURE_UNITS: MeasureUnit[] = [
 
 const { t } = i18next;
 
-function createTextSchema(maximum: number): z.ZodString {
-  const message = t('recipes.admin.errors.tooLong', { maximum: formatNumber(maximum) });
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= maximum, message);
+function createRecipeText(maximum: number): z.ZodString {
+  return createTextSchema(maximum, t('recipes.admin.errors.tooLong', { maximum: formatNumber(maximum) }));
 }
 
 function createNumberSchema(
@@ -72,17 +68,17 @@ function createNumberSchema(
 export const servingsSchema = createNumberSchema(parseWholeNumber, RECIPE_LIMITS.servings, 'wholeNumber');
 
 export const ingredientSchema = z.object({
-  name: createTextSchema(RECIPE_LIMITS.nameLength).min(1, t('recipes.admin.errors.name')),
+  name: createRecipeText(RECIPE_LIMITS.nameLength).min(1, t('recipes.admin.errors.name')),
   quantity: createNumberSchema(parseQuantity, RECIPE_LIMITS.quantity, 'quantity'),
   unit: z.enum(MEASURE_UNITS),
   grams: createNumberSchema(parseDecimal, RECIPE_LIMITS.grams, 'grams'),
-  note: createTextSchema(RECIPE_LIMITS.noteLength),
+  note: createRecipeText(RECIPE_LIMITS.noteLength),
 });
 
 export const recipeSchema = z
   .object({
-    title: createTextSchema(RECIPE_LIMITS.titleLength).min(1, t('recipes.admin.errors.title')),
-    summary: createTextSchema(RECIPE_LIMITS.summaryLength),
+    title: createRecipeText(RECIPE_LIMITS.titleLength).min(1, t('recipes.admin.errors.title')),
+    summary: createRecipeText(RECIPE_LIMITS.summaryLength),
     category: z.enum(RECIPE_CATEGORIES),
     servings: servingsSchema,
     minutes: createNumberSchema(parseWholeNumber, RECIPE_LIMITS.minutes, 'wholeNumber'),
@@ -93,7 +89,7 @@ export const recipeSchema = z
         RECIPE_LIMITS.ingredientCount,
         t('recipes.admin.errors.tooManyIngredients', { maximum: RECIPE_LIMITS.ingredientCount }),
       ),
-    instructions: createTextSchema(RECIPE_LIMITS.instructionsLength).min(1, t('recipes.admin.errors.steps')),
+    instructions: createRecipeText(RECIPE_LIMITS.instructionsLength).min(1, t('recipes.admin.errors.steps')),
     /** What the editor shows: the saved image, or a photo that she has just picked. */
     imageUri: z.string().nullable(),
     imageMediaId: z.string().nullable(),
@@ -124,47 +120,4 @@ export function toRecipeText(recipe?: RecipeDetail): RecipeText {
     imageMediaId: recipe?.imageMediaId ?? null,
     isPublished: recipe?.isPublished ?? false,
   };
-}
-
-/** An ingredient that is being written, with the grams of each unit that the food table has a portion for. */
-export interface IngredientDraft {
-  foodId: string;
-  foodName: string;
-  text: IngredientText;
-  gramsByUnit: Partial<Record<MeasureUnit, number>>;
-}
-
-export function createFoodDraft({ id, name, portions }: Food): IngredientDraft {
-  const measuredPortions = portions.flatMap(({ label, grams }) =>
-    MEASURE_UNITS.filter((unit) => label === `1 ${unit}`).map((unit) => [unit, grams] as const),
-  );
-  const [unit, grams] = measuredPortions[0] ?? ['whole', ''];
-  return {
-    foodId: id,
-    foodName: name,
-    text: { name, quantity: '1', unit, grams: String(grams), note: '' },
-    gramsByUnit: Object.fromEntries(measuredPortions),
-  };
-}
-
-export function createIngredientDraft({
-  foodId,
-  name,
-  measure,
-  grams,
-  note,
-}: RecipeIngredient): IngredientDraft {
-  const quantity = String(roundTo(measure.quantity, 3));
-  return {
-    foodId,
-    foodName: foodId.replace(/_/g, ' '),
-    text: { name, quantity, unit: measure.unit, grams: String(grams), note },
-    gramsByUnit: { [measure.unit]: grams / measure.quantity },
-  };
-}
-
-/** Returns the weight of the typed measure as field text, which is empty when it is unknown. */
-export function suggestGrams({ gramsByUnit }: IngredientDraft, { quantity, unit }: IngredientText): string {
-  const grams = (gramsByUnit[unit] ?? 0) * (parseQuantity(quantity) ?? 0);
-  return grams > 0 ? String(roundTo(grams, 1)) : '';
 }

@@ -2,7 +2,6 @@ import type { Category, Level, ListVideosApiArg } from '@/api/generated';
 
 export const CATEGORIES: Category[] = ['wall_pilates', 'hiit', 'toning', 'core', 'mobility', 'full_body'];
 export const LENGTHS = ['short', 'medium', 'long'] as const;
-export const MAX_QUERY_LENGTH = 100;
 
 export type Length = (typeof LENGTHS)[number];
 

@@ -5,7 +5,7 @@ import { i18next } from '@/locales';
 
 import { formatTimer } from '../dates';
 import { parseWholeNumber } from '../numbers';
-import { countCharacters } from '../text';
+import { createTextSchema } from '../textSchema';
 
 export const FOCUSES: Focus[] = [
   'full_body',
@@ -26,14 +26,11 @@ export interface CueFields {
   tip: string;
 }
 
-function createText(max: number) {
-  return z
-    .string()
-    .trim()
-    .refine((text) => countCharacters(text) <= max, i18next.t('adminVideos.editor.tooLong', { max }));
+function createText(max: number): z.ZodString {
+  return createTextSchema(max, i18next.t('adminVideos.editor.tooLong', { max }));
 }
 
-function createRequiredText(max: number) {
+function createRequiredText(max: number): z.ZodString {
   return createText(max).min(1, i18next.t('adminVideos.editor.required'));
 }
 

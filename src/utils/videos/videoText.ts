@@ -1,13 +1,14 @@
 import type { VideoSummary } from '@/api/generated';
 import { i18next } from '@/locales';
 
+import { toWholeMinutes } from '../dates';
 import { formatNumber } from '../numbers';
 
 const BYTES_PER_MEGABYTE = 1e6;
 const BYTES_PER_GIGABYTE = 1e9;
 
 export function formatMinutes(durationSec: number): string {
-  return i18next.t('library.minutes', { minutes: Math.max(1, Math.round(durationSec / 60)) });
+  return i18next.t('library.minutes', { minutes: toWholeMinutes(durationSec) });
 }
 
 /** Returns a caption such as "12 min · Beginner". */

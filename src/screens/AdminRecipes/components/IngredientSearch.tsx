@@ -13,7 +13,6 @@ import { SearchField } from '@/components/SearchField';
 import { SkeletonList } from '@/components/SkeletonList';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { formatKcal } from '@/utils/food/foodItem';
-import { MAX_RECIPE_QUERY_LENGTH } from '@/utils/recipes/filters';
 
 export function IngredientSearch({ onSelect }: { onSelect: (food: Food) => void }): ReactNode {
   const { t } = useTranslation();
@@ -53,7 +52,6 @@ export function IngredientSearch({ onSelect }: { onSelect: (food: Food) => void 
         value={searchText}
         onChangeText={setSearchText}
         placeholder={t('recipes.admin.ingredient.search')}
-        maxLength={MAX_RECIPE_QUERY_LENGTH}
       />
       <View style={styles.results}>{renderResults()}</View>
     </>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecipeIngredient } from '@/api/generated';
 import { Button } from '@/components/Button';
+import { FieldError } from '@/components/FieldError';
 import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
@@ -14,7 +15,6 @@ import { formatGrams } from '@/utils/food/foodItem';
 import { formatMeasure } from '@/utils/recipes/measures';
 import type { RecipeForm } from '@/utils/recipes/recipeForm';
 
-import { FieldMessage } from './FieldMessage';
 import { IngredientSheet } from '../modals/IngredientSheet';
 
 export function IngredientsField({ form }: { form: RecipeForm }): ReactNode {
@@ -69,7 +69,7 @@ export function IngredientsField({ form }: { form: RecipeForm }): ReactNode {
         variant="tonal"
         onPress={() => setEditedIndex(ingredients.length)}
       />
-      <FieldMessage message={fieldState.error?.message} />
+      <FieldError message={fieldState.error?.message} />
       {editedIndex !== null && (
         <IngredientSheet
           ingredient={ingredients[editedIndex]}

@@ -9,6 +9,7 @@ import type { RecipeDetail } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { DiscardDialog } from '@/components/DiscardDialog';
+import { FieldError } from '@/components/FieldError';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { Picture } from '@/components/Picture';
@@ -23,7 +24,6 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { RECIPE_CATEGORIES } from '@/utils/recipes/filters';
 import { RECIPE_LIMITS } from '@/utils/recipes/recipeForm';
 
-import { FieldMessage } from './FieldMessage';
 import { IngredientsField } from './IngredientsField';
 import { NutritionPreview } from './NutritionPreview';
 import { useRecipeEditor } from '../hooks/useRecipeEditor';
@@ -84,7 +84,7 @@ export function RecipeEditor({ recipe, onSaved }: RecipeEditorProps): ReactNode 
           onPress={() => void choosePhoto()}
         />
       </View>
-      <FieldMessage message={errors.imageUri?.message} />
+      <FieldError message={errors.imageUri?.message} />
       <FormTextField
         control={control}
         name="title"

@@ -12,13 +12,8 @@ import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { FormTextField } from '@/components/FormTextField';
 import { spacing } from '@/constants/layout';
-import {
-  createFoodDraft,
-  createIngredientDraft,
-  ingredientSchema,
-  MEASURE_UNITS,
-  suggestGrams,
-} from '@/utils/recipes/recipeForm';
+import { createFoodDraft, createIngredientDraft, suggestGrams } from '@/utils/recipes/ingredientDraft';
+import { ingredientSchema, MEASURE_UNITS } from '@/utils/recipes/recipeForm';
 
 import { IngredientSearch } from '../components/IngredientSearch';
 

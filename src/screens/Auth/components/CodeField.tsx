@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -14,7 +15,7 @@ interface CodeFieldProps {
 }
 
 /** Draws one box per digit under a single transparent input, so that paste and autofill work. */
-export function CodeField({ value, onChange, invalid }: CodeFieldProps) {
+export function CodeField({ value, onChange, invalid }: CodeFieldProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View>

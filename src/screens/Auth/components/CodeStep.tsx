@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/apiError';
@@ -21,7 +21,7 @@ interface CodeStepProps {
   onResend: () => Promise<unknown>;
 }
 
-export function CodeStep({ email, submitLabel, onSubmit, onResend }: CodeStepProps) {
+export function CodeStep({ email, submitLabel, onSubmit, onResend }: CodeStepProps): ReactNode {
   const { t } = useTranslation();
   const cooldown = useCooldown(RESEND_COOLDOWN_SECONDS);
   const [code, setCode] = useState('');

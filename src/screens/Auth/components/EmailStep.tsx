@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -26,7 +27,7 @@ interface EmailStepProps {
   onSubmit: (email: string) => Promise<void>;
 }
 
-export function EmailStep({ title, subtitle, onSubmit }: EmailStepProps) {
+export function EmailStep({ title, subtitle, onSubmit }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(emailSchema),

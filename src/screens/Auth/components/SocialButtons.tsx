@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -10,7 +10,7 @@ import { spacing } from '@/constants/layout';
 import { useServices } from '@/services/ServicesContext';
 import { useSessionManager } from '@/session/hooks';
 
-export function SocialButtons() {
+export function SocialButtons(): ReactNode {
   const { t } = useTranslation();
   const { socialSignIn } = useServices();
   const sessions = useSessionManager();

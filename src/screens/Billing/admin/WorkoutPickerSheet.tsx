@@ -19,9 +19,6 @@ import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { WorkoutRow } from '../components/WorkoutRow';
 
-const SEARCH_DELAY_MS = 250;
-const MAX_QUERY_LENGTH = 100;
-
 interface WorkoutPickerSheetProps {
   visible: boolean;
   selectedVideos: VideoSummary[];
@@ -38,7 +35,7 @@ export function WorkoutPickerSheet({
   const { t } = useTranslation();
   const { height } = useWindowDimensions();
   const [searchText, setSearchText] = useState('');
-  const query = useDebouncedValue(searchText.trim(), SEARCH_DELAY_MS);
+  const query = useDebouncedValue(searchText.trim());
   const videos = useVideoPagesInfiniteQuery({ query, premium: true }, { skip: !visible });
 
   return (
@@ -57,7 +54,6 @@ export function WorkoutPickerSheet({
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
-        maxLength={MAX_QUERY_LENGTH}
         placeholder={t('billing.admin.searchWorkouts')}
       />
       <View style={[styles.list, { height: height / 2 }]}>

@@ -21,8 +21,6 @@ import { SearchStatus } from './SearchStatus';
 import { type FoodOption, useFoodSearch, useOwnFoods } from '../hooks/useFoodOptions';
 import { MyFoodSheet, OptionSheet, QuickEntrySheet } from '../modals/PickerSheets';
 
-const MAX_QUERY_LENGTH = 100;
-
 interface FoodPickerProps {
   slot: DiarySlot;
   submitLabel: string;
@@ -94,7 +92,6 @@ export function FoodPicker({ slot, submitLabel, focusSearch, onPick }: FoodPicke
           placeholder={t('food.picker.searchPlaceholder')}
           value={text}
           onChangeText={setText}
-          maxLength={MAX_QUERY_LENGTH}
           autoFocus={focusSearch}
         />
         {!query && (

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Mail from 'lucide-react-native/icons/mail';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,7 +17,7 @@ interface LegalDocumentProps {
   icon: LucideIcon;
 }
 
-export function LegalDocument({ name, icon }: LegalDocumentProps) {
+export function LegalDocument({ name, icon }: LegalDocumentProps): ReactNode {
   const { t } = useTranslation();
   const contactSupport = useContactSupport();
   const { title, summary, sections } = t(`legal.${name}`, { returnObjects: true });

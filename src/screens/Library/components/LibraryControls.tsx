@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { FilterSearchField } from '@/components/FilterSearchField';
-import { CATEGORIES, type LibraryFilters, MAX_QUERY_LENGTH } from '@/utils/videos/libraryFilters';
+import { CATEGORIES, type LibraryFilters } from '@/utils/videos/libraryFilters';
 
 import { LibraryFilterSheet } from '../modals/LibraryFilterSheet';
 
@@ -39,7 +39,6 @@ export function LibraryControls(props: LibraryControlsProps): ReactNode {
         value={searchText}
         onChangeText={onChangeSearchText}
         placeholder={t('library.search')}
-        maxLength={MAX_QUERY_LENGTH}
         filterLabel={t('library.filters.title')}
         isFiltered={filterLabels.length > 0}
         onOpenFilters={() => setIsSheetOpen(true)}

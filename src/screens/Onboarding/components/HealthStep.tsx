@@ -2,6 +2,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
@@ -15,7 +16,7 @@ interface HealthStepProps {
   onAnswer: (isGranted: boolean) => void;
 }
 
-export function HealthStep({ onAnswer }: HealthStepProps) {
+export function HealthStep({ onAnswer }: HealthStepProps): ReactNode {
   const { t } = useTranslation();
   const member = useMember();
   const store = t(Platform.OS === 'ios' ? 'onboarding.health.apple' : 'onboarding.health.android');

@@ -1,6 +1,7 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ListRow';
@@ -13,7 +14,7 @@ interface NotificationsStepProps {
   saveError: unknown;
 }
 
-export function NotificationsStep(props: NotificationsStepProps) {
+export function NotificationsStep(props: NotificationsStepProps): ReactNode {
   const { t } = useTranslation();
   const { push } = useServices();
   return (

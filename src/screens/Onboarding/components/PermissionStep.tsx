@@ -40,7 +40,7 @@ export function PermissionStep({
   onAnswer,
   saveError,
   children,
-}: PermissionStepProps) {
+}: PermissionStepProps): ReactNode {
   const { t } = useTranslation();
   const { crashReporter } = useServices();
   const [pendingChoice, setPendingChoice] = useState<'allow' | 'skip' | null>(null);

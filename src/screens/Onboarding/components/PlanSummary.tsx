@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberProfile } from '@/api/generated';
@@ -19,7 +20,7 @@ interface PlanSummaryProps {
   onFinish: () => void;
 }
 
-export function PlanSummary({ profile, onFinish }: PlanSummaryProps) {
+export function PlanSummary({ profile, onFinish }: PlanSummaryProps): ReactNode {
   const { t } = useTranslation();
   const formatGrams = (grams: number) => t('onboarding.summary.grams', { grams });
   const planTraits = [t(`plan.goals.${profile.goal}`), t(`plan.levels.${profile.level}`)];

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProfilePatch } from '@/api/generated';
@@ -17,7 +18,7 @@ interface QuestionStepProps {
   onAnswer: (patch: ProfilePatch) => void;
 }
 
-export function QuestionStep({ step, answers, onAnswer }: QuestionStepProps) {
+export function QuestionStep({ step, answers, onAnswer }: QuestionStepProps): ReactNode {
   const { t } = useTranslation();
   const form = useAnswerForm(step, answers, onAnswer);
   return (

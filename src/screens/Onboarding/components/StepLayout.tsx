@@ -18,7 +18,7 @@ interface StepLayoutProps {
   children: ReactNode;
 }
 
-export function StepLayout({ step, footer, children }: StepLayoutProps) {
+export function StepLayout({ step, footer, children }: StepLayoutProps): ReactNode {
   const { t } = useTranslation();
   const sessions = useSessionManager();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);

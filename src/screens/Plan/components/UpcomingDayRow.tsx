@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { colors } from '@/constants/colors';
+import { toWholeMinutes } from '@/utils/dates';
 import restImage from '@assets/illustrations/rest.webp';
 
 import { getDayStatus } from './DayCell';
@@ -35,7 +36,7 @@ export function UpcomingDayRow({ day }: UpcomingDayRowProps): ReactNode {
         subtitle={
           video
             ? t('plan.videoSummary', {
-                minutes: Math.round(video.durationSec / 60),
+                minutes: toWholeMinutes(video.durationSec),
                 kcal: video.kcalEstimate,
               })
             : t('plan.rest.summary')

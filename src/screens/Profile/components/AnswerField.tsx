@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import type { Question } from '../parseAnswer';
 import type { AnswerForm } from '../useAnswerForm';
@@ -32,7 +32,7 @@ interface AnswerFieldProps {
   form: AnswerForm;
 }
 
-export function AnswerField({ question, form }: AnswerFieldProps) {
+export function AnswerField({ question, form }: AnswerFieldProps): ReactNode {
   const Field = FIELDS[question];
   return <Field {...form} />;
 }

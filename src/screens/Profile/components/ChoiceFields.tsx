@@ -1,5 +1,6 @@
 import Baby from 'lucide-react-native/icons/baby';
 import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
@@ -28,7 +29,7 @@ const LEVELS = [
   { value: 'advanced', image: advancedImage },
 ] as const;
 
-export function GoalField({ draft, error, updateDraft }: AnswerForm) {
+export function GoalField({ draft, error, updateDraft }: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const options = GOALS.map((goal) => ({
     ...goal,
@@ -45,7 +46,7 @@ export function GoalField({ draft, error, updateDraft }: AnswerForm) {
   );
 }
 
-export function LevelField({ draft, error, updateDraft }: AnswerForm) {
+export function LevelField({ draft, error, updateDraft }: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const options = LEVELS.map((level) => ({
     ...level,
@@ -62,7 +63,7 @@ export function LevelField({ draft, error, updateDraft }: AnswerForm) {
   );
 }
 
-export function LowImpactField({ draft, error, updateDraft }: AnswerForm) {
+export function LowImpactField({ draft, error, updateDraft }: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const options = [
     { value: true, image: lowImpactImage, ...t('onboarding.lowImpact.yes', { returnObjects: true }) },
@@ -79,7 +80,7 @@ export function LowImpactField({ draft, error, updateDraft }: AnswerForm) {
   );
 }
 
-export function PregnancyField({ draft, error, updateDraft }: AnswerForm) {
+export function PregnancyField({ draft, error, updateDraft }: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const hasMobilityGoal = draft.goal === 'mobility';
   const options = [

@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/Notice';
@@ -16,7 +16,13 @@ interface OptionGroupProps<Value> {
   error: string | null;
 }
 
-export function OptionGroup<Value>({ label, options, value, onChange, error }: OptionGroupProps<Value>) {
+export function OptionGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  error,
+}: OptionGroupProps<Value>): ReactNode {
   useAnnouncement(error);
   return (
     <>

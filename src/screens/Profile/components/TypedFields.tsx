@@ -1,8 +1,8 @@
-import { type ComponentProps, useRef } from 'react';
+import { type ComponentProps, type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
+import { FieldError } from '@/components/FieldError';
 import { Notice } from '@/components/Notice';
 import { NumberField } from '@/components/NumberField';
 import { TextField } from '@/components/TextField';
@@ -22,7 +22,7 @@ interface FigureFieldProps extends Omit<ComponentProps<typeof NumberField>, 'val
   name: 'birthYear' | 'height' | 'heightInches' | 'weight' | 'targetWeight' | 'kcalOverride';
 }
 
-function FigureField({ form, name, ...fieldProps }: FigureFieldProps) {
+function FigureField({ form, name, ...fieldProps }: FigureFieldProps): ReactNode {
   return (
     <NumberField
       value={form.draft[name]}
@@ -38,7 +38,7 @@ function FigureField({ form, name, ...fieldProps }: FigureFieldProps) {
   );
 }
 
-export function NameField({ draft, error, updateDraft, submit }: AnswerForm) {
+export function NameField({ draft, error, updateDraft, submit }: AnswerForm): ReactNode {
   const { t } = useTranslation();
   return (
     <TextField
@@ -57,12 +57,12 @@ export function NameField({ draft, error, updateDraft, submit }: AnswerForm) {
   );
 }
 
-export function BirthYearField(form: AnswerForm) {
+export function BirthYearField(form: AnswerForm): ReactNode {
   const { t } = useTranslation();
   return <FigureField form={form} name="birthYear" label={t('onboarding.birthYear.label')} />;
 }
 
-export function HeightField(form: AnswerForm) {
+export function HeightField(form: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const inchesRef = useRef<TextInput>(null);
   if (form.draft.unitSystem === 'metric') {
@@ -100,16 +100,12 @@ export function HeightField(form: AnswerForm) {
           containerStyle={styles.column}
         />
       </View>
-      {form.error ? (
-        <AppText role="alert" variant="small" color="destructiveText">
-          {form.error}
-        </AppText>
-      ) : null}
+      <FieldError message={form.error} />
     </>
   );
 }
 
-export function WeightField(form: AnswerForm) {
+export function WeightField(form: AnswerForm): ReactNode {
   const { t } = useTranslation();
   return (
     <FigureField
@@ -122,7 +118,7 @@ export function WeightField(form: AnswerForm) {
   );
 }
 
-export function TargetWeightField(form: AnswerForm) {
+export function TargetWeightField(form: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const { unitSystem, targetWeight } = form.draft;
   const { heightCm = 0, weightKg = 0 } = form.answers;
@@ -156,7 +152,7 @@ export function TargetWeightField(form: AnswerForm) {
   );
 }
 
-export function CaloriesField(form: AnswerForm) {
+export function CaloriesField(form: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const kcal = formatNumber(form.answers.recommendedKcalTarget ?? 0);
   return (

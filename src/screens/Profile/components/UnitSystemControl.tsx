@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -10,7 +11,7 @@ interface UnitSystemControlProps {
   onChange: (unitSystem: UnitSystem) => void;
 }
 
-export function UnitSystemControl({ value, onChange }: UnitSystemControlProps) {
+export function UnitSystemControl({ value, onChange }: UnitSystemControlProps): ReactNode {
   const { t } = useTranslation();
   const options = UNIT_SYSTEMS.map((unitSystem) => ({
     value: unitSystem,

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -17,7 +18,7 @@ import type { AnswerForm } from '../useAnswerForm';
 const GLASS_PATH = 'M1 1h24l-3 32a3 3 0 0 1-3 3H7a3 3 0 0 1-3-3z';
 const WATER_PATH = 'M1.8 9c4-2.5 7.5 2.5 11.2 0s7.2 2.5 11.2 0L22 33a3 3 0 0 1-3 3H7a3 3 0 0 1-3-3z';
 
-export function WaterField({ draft, updateDraft }: AnswerForm) {
+export function WaterField({ draft, updateDraft }: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const { minimum, maximum } = PROFILE_LIMITS.waterTargetMl;
   const glassVolumeMl = GLASS_VOLUME_ML[draft.unitSystem];

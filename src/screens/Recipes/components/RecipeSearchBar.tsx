@@ -4,12 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { FilterSearchField } from '@/components/FilterSearchField';
 import { spacing } from '@/constants/layout';
-import {
-  countFilters,
-  getFilterGroups,
-  MAX_RECIPE_QUERY_LENGTH,
-  type RecipeFilters,
-} from '@/utils/recipes/filters';
+import { countFilters, getFilterGroups, type RecipeFilters } from '@/utils/recipes/filters';
 
 import { FilterChips } from './FilterChips';
 import { RecipeFilterSheet } from '../modals/RecipeFilterSheet';
@@ -37,7 +32,6 @@ export function RecipeSearchBar(props: RecipeSearchBarProps): ReactNode {
         value={text}
         onChangeText={onChangeText}
         placeholder={t('recipes.searchPlaceholder')}
-        maxLength={MAX_RECIPE_QUERY_LENGTH}
         filterLabel={
           filterCount > 0
             ? t('recipes.filters.titleWithCount', { value: filterCount })

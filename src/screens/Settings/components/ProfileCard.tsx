@@ -2,7 +2,7 @@ import { format } from 'date-fns/format';
 import Camera from 'lucide-react-native/icons/camera';
 import Image from 'lucide-react-native/icons/image';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
@@ -18,7 +18,7 @@ import { useUser } from '@/hooks/useUser';
 
 import { useAvatar } from '../hooks/useAvatar';
 
-export function ProfileCard() {
+export function ProfileCard(): ReactNode {
   const { t } = useTranslation();
   const { displayName, avatarUrl } = useProfile();
   const user = useUser();

@@ -10,7 +10,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import Target from 'lucide-react-native/icons/target';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Weight from 'lucide-react-native/icons/weight';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -30,7 +30,7 @@ import { formatHeight, formatVolume, formatWeight } from '@/utils/units';
 import { useChangeProfile } from '../hooks/useChangeProfile';
 import { AnswerSheet } from '../modals/AnswerSheet';
 
-export function ProfileGroups() {
+export function ProfileGroups(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const profile = useProfile();

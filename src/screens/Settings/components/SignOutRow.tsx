@@ -1,5 +1,5 @@
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
@@ -8,7 +8,7 @@ import { useSessionManager } from '@/session/hooks';
 
 import { useUnsyncedCount } from '../hooks/useUnsyncedCount';
 
-export function SignOutRow() {
+export function SignOutRow(): ReactNode {
   const { t } = useTranslation();
   const sessions = useSessionManager();
   const unsyncedCount = useUnsyncedCount();

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/apiError';
 import { api, useUpdateProfileMutation } from '@/api/generated';
+import { listChangedProfileTags } from '@/api/profile';
 import { useToast } from '@/components/ToastProvider';
 import { useMember } from '@/session/hooks';
 import { uploadMedia } from '@/sync/uploadMedia';
@@ -27,7 +28,7 @@ export function useAvatar(): AvatarEditor {
 
   async function saveAvatar(avatarMediaId: string | null) {
     await updateProfile({ profilePatch: { avatarMediaId } }).unwrap();
-    member.store.dispatch(api.util.invalidateTags(['auth']));
+    member.store.dispatch(api.util.invalidateTags(listChangedProfileTags({ avatarMediaId })));
   }
 
   async function uploadChosenPhoto() {

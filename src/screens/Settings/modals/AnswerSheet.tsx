@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -14,7 +15,7 @@ interface AnswerSheetProps {
   onClose: () => void;
 }
 
-export function AnswerSheet({ question, onClose }: AnswerSheetProps) {
+export function AnswerSheet({ question, onClose }: AnswerSheetProps): ReactNode {
   const { t } = useTranslation();
   const changeProfile = useChangeProfile();
   const form = useAnswerForm(question, useProfile(), async (patch) => {

@@ -10,7 +10,7 @@ import { colors } from '@/constants/colors';
 import { useToday } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { parseLocalDate } from '@/utils/dates';
+import { parseLocalDate, toWholeMinutes } from '@/utils/dates';
 
 /** Offers a free Library workout at her level, a different one each day. */
 export function FreeWorkoutRow(): ReactNode {
@@ -30,7 +30,7 @@ export function FreeWorkoutRow(): ReactNode {
         eyebrow={t('today.plan.freeWorkout')}
         title={video.title}
         subtitle={t('plan.videoSummary', {
-          minutes: Math.round(video.durationSec / 60),
+          minutes: toWholeMinutes(video.durationSec),
           kcal: video.kcalEstimate,
         })}
         trailing={<CirclePlay size={30} color={colors.primary} />}

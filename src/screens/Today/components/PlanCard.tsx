@@ -13,6 +13,7 @@ import { FinishedPlanCard } from '@/screens/Plan/components/FinishedPlanCard';
 import { type MemberPlanDay, usePlan } from '@/screens/Plan/hooks/usePlan';
 import { usePlanActions } from '@/screens/Plan/hooks/usePlanActions';
 import { useSavedProgress } from '@/screens/Workout/hooks/useSavedProgress';
+import { toWholeMinutes } from '@/utils/dates';
 import restImage from '@assets/illustrations/rest.webp';
 
 import { FreeWorkoutRow } from './FreeWorkoutRow';
@@ -66,7 +67,7 @@ export function PlanCard(): ReactNode {
         image={video ? { uri: video.thumbUrl } : restImage}
         eyebrow={
           video
-            ? t('today.plan.workoutDay', { ...position, minutes: Math.round(video.durationSec / 60) })
+            ? t('today.plan.workoutDay', { ...position, minutes: toWholeMinutes(video.durationSec) })
             : t('today.plan.restDay', position)
         }
         title={video?.title ?? t('plan.rest.title')}

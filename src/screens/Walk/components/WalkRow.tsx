@@ -6,7 +6,7 @@ import { useToday } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { WalkListItem } from '@/sync/areas/walks';
-import { formatDayLabel } from '@/utils/dates';
+import { formatDayLabel, toWholeMinutes } from '@/utils/dates';
 import { formatDistance } from '@/utils/units';
 
 import { PathThumbnail } from './PathThumbnail';
@@ -22,7 +22,7 @@ export function WalkRow({ walk }: { walk: WalkListItem }): ReactNode {
     <ListRow
       leading={<PathThumbnail path={track} tone="steps" />}
       title={walk.routeName ?? t('walks.freeWalk')}
-      subtitle={`${formatDayLabel(walk.date, today)} · ${t('walks.minutes', { minutes: Math.round(walk.durationSec / 60) })}`}
+      subtitle={`${formatDayLabel(walk.date, today)} · ${t('walks.minutes', { minutes: toWholeMinutes(walk.durationSec) })}`}
       value={formatDistance(walk.distanceM, unitSystem)}
       chevron
       onPress={() => navigation.navigate('WalkSummary', { walkId: walk.id })}
