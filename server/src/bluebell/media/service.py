@@ -1,8 +1,9 @@
 import asyncio
+from datetime import timedelta
 from typing import BinaryIO
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,6 +18,8 @@ from bluebell.media.tasks import delete_image_file
 
 MAX_SIDE_PX = 1600
 MAX_AVATAR_SIDE_PX = 512
+# The app keeps a photo until it is logged or posted, and uploads it again if that comes late.
+UNUSED_MEDIA_RETENTION = timedelta(days=30)
 
 
 def _create_not_found_error(media_id: UUID) -> NotFoundError:
@@ -76,3 +79,13 @@ async def delete_media(session: AsyncSession, user_id: UUID, media_id: UUID) -> 
     """Delete `media_id` if `user_id` owns it. Its URLs stop working at once; a job removes the file."""
     await session.execute(delete(Media).where(Media.id == media_id, Media.user_id == user_id))
     enqueue_after_commit(session, delete_image_file.bind(user_id, media_id))
+
+
+async def delete_unused_media(context: Context, purpose: MediaPurpose, is_used: ColumnElement[bool]) -> None:
+    """Delete the uploads of `purpose` that are older than the retention and do not meet `is_used`."""
+    statement = select(Media.user_id, Media.id).where(
+        Media.purpose == purpose, Media.created_at < context.clock.now() - UNUSED_MEDIA_RETENTION, ~is_used
+    )
+    async with context.begin() as session:
+        for user_id, media_id in (await session.execute(statement)).all():
+            await delete_media(session, user_id, media_id)

@@ -26,10 +26,12 @@ def _keep_newest_per_id(records: Sequence[AnyRecord]) -> dict[UUID, AnyRecord]:
     """One upsert statement cannot write a row twice."""
     newest_records: dict[UUID, AnyRecord] = {}
     for record in records:
-        rival = newest_records.setdefault(record.id, record)
-        if rival is not record:
+        kept_record = newest_records.setdefault(record.id, record)
+        if kept_record is not record:
             newest_records[record.id] = max(
-                rival, record, key=lambda item: (item.updated_at, item.is_deleted, item.model_dump_json())
+                kept_record,
+                record,
+                key=lambda item: (item.updated_at, item.is_deleted, item.model_dump_json()),
             )
     return newest_records
 
@@ -45,7 +47,7 @@ async def push_records(
     records: Sequence[AnyRecord],
     now: datetime,
 ) -> list[AnyRecord]:
-    """Store the `records` that are newer than their stored rows, and return the stored rivals of the rest."""
+    """Store the `records` that are newer than their stored rows, and return the stored rows of the rest."""
     pushed_records = _keep_newest_per_id(records)
     if not pushed_records:
         return []
