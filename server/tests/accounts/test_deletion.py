@@ -7,10 +7,11 @@ from bluebell.accounts import tasks
 from bluebell.database import Base
 from bluebell.media.storage import get_user_directory
 from tests.accounts.synthetic_rows import fill_tables, find_tables_containing, list_owned_tables
+from tests.media.helpers import upload_image, upload_photo
 
 
 @pytest.fixture
-async def filled_member(create_member, context, upload_photo):
+async def filled_member(create_member, context):
     member = await create_member(onboard=False)
     await fill_tables(context, member.id, "deleted-member")
     await upload_photo(member)
@@ -56,12 +57,10 @@ async def test_purge_runs_later_when_redis_was_down_at_deletion(
     assert not get_user_directory(context.settings, filled_member.id).exists()
 
 
-async def test_purge_keeps_the_data_of_other_members(
-    filled_member, create_member, context, client, run_jobs, upload_photo
-):
+async def test_purge_keeps_the_data_of_other_members(filled_member, create_member, context, client, run_jobs):
     other_member = await create_member(onboard=False)
     await fill_tables(context, other_member.id, "other-member")
-    photo = await upload_photo(other_member)
+    photo = (await upload_image(other_member)).json()
     expected_tables = await find_tables_containing(context, other_member.id)
 
     await filled_member.delete("/me")
@@ -109,8 +108,8 @@ async def test_address_gets_an_empty_account_that_survives_the_purge(member, cre
     assert (await new_member.get("/me/profile")).json()["code"] == "profile_not_found"
 
 
-async def test_photo_url_stops_working_before_the_purge(member, client, upload_photo):
-    photo = await upload_photo(member)
+async def test_photo_url_stops_working_before_the_purge(member, client):
+    photo = (await upload_image(member)).json()
 
     await member.delete("/me")
 

@@ -11,6 +11,7 @@ from bluebell.accounts.export import INTERNAL_TABLE_NAMES
 from bluebell.accounts.export_formats import encode_csv, encode_walk_gpx
 from bluebell.registry import RECORD_TYPES
 from tests.accounts.synthetic_rows import fill_tables, list_owned_tables
+from tests.media.helpers import upload_image, upload_photo
 
 
 async def create_export_url(member):
@@ -49,7 +50,7 @@ async def test_export_has_a_csv_for_every_owned_table(create_member, context):
     assert table_names.isdisjoint({"apple_tokens", "user_sessions"})
 
 
-async def test_export_has_nothing_of_another_member(member, create_member, context, upload_photo):
+async def test_export_has_nothing_of_another_member(member, create_member, context):
     other_member = await create_member(onboard=False)
     await fill_tables(context, other_member.id, "other-member")
     await upload_photo(other_member)
@@ -93,8 +94,8 @@ async def test_each_walk_and_route_has_a_gpx_file_named_by_its_id(create_member,
     assert (point.latitude, point.longitude) == (51.5, -0.1)
 
 
-async def test_export_has_her_photos(member, upload_photo):
-    photo = await upload_photo(member)
+async def test_export_has_her_photos(member):
+    photo = (await upload_image(member)).json()
 
     archive = await download_archive(member)
 

@@ -8,7 +8,7 @@ from sqlalchemy import event, update
 from bluebell.auth.service import mark_user_deleted
 from bluebell.profiles.models import Profile
 from tests.feed.helpers import create_comment, create_post, get_error, list_ids, list_items, send_post
-from tests.meal_analyser.test_route import upload_photo
+from tests.media.helpers import upload_photo
 
 
 async def test_posting_requires_the_accepted_guidelines(member):

@@ -6,7 +6,7 @@ from bluebell.meals.analyser import service
 from bluebell.meals.analyser.recognition import Recognition
 from bluebell.meals.analyser.service import ANALYSER
 from dev.meal_analyser import Outcome, SwitchableAnalyser
-from tests.media.test_media import upload_image
+from tests.media.helpers import upload_photo
 
 
 @pytest.fixture
@@ -14,10 +14,6 @@ def outcomes(context, monkeypatch):
     analyser = SwitchableAnalyser()
     monkeypatch.setitem(context.resources, ANALYSER, analyser)
     return analyser.outcomes
-
-
-async def upload_photo(member, purpose="meal"):
-    return (await upload_image(member, purpose=purpose)).json()["id"]
 
 
 async def analyse_new_photo(member, purpose="meal"):

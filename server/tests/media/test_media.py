@@ -7,20 +7,7 @@ from PIL import ExifTags, Image
 
 from bluebell.auth.service import mark_user_deleted
 from bluebell.media.storage import get_image_path
-
-
-def encode_image(image=None, image_format="JPEG", **options):
-    output = BytesIO()
-    (image or Image.new("RGB", (40, 20), "red")).save(output, image_format, **options)
-    return output.getvalue()
-
-
-async def upload_image(member, content=None, *, media_id=None, purpose="meal"):
-    return await member.post(
-        "/media",
-        data={"id": str(media_id or uuid4()), "purpose": purpose},
-        files={"file": ("notes.txt", encode_image() if content is None else content, "text/plain")},
-    )
+from tests.media.helpers import encode_image, upload_image
 
 
 async def download_image(client, upload_response):

@@ -1,8 +1,11 @@
-from tests.workouts.helpers import build_day_record, build_day_workout, get_days, get_states, push
+from tests.sync.helpers import push_records
+from tests.workouts.helpers import build_day_record, build_day_workout, get_days, get_states
 
 
 async def skip_every_day(member, now):
-    await push(member, "plan_day", *(build_day_record(day, "skipped", now) for day in await get_days(member)))
+    await push_records(
+        member, "plan_day", *(build_day_record(day, "skipped", now) for day in await get_days(member))
+    )
 
 
 async def test_onboarding_generates_30_days_with_day_1_available(member):
@@ -32,8 +35,8 @@ async def test_there_is_no_plan_before_onboarding(create_member):
 
 async def test_changing_the_goal_keeps_finished_days_and_every_id(member, clock):
     days = await get_days(member)
-    await push(member, "workout", build_day_workout(days[0], clock.now()))
-    await push(member, "plan_day", build_day_record(days[1], "skipped", clock.now()))
+    await push_records(member, "workout", build_day_workout(days[0], clock.now()))
+    await push_records(member, "plan_day", build_day_record(days[1], "skipped", clock.now()))
 
     await member.patch("/me/profile", json={"goal": "fat_burn"})
 

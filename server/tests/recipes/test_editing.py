@@ -5,7 +5,7 @@ from sqlalchemy import update
 
 from bluebell.recipes.editing import seed_recipes
 from bluebell.recipes.models import Recipe
-from tests.media.test_media import upload_image
+from tests.media.helpers import upload_photo
 from tests.recipes.test_catalogue_routes import SHAKSHUKA_ID, list_titles
 
 
@@ -31,10 +31,6 @@ def build_recipe(**fields):
 
 async def save_recipe(admin, recipe_id=None, **fields):
     return await admin.put(f"/admin/recipes/{recipe_id or uuid4()}", json=build_recipe(**fields))
-
-
-async def upload_cover(admin):
-    return (await upload_image(admin, purpose="recipe")).json()["id"]
 
 
 async def test_nutrition_is_computed_per_serving(admin):
@@ -73,7 +69,7 @@ async def test_preview_equals_saved_nutrition(admin):
 
 
 async def test_published_recipe_is_searchable_with_its_image(admin, member, client):
-    await save_recipe(admin, imageMediaId=await upload_cover(admin), isPublished=True)
+    await save_recipe(admin, imageMediaId=await upload_photo(admin, "recipe"), isPublished=True)
 
     [recipe] = (await member.get("/recipes", params={"query": "cranachen"})).json()["items"]
 
@@ -102,16 +98,16 @@ async def test_publishing_needs_an_image(admin):
 
 
 async def test_replaced_image_is_deleted(admin):
-    first_media_id = await upload_cover(admin)
+    first_media_id = await upload_photo(admin, "recipe")
     await save_recipe(admin, SHAKSHUKA_ID, imageMediaId=first_media_id)
 
-    await save_recipe(admin, SHAKSHUKA_ID, imageMediaId=await upload_cover(admin))
+    await save_recipe(admin, SHAKSHUKA_ID, imageMediaId=await upload_photo(admin, "recipe"))
 
     assert (await admin.get(f"/media/{first_media_id}")).status_code == 404
 
 
 async def test_member_photo_cannot_become_a_cover(admin, member):
-    media_id = (await upload_image(member)).json()["id"]
+    media_id = await upload_photo(member)
 
     assert (await save_recipe(admin, imageMediaId=media_id)).json()["code"] == "media_not_found"
 

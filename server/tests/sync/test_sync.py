@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from bluebell.sync.service import rotate_epoch
+from tests.sync.helpers import build_tombstone, push_records
 
 
 def build_water(updated_at="2027-01-11T10:00:00.000Z", **overrides):
@@ -17,14 +18,8 @@ def build_water(updated_at="2027-01-11T10:00:00.000Z", **overrides):
     } | overrides
 
 
-def build_tombstone(record, updated_at):
-    return {"id": record["id"], "updatedAt": updated_at, "isDeleted": True}
-
-
 async def push_water(member, *records):
-    response = await member.put("/sync/water", json={"records": records})
-    assert response.status_code == 200, response.text
-    return response.json()["records"]
+    return await push_records(member, "water", *records)
 
 
 async def pull_water(member, **parameters):

@@ -3,6 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.accounts.test_export import download_archive, parse_csv
+from tests.sync.helpers import build_tombstone, pull_records, push_records
 
 UPDATED_AT = "2027-01-11T09:00:00.000Z"
 CONTENT_BY_TYPE = {
@@ -22,18 +23,6 @@ CONTENT_BY_TYPE = {
 def build_record(type_name, **overrides):
     sync_fields = {"id": str(uuid4()), "updatedAt": UPDATED_AT, "isDeleted": False}
     return {**sync_fields, **CONTENT_BY_TYPE[type_name], **overrides}
-
-
-def build_tombstone(record):
-    return {"id": record["id"], "updatedAt": "2027-01-11T10:00:00.000Z", "isDeleted": True}
-
-
-async def push_records(member, type_name, *records):
-    (await member.put(f"/sync/{type_name}", json={"records": records})).raise_for_status()
-
-
-async def pull_records(member, type_name):
-    return (await member.get(f"/sync/{type_name}")).json()["items"]
 
 
 async def get_profile(member):

@@ -7,8 +7,9 @@ from bluebell.content.workouts import get_workout_id
 from bluebell.videos.admin import tasks
 from bluebell.videos.seed import seed_starter_videos
 from bluebell.videos.storage import get_filmed_files, get_upload_directory
+from tests.sync.helpers import push_records
 from tests.videos.footage import create_footage
-from tests.workouts.helpers import build_day_workout, get_balance, get_days, push
+from tests.workouts.helpers import build_day_workout, get_balance, get_days
 
 FOOTAGE = create_footage(duration_sec=3)
 STARTER_ID = str(get_workout_id("wall_sculpt"))
@@ -173,7 +174,7 @@ async def test_unpublishing_hides_a_video_but_leaves_her_plan_working(admin, mem
     assert video_id not in await search_ids(member, day["video"]["title"])
     assert (await get_days(member))[0] == day
     assert (await member.get(f"/videos/{video_id}")).json()["streamUrl"] is not None
-    await push(member, "workout", build_day_workout(day, clock.now()))
+    await push_records(member, "workout", build_day_workout(day, clock.now()))
     assert await get_balance(member) == 10
 
 

@@ -46,7 +46,3 @@ def build_route(**overrides):
         "createdAt": "2027-01-11T10:00:00.000Z",
         **overrides,
     }
-
-
-def build_tombstone(record):
-    return {"id": record["id"], "updatedAt": "2027-01-11T11:00:00.000Z", "isDeleted": True}

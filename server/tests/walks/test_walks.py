@@ -3,15 +3,8 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from tests.walks.factories import build_route, build_tombstone, build_track, build_walk
-
-
-async def push_record(client, record_type, record):
-    return await client.put(f"/sync/{record_type}", json={"records": [record]})
-
-
-async def pull_records(client, record_type):
-    return (await client.get(f"/sync/{record_type}")).json()["items"]
+from tests.sync.helpers import build_tombstone, pull_records, send_records
+from tests.walks.factories import build_route, build_track, build_walk
 
 
 async def get_balance(client):
@@ -34,21 +27,21 @@ class TestSync:
     async def test_pull_returns_pushed_record(self, member, record_type, build_record):
         record = build_record()
 
-        await push_record(member, record_type, record)
+        await send_records(member, record_type, record)
 
         [pulled] = await pull_records(member, record_type)
         assert {key: pulled[key] for key in record} == record
 
     async def test_other_member_cannot_read_record(self, member, other_member, record_type, build_record):
-        await push_record(member, record_type, build_record())
+        await send_records(member, record_type, build_record())
 
         assert await pull_records(other_member, record_type) == []
 
     async def test_other_member_cannot_delete_record(self, member, other_member, record_type, build_record):
         record = build_record()
-        await push_record(member, record_type, record)
+        await send_records(member, record_type, record)
 
-        await push_record(other_member, record_type, build_tombstone(record))
+        await send_records(other_member, record_type, build_tombstone(record))
 
         [pulled] = await pull_records(member, record_type)
         assert pulled["isDeleted"] is False
@@ -56,14 +49,14 @@ class TestSync:
 
 @pytest.mark.parametrize(("point_count", "expected_status"), [(20_000, 200), (20_001, 422)])
 async def test_track_is_limited_to_20000_points(member, point_count, expected_status):
-    response = await push_record(member, "walk", build_walk(track=build_track(1200, 900, point_count)))
+    response = await send_records(member, "walk", build_walk(track=build_track(1200, 900, point_count)))
 
     assert response.status_code == expected_status
 
 
 @pytest.mark.parametrize(("point_count", "expected_status"), [(1, 422), (500, 200), (501, 422)])
 async def test_route_has_2_to_500_points(member, point_count, expected_status):
-    response = await push_record(member, "route", build_route(points=[{"lat": 1, "lng": 1}] * point_count))
+    response = await send_records(member, "route", build_route(points=[{"lat": 1, "lng": 1}] * point_count))
 
     assert response.status_code == expected_status
 
@@ -72,7 +65,7 @@ async def test_route_has_2_to_500_points(member, point_count, expected_status):
 async def test_push_rejects_out_of_range_track_point(member, change):
     track = [{**point, **change} for point in build_track(1200, 900)]
 
-    assert (await push_record(member, "walk", build_walk(track=track))).status_code == 422
+    assert (await send_records(member, "walk", build_walk(track=track))).status_code == 422
 
 
 @pytest.mark.parametrize(
@@ -88,7 +81,7 @@ async def test_push_rejects_out_of_range_track_point(member, change):
     ],
 )
 async def test_walk_earns_points_only_when_its_track_qualifies(member, walk, expected_balance):
-    assert (await push_record(member, "walk", walk)).status_code == 200
+    assert (await send_records(member, "walk", walk)).status_code == 200
 
     assert await get_balance(member) == expected_balance
 
@@ -97,16 +90,16 @@ async def test_signal_gap_does_not_count_toward_points(member):
     track = build_track(1200, 900, point_count=4)
     track[2]["breakBefore"] = "gap"
 
-    await push_record(member, "walk", build_walk(track=track))
+    await send_records(member, "walk", build_walk(track=track))
 
     assert await get_balance(member) == 0
 
 
 async def test_edited_walk_earns_points_once(member):
     walk = build_walk()
-    await push_record(member, "walk", walk)
+    await send_records(member, "walk", walk)
 
-    await push_record(
+    await send_records(
         member, "walk", {**walk, "updatedAt": "2027-01-11T10:05:00Z", "shareMediaId": walk["id"]}
     )
 
@@ -117,7 +110,7 @@ async def test_deleting_walk_deletes_its_share_image(member):
     walk = build_walk()
     image_url = await upload_share_image(member, walk)
 
-    await push_record(member, "walk", build_tombstone(walk))
+    await send_records(member, "walk", build_tombstone(walk))
 
     assert (await member.get(image_url)).status_code == 404
 
@@ -126,6 +119,6 @@ async def test_other_member_cannot_delete_share_image(member, other_member):
     walk = build_walk()
     image_url = await upload_share_image(member, walk)
 
-    await push_record(other_member, "walk", build_tombstone(walk))
+    await send_records(other_member, "walk", build_tombstone(walk))
 
     assert (await member.get(image_url)).status_code == 200
