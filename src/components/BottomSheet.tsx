@@ -39,7 +39,7 @@ export function BottomSheet({
   footer,
   scroll = true,
   isDirty = false,
-}: BottomSheetProps) {
+}: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const contentStyle = [styles.content, { paddingBottom: footer ? spacing.sm : bottom + spacing.lg }];
