@@ -15,8 +15,20 @@ export function observeSetting<Value>(
   );
 }
 
+interface Permission {
+  isDenied: () => boolean;
+  isGranted: () => boolean;
+  request: () => Promise<boolean>;
+}
+
+interface StoredList<Item> {
+  list: () => Promise<Item[]>;
+  put: (item: Item) => Promise<void>;
+  remove: (ids: string[]) => Promise<void>;
+}
+
 /** A permission that is granted once requested, for as long as the dev panel's answer is "Allow". */
-export function createPermission({ settings }: DevContext, name: string) {
+export function createPermission({ settings }: DevContext, name: string): Permission {
   const requestedSetting = { key: `hasRequested/${name}`, defaultValue: false };
   const isDenied = (): boolean => settings.get(permissionSetting) === 'denied';
   return {
@@ -30,7 +42,10 @@ export function createPermission({ settings }: DevContext, name: string) {
 }
 
 /** Items that survive a restart, as they would in the phone's own database. */
-export function createStoredList<Item extends { id: string }>({ storage }: DevContext, key: string) {
+export function createStoredList<Item extends { id: string }>(
+  { storage }: DevContext,
+  key: string,
+): StoredList<Item> {
   const mutex = new Mutex();
   const list = async (): Promise<Item[]> => (await storage.read<Item[]>([key]))[0] ?? [];
   const replace = (ids: string[], items: Item[]): Promise<void> =>

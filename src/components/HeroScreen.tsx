@@ -19,7 +19,6 @@ interface HeroScreenProps {
   /** The picture's share of the window height. */
   heightRatio?: number;
   leading?: 'back' | 'close' | 'none';
-  onBack?: () => void;
   action?: ReactNode;
   footer?: ReactNode;
   background?: 'screen' | 'card';
@@ -32,7 +31,6 @@ export function HeroScreen({
   hero,
   heightRatio = 0.38,
   leading = 'none',
-  onBack,
   action,
   footer,
   background = 'card',
@@ -62,7 +60,7 @@ export function HeroScreen({
       {footer ? <ScreenFooter bottomInset={insets.bottom}>{footer}</ScreenFooter> : null}
       {isPastHero && <View style={[styles.bar, { height: barHeight, backgroundColor }]} />}
       <View style={[styles.leading, { top: insets.top + spacing.md }]}>
-        {leading !== 'none' && <BackButton kind={leading} onPress={onBack} floating />}
+        {leading !== 'none' && <BackButton kind={leading} floating />}
       </View>
       <View style={[styles.action, { top: insets.top + spacing.md }]}>{action}</View>
     </KeyboardAvoidingContainer>

@@ -20,7 +20,6 @@ interface MediaCardProps {
   favourite?: boolean;
   onToggleFavourite?: () => void;
   badge?: ReactNode;
-  aspectRatio?: number;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   testID?: string;
@@ -34,7 +33,6 @@ export function MediaCard({
   favourite = false,
   onToggleFavourite,
   badge,
-  aspectRatio = 4 / 3,
   onPress,
   style,
   testID,
@@ -43,7 +41,7 @@ export function MediaCard({
   return (
     <Card padded={false} style={style} testID={testID}>
       <Touchable onPress={onPress}>
-        <Picture image={image} style={{ aspectRatio }} />
+        <Picture image={image} style={styles.picture} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}
@@ -81,6 +79,7 @@ export function MediaCard({
 }
 
 const styles = StyleSheet.create({
+  picture: { aspectRatio: 4 / 3 },
   text: { gap: 2, paddingHorizontal: spacing.md, paddingVertical: 10 },
   badge: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   corner: {

@@ -8,7 +8,6 @@ import { radii, spacing } from '@/constants/layout';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
-import { Badge } from './Badge';
 import { IconTile } from './IconTile';
 import { Picture, type PictureSource } from './Picture';
 import { Touchable } from './Touchable';
@@ -18,7 +17,6 @@ interface OptionCardProps {
   description?: string;
   image?: PictureSource;
   icon?: LucideIcon;
-  badge?: string;
   selected: boolean;
   onPress: () => void;
   /** Replaces the radio indicator. */
@@ -30,7 +28,6 @@ export function OptionCard({
   description,
   image,
   icon,
-  badge,
   selected,
   onPress,
   trailing,
@@ -54,7 +51,6 @@ export function OptionCard({
               {description}
             </AppText>
           ) : null}
-          {badge ? <Badge label={badge} tone="success" /> : null}
         </View>
         {trailing ?? (
           <View style={[styles.radio, selected && styles.selectedRadio]}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { LineChart } from 'react-native-chart-kit/v2';
 
-import { colors, type Tone, tones } from '@/constants/colors';
+import { colors } from '@/constants/colors';
 import { formatNumber } from '@/utils/numbers';
 
 import { CHART_THEME, ChartFrame } from './ChartFrame';
@@ -12,10 +12,8 @@ interface TrendChartProps {
   /** Sorted by `x`. */
   data: { x: number; y: number }[];
   label: string;
-  tone?: Tone;
   height?: number;
   formatX?: (x: number) => string;
-  formatY?: (y: number) => string;
   target?: { value: number; label: string };
   /** Draws the line only, without axes. */
   compact?: boolean;
@@ -24,11 +22,9 @@ interface TrendChartProps {
 export function TrendChart({
   data,
   label,
-  tone = 'primary',
   compact = false,
   height = compact ? 64 : 180,
   formatX = formatNumber,
-  formatY = (y) => formatNumber(y, 1),
   target,
 }: TrendChartProps): ReactNode {
   const values = data.map(({ y }) => y).concat(target?.value ?? []);
@@ -45,7 +41,7 @@ export function TrendChart({
           <LineChart
             data={data}
             xKey="x"
-            series={[{ yKey: 'y', color: tones[tone].solid, strokeWidth: 2.5 }]}
+            series={[{ yKey: 'y', color: colors.primary, strokeWidth: 2.5 }]}
             width={width}
             height={height}
             theme={CHART_THEME}
@@ -58,7 +54,7 @@ export function TrendChart({
             yAxisLabelWidth={compact ? 0 : 'auto'}
             yDomain={{ min: min - margin, max: max + margin, nice: !compact }}
             formatXLabel={(x) => formatX(Number(x))}
-            formatYLabel={(y) => (compact ? '' : formatY(y))}
+            formatYLabel={(y) => (compact ? '' : formatNumber(y, 1))}
             referenceLines={
               target && [
                 {

@@ -6,7 +6,7 @@ import { formatVolume, formatWeight, getUnitLabels, toDisplayVolume, type UnitSy
 const { t } = i18next;
 
 /** Returns litres or whole fluid ounces, without the unit. */
-export function formatWaterNumber(ml: number, units: UnitSystem): string {
+function formatWaterNumber(ml: number, units: UnitSystem): string {
   return units === 'metric' ? formatNumber(ml / 1000, 2) : formatNumber(toDisplayVolume(ml, units));
 }
 

@@ -5,7 +5,7 @@ import { addLocalDays, listLocalDates, type LocalDate, parseLocalDate, toLocalDa
 import type { Fast } from './fasting';
 
 /** Android allows 50 pending notifications and iOS 64. */
-export const MAX_PENDING_NOTIFICATIONS = 48;
+const MAX_PENDING_NOTIFICATIONS = 48;
 // One slot is for the end of a fast, and one for the live Q&A.
 const MAX_WATER_REMINDERS = MAX_PENDING_NOTIFICATIONS - 2;
 const SCHEDULED_DAY_COUNT = 7;
