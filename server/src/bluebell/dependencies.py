@@ -10,7 +10,7 @@ from starlette.requests import HTTPConnection
 
 from bluebell.context import Context
 
-_READ_ONLY_SCOPE_KEY = "bluebell.is_read_only"
+_AUTOCOMMIT_SCOPE_KEY = "bluebell.is_autocommit"
 
 
 async def get_context(connection: HTTPConnection) -> Context:
@@ -20,13 +20,13 @@ async def get_context(connection: HTTPConnection) -> Context:
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     context = await get_context(connection)
-    is_read_only = connection.scope.get(_READ_ONLY_SCOPE_KEY, False)
-    async with context.autocommit_session_factory() if is_read_only else context.begin() as session:
+    is_autocommit = connection.scope.get(_AUTOCOMMIT_SCOPE_KEY, False)
+    async with context.autocommit_session_factory.begin() if is_autocommit else context.begin() as session:
         yield session
 
 
-async def mark_read_only(connection: HTTPConnection) -> None:
-    connection.scope[_READ_ONLY_SCOPE_KEY] = True
+async def select_autocommit(connection: HTTPConnection) -> None:
+    connection.scope[_AUTOCOMMIT_SCOPE_KEY] = True
 
 
 async def get_now(connection: HTTPConnection) -> datetime:
@@ -38,6 +38,6 @@ ContextDependency = Annotated[Context, Depends(get_context)]
 # The function scope commits before the response is sent, so a failed commit is never a 200.
 SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]
 Now = Annotated[datetime, Depends(get_now)]
-# In a route's `dependencies`, it saves the round trips of BEGIN and COMMIT. Reads see the same rows as in
-# a READ COMMITTED transaction. The route must not write or lock.
-READ_ONLY = Depends(mark_read_only)
+# In a route's `dependencies`, it saves the round trips of BEGIN and COMMIT; reads see the same rows either
+# way. The route may execute one writing statement. It must not lock, enqueue or publish.
+AUTOCOMMIT = Depends(select_autocommit)

@@ -116,7 +116,7 @@ async def test_a_transcode_that_keeps_crashing_is_marked_failed(admin, context, 
     def crash(*paths):
         raise OSError("No space left on device")
 
-    monkeypatch.setattr(tasks, "transcode_video", crash)
+    monkeypatch.setattr("bluebell.videos.admin.transcode.transcode_video", crash)
     video_id = UUID((await upload(admin)).json()["id"])
     for _ in range(tasks.MAX_TRANSCODE_ATTEMPTS):
         with pytest.raises(OSError, match="No space"):

@@ -8,7 +8,20 @@ from functools import partial
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, Table, Text, Uuid, cast, func, insert, literal, select, text, update
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Table,
+    Text,
+    Uuid,
+    cast,
+    func,
+    insert,
+    literal,
+    select,
+    text,
+    update,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from bluebell.auth.models import User
@@ -21,6 +34,7 @@ from tools.harness import records
 from tools.harness.client import Client, Member
 from tools.harness.community import grow_community
 from tools.harness.deployment import Deployment
+from tools.harness.processes import MEBIBYTE
 
 HISTORY_LENGTH = timedelta(days=365)
 # The tables that are copied besides those of the synced records.
@@ -93,20 +107,27 @@ async def _analyse_database(context: Context) -> None:
 class Population:
     """Active members have Premium and a year of records. The others have only a profile and a plan."""
 
-    def __init__(self, deployment: Deployment, api_port: int) -> None:
+    def __init__(self, deployment: Deployment) -> None:
         self._deployment = deployment
         self.active_ids: list[UUID] = []
         self.inactive_ids: list[UUID] = []
+        api = deployment.start_api()
         self._inactive_template = deployment.create_member()
         self._active_template = deployment.create_member(LoginKind.PREMIUM)
         backdate = update(User).values(created_at=records.get_now() - 2 * HISTORY_LENGTH)
         deployment.run_transaction(lambda session, _: session.execute(backdate))
-        with closing(Client(api_port)) as client:
+        api.wait_until_serving()
+        with closing(Client(api.port)) as client:
             for member in (self._inactive_template, self._active_template):
                 client.require_success(
                     member.build_request("PATCH", "/me/profile", {"acceptedGuidelines": True})
                 )
             _push_history(client, self._active_template)
+        api.terminate()
+
+    def measure_database_mib(self) -> float:
+        size = select(func.pg_database_size(func.current_database(), type_=BigInteger))
+        return self._deployment.run_transaction(lambda session, _: session.scalars(size)).one() / MEBIBYTE
 
     def grow_to(self, member_count: int, active_count: int) -> None:
         for template, user_ids, target_count in (

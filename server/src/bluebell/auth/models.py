@@ -41,6 +41,7 @@ class User(Base):
 
 
 Index("ix_users_deleted_at", User.deleted_at, postgresql_where=User.deleted_at.is_not(None))
+Index("ix_users_suspended_at", User.suspended_at, postgresql_where=User.suspended_at.is_not(None))
 
 
 class DeletedAccount(Base):

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Depends
 
 from bluebell.auth.dependencies import get_admin
 from bluebell.auth.models import User
-from bluebell.dependencies import Now, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
 from bluebell.feed import moderation
 from bluebell.feed.members import list_members
 from bluebell.feed.models import Comment, Post
@@ -15,7 +15,7 @@ from bluebell.signing import UrlBuilderDependency
 router = APIRouter(prefix="/admin", tags=["moderation"], dependencies=[Depends(get_admin)])
 
 
-@router.get("/moderation")
+@router.get("/moderation", dependencies=[AUTOCOMMIT])
 async def list_moderation_queue(
     session: SessionDependency, urls: UrlBuilderDependency, page: PageRequestDependency
 ) -> ModerationItemPage:

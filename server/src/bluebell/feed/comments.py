@@ -1,42 +1,45 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.models import User
 from bluebell.feed.content import insert_content, lock_content
-from bluebell.feed.members import build_member
+from bluebell.feed.members import AUTHOR, build_member
 from bluebell.feed.models import Comment, ContentState, Post
 from bluebell.feed.posts import get_post
 from bluebell.feed.schemas import CommentInput, PostComment, PostCommentPage
-from bluebell.feed.visibility import is_content_visible
-from bluebell.pagination import PageRequest, fetch_row_page
+from bluebell.feed.visibility import VIEWER_ID, is_content_visible
+from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.profiles.service import get_profile
 from bluebell.signing import UrlBuilder
+
+_VISIBLE_COMMENTS = PagedQuery(
+    select(Comment.id, AUTHOR, Comment.text, Comment.state, Comment.created_at)
+    .join_from(Comment, User)
+    .where(Comment.post_id == bindparam("post_id"), is_content_visible(Comment, VIEWER_ID)),
+    [Comment.sequence_number],
+    descending=True,
+)
 
 
 async def list_comments(
     session: AsyncSession, urls: UrlBuilder, viewer_id: UUID, post_id: UUID, page: PageRequest
 ) -> PostCommentPage:
     await get_post(session, urls, viewer_id, post_id)
-    statement = (
-        select(Comment, User)
-        .join_from(Comment, User)
-        .where(Comment.post_id == post_id, is_content_visible(Comment, viewer_id))
-    )
-    rows, next_cursor = await fetch_row_page(
-        session, statement, page, [Comment.sequence_number], descending=True
+    rows, next_cursor = await _VISIBLE_COMMENTS.fetch_rows(
+        session, page, viewer_id=viewer_id, post_id=post_id
     )
     items = [
         PostComment(
             id=comment.id,
-            author=build_member(author, urls),
+            author=build_member(comment.author, urls),
             text=comment.text,
             hidden=comment.state is ContentState.HIDDEN,
             created_at=comment.created_at,
         )
-        for comment, author in rows
+        for comment in rows
     ]
     return PostCommentPage(items=items, next_cursor=next_cursor)
 

@@ -3,23 +3,35 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, exists, func, select, tuple_
+from sqlalchemy import ColumnElement, Uuid, bindparam, delete, exists, func, select, tuple_
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import QueryableAttribute
+from sqlalchemy.orm import Bundle
 
 from bluebell.auth.models import Role, User
 from bluebell.auth.service import build_avatar_url
-from bluebell.database import acquire_lock
+from bluebell.database import AnyRow, acquire_lock
 from bluebell.errors import InvalidInputError, NotFoundError
 from bluebell.feed.models import Block, ContentState, Follow, Post
 from bluebell.feed.schemas import CommunityMember, CommunityMemberPage, CommunityProfile
-from bluebell.feed.visibility import is_user_visible, select_blocked_ids
+from bluebell.feed.visibility import VIEWER_ID, is_user_visible, select_blocked_ids
 from bluebell.pagination import PageRequest, fetch_page
 from bluebell.signing import UrlBuilder
 
+# Selects what `build_member` reads as one value, without loading ORM objects.
+AUTHOR: Bundle[AnyRow] = Bundle("author", User.id, User.display_name, User.avatar_media_id, User.role)
+_MEMBER_ID = bindparam("member_id", type_=Uuid())
+_SELECT_COUNTS = select(
+    select(func.count())
+    .where(Post.user_id == _MEMBER_ID, Post.state == ContentState.VISIBLE)
+    .label("post_count"),
+    select(func.count()).where(Follow.followed_id == _MEMBER_ID).label("follower_count"),
+    select(func.count()).where(Follow.user_id == _MEMBER_ID).label("following_count"),
+    exists().where(Follow.user_id == VIEWER_ID, Follow.followed_id == _MEMBER_ID).label("is_followed"),
+)
 
-def build_member(user: User, urls: UrlBuilder) -> CommunityMember:
+
+def build_member(user: User | AnyRow, urls: UrlBuilder) -> CommunityMember:
     return CommunityMember(
         id=user.id,
         display_name=user.display_name,
@@ -57,18 +69,11 @@ async def get_profile(
 ) -> CommunityProfile:
     user = await get_member(session, member_id, is_user_visible(viewer_id))
 
-    def count_follows(column: QueryableAttribute[UUID]) -> ColumnElement[int]:
-        return select(func.count()).where(column == member_id).scalar_subquery()
-
-    statement = select(
-        select(func.count())
-        .where(Post.user_id == member_id, Post.state == ContentState.VISIBLE)
-        .label("post_count"),
-        count_follows(Follow.followed_id).label("follower_count"),
-        count_follows(Follow.user_id).label("following_count"),
-        exists().where(Follow.user_id == viewer_id, Follow.followed_id == member_id).label("is_followed"),
+    counts = (
+        (await session.execute(_SELECT_COUNTS, {"viewer_id": viewer_id, "member_id": member_id}))
+        .mappings()
+        .one()
     )
-    counts = (await session.execute(statement)).mappings().one()
     return CommunityProfile.model_validate(
         {**dict(build_member(user, urls)), **counts, "joined_at": user.created_at}
     )

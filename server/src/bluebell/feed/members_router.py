@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from bluebell.auth.dependencies import CurrentUser, UnsuspendedUser
-from bluebell.dependencies import SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, SessionDependency
 from bluebell.feed import members
 from bluebell.feed.schemas import CommunityMemberPage, CommunityProfile
 from bluebell.pagination import PageRequestDependency
@@ -12,7 +12,7 @@ from bluebell.signing import UrlBuilderDependency
 router = APIRouter(tags=["members"])
 
 
-@router.get("/members/{member_id}")
+@router.get("/members/{member_id}", dependencies=[AUTOCOMMIT])
 async def get_member_profile(
     member_id: UUID, user: CurrentUser, session: SessionDependency, urls: UrlBuilderDependency
 ) -> CommunityProfile:

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Sequence
 from datetime import datetime
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import Uuid, func, literal, null, select, union_all, update
@@ -18,7 +19,7 @@ from bluebell.feed.models import Comment, Content, ContentState, Post, Report
 from bluebell.feed.schemas import ModerationAction, ModerationItem, ModerationItemPage, ReasonCount
 from bluebell.feed.visibility import is_user_visible
 from bluebell.media.models import Media
-from bluebell.pagination import PageRequest, fetch_row_page
+from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.signing import UrlBuilder
 
 AUTO_HIDE_REPORT_COUNT = 3
@@ -82,8 +83,8 @@ async def _count_open_reasons(session: AsyncSession, ids: Sequence[UUID]) -> dic
     return reasons
 
 
-async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest) -> ModerationItemPage:
-    """Return the reported and the hidden posts and comments, the longest waiting first."""
+@cache
+def _get_queue_query() -> PagedQuery:
     queue = union_all(
         *(
             select(
@@ -104,7 +105,12 @@ async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest)
         .outerjoin(Media, Media.id == columns.photo_media_id)
         .where(User.deleted_at.is_(None))
     )
-    rows, next_cursor = await fetch_row_page(session, statement, page, [columns.flagged_at, columns.id])
+    return PagedQuery(statement, [columns.flagged_at, columns.id])
+
+
+async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest) -> ModerationItemPage:
+    """Return the reported and the hidden posts and comments, the longest waiting first."""
+    rows, next_cursor = await _get_queue_query().fetch_rows(session, page)
     reasons = await _count_open_reasons(session, [content_id for _, _, content_id, *_ in rows])
     items = [
         ModerationItem(
@@ -119,7 +125,7 @@ async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest)
             reasons=reasons[content_id],
             created_at=created_at,
         )
-        for author, photo, content_id, type_name, text, state, created_at in rows
+        for author, photo, content_id, type_name, text, state, created_at, *_ in rows
     ]
     return ModerationItemPage(items=items, next_cursor=next_cursor)
 

@@ -1,30 +1,86 @@
 from datetime import datetime, time
+from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, delete, exists, func, select
+from sqlalchemy import Double, any_, bindparam, cast, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.models import User
-from bluebell.database import acquire_lock
+from bluebell.database import AnyRow, acquire_lock
 from bluebell.errors import ForbiddenError, RateLimitError
 from bluebell.events import publish_after_commit
 from bluebell.feed.achievements import build_achievement, create_snapshot
 from bluebell.feed.content import create_not_found_error, insert_content, lock_content
 from bluebell.feed.events import LikeEvent
-from bluebell.feed.members import build_member
+from bluebell.feed.members import AUTHOR, build_member
 from bluebell.feed.models import Comment, ContentState, Follow, Like, Post
 from bluebell.feed.schemas import FeedPost, FeedPostPage, FeedScope, LikeState, PostInput
-from bluebell.feed.visibility import is_content_visible
+from bluebell.feed.visibility import VIEWER_ID, is_content_visible
 from bluebell.media.models import Media, MediaPurpose
 from bluebell.media.service import get_owned_media
-from bluebell.pagination import PageRequest, fetch_row_page
+from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.profiles.models import Profile
 from bluebell.profiles.service import get_local_date, get_profile
 from bluebell.signing import UrlBuilder
 
 MAX_POSTS_PER_DAY = 10
+
+_SELECT_VISIBLE_POSTS = (
+    select(
+        *(Post.id, AUTHOR, Post.text, Post.attachment, Post.state, Post.created_at, Post.photo_media_id),
+        (Media.width / cast(Media.height, Double)).label("photo_aspect_ratio"),
+        select(func.count()).where(Like.post_id == Post.id).label("like_count"),
+        select(func.count())
+        .join_from(Comment, User)
+        .where(Comment.post_id == Post.id, is_content_visible(Comment, VIEWER_ID))
+        .correlate(Post)
+        .label("comment_count"),
+        exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID).label("is_liked"),
+    )
+    .join_from(Post, User)
+    .outerjoin(Media, Media.id == Post.photo_media_id)
+    .where(is_content_visible(Post, VIEWER_ID))
+)
+_SELECT_IS_OWN_POST = select(
+    exists().where(Post.id == bindparam("post_id"), Post.user_id == bindparam("user_id"))
+)
+_COUNT_POSTS_SINCE = select(func.count()).where(
+    Post.user_id == bindparam("user_id"), Post.created_at >= bindparam("since")
+)
+_SELECT_VISIBLE_POST = _SELECT_VISIBLE_POSTS.where(Post.id == bindparam("post_id"))
+
+
+@cache
+def _get_feed_query(scope: FeedScope, *, has_author: bool) -> PagedQuery:
+    """A hidden post is left out of every feed, and stays in its author's view of her own profile."""
+    statement = _SELECT_VISIBLE_POSTS.where(
+        Post.user_id == bindparam("author_id") if has_author else Post.state == ContentState.VISIBLE
+    )
+    if scope is FeedScope.FOLLOWING:
+        # With an array on both sides of the join, PostgreSQL scans neither all posts nor all users.
+        followed_ids = func.array(
+            select(Follow.followed_id).where(Follow.user_id == VIEWER_ID).scalar_subquery()
+        )
+        statement = statement.where(Post.user_id == any_(followed_ids), User.id == any_(followed_ids))
+    return PagedQuery(statement, [Post.sequence_number], descending=True)
+
+
+def _build_post(row: AnyRow, urls: UrlBuilder) -> FeedPost:
+    return FeedPost(
+        id=row.id,
+        author=build_member(row.author, urls),
+        text=row.text,
+        photo_url=urls.build_media_url(row.photo_media_id) if row.photo_media_id else None,
+        photo_aspect_ratio=row.photo_aspect_ratio,
+        attachment=build_achievement(row.attachment, urls) if row.attachment else None,
+        like_count=row.like_count,
+        comment_count=row.comment_count,
+        is_liked=row.is_liked,
+        hidden=row.state is ContentState.HIDDEN,
+        created_at=row.created_at,
+    )
 
 
 async def list_posts(
@@ -32,80 +88,33 @@ async def list_posts(
     urls: UrlBuilder,
     viewer_id: UUID,
     page: PageRequest,
-    *conditions: ColumnElement[bool],
+    scope: FeedScope,
+    author_id: UUID | None,
 ) -> FeedPostPage:
     """Return the posts that `viewer_id` may see, newest first, in one query."""
-    like_count = select(func.count()).where(Like.post_id == Post.id)
-    comment_count = (
-        select(func.count())
-        .join_from(Comment, User)
-        .where(Comment.post_id == Post.id, is_content_visible(Comment, viewer_id))
-        .correlate(Post)
-    )
-    statement = (
-        select(
-            Post,
-            User,
-            Media,
-            like_count.scalar_subquery(),
-            comment_count.scalar_subquery(),
-            exists().where(Like.post_id == Post.id, Like.user_id == viewer_id),
-        )
-        .join_from(Post, User)
-        .outerjoin(Media, Media.id == Post.photo_media_id)
-        .where(is_content_visible(Post, viewer_id), *conditions)
-    )
-    rows, next_cursor = await fetch_row_page(
-        session, statement, page, [Post.sequence_number], descending=True
-    )
-    items = [
-        FeedPost(
-            id=post.id,
-            author=build_member(author, urls),
-            text=post.text,
-            photo_url=urls.build_media_url(photo.id) if photo else None,
-            photo_aspect_ratio=photo.width / photo.height if photo else None,
-            attachment=build_achievement(post.attachment, urls) if post.attachment else None,
-            like_count=likes,
-            comment_count=comments,
-            is_liked=is_liked,
-            hidden=post.state is ContentState.HIDDEN,
-            created_at=post.created_at,
-        )
-        for post, author, photo, likes, comments, is_liked in rows
-    ]
-    return FeedPostPage(items=items, next_cursor=next_cursor)
-
-
-def get_feed_conditions(
-    viewer_id: UUID, scope: FeedScope, author_id: UUID | None
-) -> list[ColumnElement[bool]]:
-    """A hidden post is left out of every feed, and stays in its author's view of her own profile."""
-    conditions = [Post.user_id == author_id if author_id else Post.state == ContentState.VISIBLE]
-    if scope is FeedScope.FOLLOWING:
-        followed_ids = select(Follow.followed_id).where(Follow.user_id == viewer_id)
-        conditions.append(Post.user_id.in_(followed_ids))
-    return conditions
+    query = _get_feed_query(scope, has_author=author_id is not None)
+    rows, next_cursor = await query.fetch_rows(session, page, viewer_id=viewer_id, author_id=author_id)
+    return FeedPostPage(items=[_build_post(row, urls) for row in rows], next_cursor=next_cursor)
 
 
 async def get_post(session: AsyncSession, urls: UrlBuilder, viewer_id: UUID, post_id: UUID) -> FeedPost:
-    page = await list_posts(session, urls, viewer_id, PageRequest(limit=1, cursor=None), Post.id == post_id)
-    if not page.items:
+    row = (await session.execute(_SELECT_VISIBLE_POST, {"viewer_id": viewer_id, "post_id": post_id})).first()
+    if row is None:
         raise create_not_found_error(Post, post_id)
-    return page.items[0]
+    return _build_post(row, urls)
 
 
 async def _check_daily_limit(session: AsyncSession, profile: Profile, now: datetime) -> None:
     day_start = datetime.combine(get_local_date(profile, now), time.min, ZoneInfo(profile.time_zone))
-    statement = select(func.count()).where(Post.user_id == profile.user_id, Post.created_at >= day_start)
-    if (await session.execute(statement)).scalar_one() >= MAX_POSTS_PER_DAY:
+    post_count = await session.execute(_COUNT_POSTS_SINCE, {"user_id": profile.user_id, "since": day_start})
+    if post_count.scalar_one() >= MAX_POSTS_PER_DAY:
         raise RateLimitError("post_limit_reached", f"A member can create {MAX_POSTS_PER_DAY} posts per day")
 
 
 async def create_post(session: AsyncSession, user_id: UUID, body: PostInput, now: datetime) -> None:
     # Her concurrent requests count and insert in sequence.
     await acquire_lock(session, f"posts:{user_id}")
-    if await session.scalar(select(exists().where(Post.id == body.id, Post.user_id == user_id))):
+    if await session.scalar(_SELECT_IS_OWN_POST, {"post_id": body.id, "user_id": user_id}):
         return
 
     profile = await get_profile(session, user_id)

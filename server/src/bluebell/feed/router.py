@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from bluebell.auth.dependencies import CurrentUser, UnsuspendedUser
-from bluebell.dependencies import Now, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
 from bluebell.feed import comments, posts
 from bluebell.feed.content import delete_own_content
 from bluebell.feed.models import Comment, Post
@@ -26,7 +26,7 @@ from bluebell.signing import UrlBuilderDependency
 router = APIRouter(tags=["feed"])
 
 
-@router.get("/posts")
+@router.get("/posts", dependencies=[AUTOCOMMIT])
 async def list_posts(
     user: CurrentUser,
     session: SessionDependency,
@@ -36,8 +36,7 @@ async def list_posts(
     author_id: Annotated[UUID | None, Query(alias="authorId")] = None,
 ) -> FeedPostPage:
     """List posts, newest first."""
-    conditions = posts.get_feed_conditions(user.id, scope, author_id)
-    return await posts.list_posts(session, urls, user.id, page, *conditions)
+    return await posts.list_posts(session, urls, user.id, page, scope, author_id)
 
 
 @router.post("/posts")
@@ -76,7 +75,7 @@ async def report_post(
     await report_content(session, Post, post_id, user.id, body.reason, now)
 
 
-@router.get("/posts/{post_id}/comments")
+@router.get("/posts/{post_id}/comments", dependencies=[AUTOCOMMIT])
 async def list_comments(
     post_id: UUID,
     user: CurrentUser,

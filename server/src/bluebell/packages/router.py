@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from bluebell.auth.dependencies import Admin, CurrentUser
 from bluebell.billing.service import get_entitlement
-from bluebell.dependencies import READ_ONLY, Now, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
 from bluebell.packages import service
 from bluebell.packages.schemas import PackageDetail, PackageInput, PackagePage, PackageSummary
 from bluebell.pagination import PageRequestDependency
@@ -14,7 +14,7 @@ from bluebell.videos.dependencies import CurrentViewer
 router = APIRouter(tags=["packages"])
 
 
-@router.get("/packages", dependencies=[READ_ONLY])
+@router.get("/packages", dependencies=[AUTOCOMMIT])
 async def list_packages(
     user: CurrentUser,
     session: SessionDependency,
@@ -27,7 +27,7 @@ async def list_packages(
     return await service.list_packages(session, page, urls, owned_ids)
 
 
-@router.get("/packages/{package_id}", dependencies=[READ_ONLY])
+@router.get("/packages/{package_id}", dependencies=[AUTOCOMMIT])
 async def get_package(
     package_id: UUID, viewer: CurrentViewer, session: SessionDependency, now: Now
 ) -> PackageDetail:

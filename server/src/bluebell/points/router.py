@@ -2,7 +2,7 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from bluebell.auth.dependencies import CurrentUser
-from bluebell.dependencies import Now, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
 from bluebell.pagination import PageRequestDependency, fetch_page
 from bluebell.points import service
 from bluebell.points.models import LedgerEntry
@@ -16,7 +16,7 @@ async def get_points(user: CurrentUser, session: SessionDependency, now: Now) ->
     return await service.get_summary(session, user.id, now)
 
 
-@router.get("/ledger")
+@router.get("/ledger", dependencies=[AUTOCOMMIT])
 async def list_ledger_entries(
     user: CurrentUser, session: SessionDependency, page: PageRequestDependency
 ) -> PointsLedgerPage:

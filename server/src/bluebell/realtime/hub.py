@@ -73,7 +73,7 @@ async def _repeat_forever(function: Callable[[], Awaitable[None]], delay_sec: fl
         try:
             await function()
         except Exception as error:
-            logger.warning("realtime_task_failed", task=function.__name__, reason=repr(error))
+            logger.warning("realtime_task_failed", task=function.__name__, exc_info=error)
         await asyncio.sleep(delay_sec)
 
 

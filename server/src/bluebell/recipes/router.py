@@ -6,10 +6,9 @@ from fastapi.responses import FileResponse
 
 from bluebell.auth.dependencies import Admin, CurrentUser
 from bluebell.content.recipe_catalogue import RecipeCategory
-from bluebell.dependencies import ContextDependency, Now, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, ContextDependency, Now, SessionDependency
 from bluebell.pagination import PageRequestDependency
 from bluebell.recipes import editing, service
-from bluebell.recipes.models import Recipe
 from bluebell.recipes.nutrition import Diet, RecipeNutrition, calculate_nutrition
 from bluebell.recipes.responses import build_detail, build_page
 from bluebell.recipes.schemas import (
@@ -30,7 +29,7 @@ router = APIRouter(tags=["recipes"])
 favourites_router = APIRouter(prefix="/me/favourite-recipes", tags=["recipeFavourites"])
 
 
-@router.get("/recipes")
+@router.get("/recipes", dependencies=[AUTOCOMMIT])
 async def list_recipes(
     user: CurrentUser,
     session: SessionDependency,
@@ -51,10 +50,9 @@ async def list_recipes(
         max_minutes=max_minutes,
         max_kcal=max_kcal,
         is_high_protein=is_high_protein,
-        favourite_of=user.id if is_favourite else None,
+        is_favourite=is_favourite,
     )
-    conditions = service.build_conditions(recipe_filter)
-    return build_page(urls, *await service.search_recipes(session, query, conditions, page))
+    return build_page(urls, *await service.search_recipes(session, user.id, query, recipe_filter, page))
 
 
 @router.get("/recipes/{recipe_id}")
@@ -65,7 +63,7 @@ async def get_recipe(
     return build_detail(urls, await service.get_recipe(session, recipe_id, include_unpublished=user.is_admin))
 
 
-@router.get("/recipes/{recipe_id}/image", response_class=FileResponse)
+@router.get("/recipes/{recipe_id}/image", dependencies=[AUTOCOMMIT], response_class=FileResponse)
 async def get_recipe_image(
     recipe_id: UUID, context: ContextDependency, session: SessionDependency
 ) -> FileResponse:
@@ -100,8 +98,8 @@ async def list_admin_recipes(
     query: SearchQuery = "",
     is_published: Annotated[bool | None, Query(alias="published")] = None,
 ) -> RecipePage:
-    conditions = [] if is_published is None else [Recipe.is_published == is_published]
-    return build_page(urls, *await service.search_recipes(session, query, conditions, page))
+    recipe_filter = service.RecipeFilter(is_published=is_published)
+    return build_page(urls, *await service.search_recipes(session, admin.id, query, recipe_filter, page))
 
 
 @router.put("/admin/recipes/{recipe_id}")

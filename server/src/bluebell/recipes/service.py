@@ -1,78 +1,97 @@
 """What a member does with recipes."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 from pathlib import Path
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, delete, func, select
+from sqlalchemy import ColumnElement, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import defer
 
 from bluebell.content.recipe_catalogue import COVERS_DIRECTORY, RecipeCategory
+from bluebell.database import AnyRow
 from bluebell.errors import NotFoundError
 from bluebell.media.service import get_served_media
 from bluebell.media.storage import get_image_path
-from bluebell.pagination import PageRequest, SortColumn, fetch_page
+from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.recipes.models import Recipe, RecipeFavourite
 from bluebell.recipes.nutrition import Diet, list_diets_within
-from bluebell.recipes.search import parse_query
+from bluebell.recipes.schemas import RecipeSummary
+from bluebell.recipes.search import SearchTerms, parse_query
 from bluebell.settings import Settings
 
-LIST_OPTIONS = [
-    defer(column)
-    for column in (Recipe.ingredients, Recipe.instructions, Recipe.title_stems, Recipe.search_stems)
-]
+_recipes = Recipe.__table__.c
+# What `RecipeSummary` and its image URL are built from.
+_SELECT_SUMMARIES = select(
+    *(column for column in _recipes if column.name in RecipeSummary.model_fields),
+    *_recipes["external_id", "image_media_id"],
+)
+_SELECT_STEMS = select(func.unnest(_recipes.search_stems)).distinct()
+_SELECT_FAVOURITE_IDS = select(RecipeFavourite.recipe_id).where(
+    RecipeFavourite.user_id == bindparam("user_id")
+)
+_NEWEST_FIRST = (_recipes.created_at, _recipes.id)
 
 
 @dataclass(frozen=True)
 class RecipeFilter:
+    is_published: bool | None = True
     category: RecipeCategory | None = None
     diet: Diet | None = None
     max_minutes: int | None = None
     max_kcal: int | None = None
     is_high_protein: bool = False
-    favourite_of: UUID | None = None
+    is_favourite: bool = False
 
 
-def _select_favourite_ids(user_id: UUID) -> Select[UUID]:
-    return select(RecipeFavourite.recipe_id).where(RecipeFavourite.user_id == user_id)
-
-
-def build_conditions(recipe_filter: RecipeFilter) -> list[ColumnElement[bool]]:
-    conditions: list[ColumnElement[bool]] = [Recipe.is_published.is_(True)]
+def _build_conditions(recipe_filter: RecipeFilter) -> list[ColumnElement[bool]]:
+    conditions: list[ColumnElement[bool]] = []
+    if recipe_filter.is_published is not None:
+        conditions.append(_recipes.is_published.is_(recipe_filter.is_published))
     if recipe_filter.category is not None:
-        conditions.append(Recipe.category == recipe_filter.category)
+        conditions.append(_recipes.category == recipe_filter.category)
     if recipe_filter.diet is not None:
-        conditions.append(Recipe.diet.in_(list_diets_within(recipe_filter.diet)))
+        conditions.append(_recipes.diet.in_(list_diets_within(recipe_filter.diet)))
     if recipe_filter.max_minutes is not None:
-        conditions.append(Recipe.minutes <= recipe_filter.max_minutes)
+        conditions.append(_recipes.minutes <= recipe_filter.max_minutes)
     if recipe_filter.max_kcal is not None:
-        conditions.append(Recipe.kcal_per_serving <= recipe_filter.max_kcal)
+        conditions.append(_recipes.kcal_per_serving <= recipe_filter.max_kcal)
     if recipe_filter.is_high_protein:
-        conditions.append(Recipe.is_high_protein.is_(True))
-    if recipe_filter.favourite_of is not None:
-        conditions.append(Recipe.id.in_(_select_favourite_ids(recipe_filter.favourite_of)))
+        conditions.append(_recipes.is_high_protein.is_(True))
+    if recipe_filter.is_favourite:
+        conditions.append(_recipes.id.in_(_SELECT_FAVOURITE_IDS))
     return conditions
 
 
+@lru_cache(maxsize=128)
+def _get_list_query(recipe_filter: RecipeFilter) -> PagedQuery:
+    return PagedQuery(
+        _SELECT_SUMMARIES.where(*_build_conditions(recipe_filter)), _NEWEST_FIRST, descending=True
+    )
+
+
+def _build_search_query(recipe_filter: RecipeFilter, terms: SearchTerms) -> PagedQuery:
+    statement = _SELECT_SUMMARIES.where(
+        *_build_conditions(recipe_filter),
+        *(Recipe.search_stems.overlap(stems) for stems in terms.stem_groups),
+        *(Recipe.diet.in_(list_diets_within(diet)) for diet in terms.diets),
+    )
+    title_matches = (Recipe.title_stems.overlap(stems) for stems in terms.stem_groups)
+    return PagedQuery(statement, [*title_matches, *_NEWEST_FIRST], descending=True)
+
+
 async def search_recipes(
-    session: AsyncSession, query: str, conditions: list[ColumnElement[bool]], page: PageRequest
-) -> tuple[list[Recipe], str | None]:
+    session: AsyncSession, user_id: UUID, query: str, recipe_filter: RecipeFilter, page: PageRequest
+) -> tuple[Sequence[AnyRow], str | None]:
     """Return the newest recipes first, after those whose titles match the words of `query`."""
-    statement = select(Recipe).options(*LIST_OPTIONS).where(*conditions)
-    sort_columns: list[SortColumn] = [Recipe.created_at, Recipe.id]
-    if query:
-        catalogue_stems = await session.scalars(select(func.unnest(Recipe.search_stems)).distinct())
-        terms = parse_query(query, catalogue_stems.all())
-        if not terms.stem_groups and not terms.diets:
-            return [], None
-        statement = statement.where(
-            *(Recipe.search_stems.overlap(stems) for stems in terms.stem_groups),
-            *(Recipe.diet.in_(list_diets_within(diet)) for diet in terms.diets),
-        )
-        sort_columns = [*(Recipe.title_stems.overlap(stems) for stems in terms.stem_groups), *sort_columns]
-    return await fetch_page(session, statement, page, sort_columns, descending=True)
+    if not query:
+        return await _get_list_query(recipe_filter).fetch_rows(session, page, user_id=user_id)
+    terms = parse_query(query, (await session.scalars(_SELECT_STEMS)).all())
+    if not terms.stem_groups and not terms.diets:
+        return [], None
+    return await _build_search_query(recipe_filter, terms).fetch_rows(session, page, user_id=user_id)
 
 
 async def get_recipe(session: AsyncSession, recipe_id: UUID, *, include_unpublished: bool) -> Recipe:
@@ -94,7 +113,7 @@ async def get_recipe_image_path(session: AsyncSession, settings: Settings, recip
 
 
 async def list_favourite_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:
-    return list(await session.scalars(_select_favourite_ids(user_id)))
+    return list(await session.scalars(_SELECT_FAVOURITE_IDS, {"user_id": user_id}))
 
 
 async def add_favourite(session: AsyncSession, user_id: UUID, recipe_id: UUID) -> None:

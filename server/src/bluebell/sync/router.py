@@ -3,7 +3,7 @@ from typing import Annotated, Any
 from fastapi import APIRouter, Query
 
 from bluebell.auth.dependencies import CurrentUser
-from bluebell.dependencies import READ_ONLY, Now, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
 from bluebell.records import MAX_RECORDS_PER_REQUEST, RecordType
 from bluebell.schemas import Schema
 from bluebell.sync import service
@@ -33,16 +33,20 @@ def _add_record_routes(router: APIRouter, record_type: RecordType[Any]) -> None:
     # FastAPI reads the body's schema from the annotation, and this one exists only at run time.
     push_records.__annotations__["batch"] = schemas.batch
     name = record_type.name
-    router.put(f"/{name}", name=f"push_{name}_records", response_model=schemas.batch)(push_records)
+    # Without a hook, the only write is the upsert.
+    push_dependencies = [] if record_type.after_upsert else [AUTOCOMMIT]
+    router.put(
+        f"/{name}", name=f"push_{name}_records", response_model=schemas.batch, dependencies=push_dependencies
+    )(push_records)
     router.get(
-        f"/{name}", name=f"pull_{name}_records", response_model=schemas.page, dependencies=[READ_ONLY]
+        f"/{name}", name=f"pull_{name}_records", response_model=schemas.page, dependencies=[AUTOCOMMIT]
     )(pull_records)
 
 
 def create_router(record_types: tuple[RecordType[Any], ...]) -> APIRouter:
     router = APIRouter(prefix="/sync", tags=["sync"])
 
-    @router.get("", dependencies=[READ_ONLY])
+    @router.get("", dependencies=[AUTOCOMMIT])
     async def get_sync_state(user: CurrentUser, session: SessionDependency) -> SyncState:
         """Return the epoch and each record type's latest cursor."""
         return await service.get_state(session, record_types, user.id)

@@ -2,7 +2,8 @@
 
 import re
 import unicodedata
-from collections.abc import Collection, Sequence
+from collections import Counter, defaultdict
+from collections.abc import Collection
 from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
@@ -47,7 +48,6 @@ def _remove_plural(word: str) -> str:
     return word[:-1] if len(word) > 3 and word.endswith("s") and not word.endswith("ss") else word
 
 
-@lru_cache(maxsize=4096)
 def _tokenise(text: str) -> frozenset[str]:
     decomposed = unicodedata.normalize("NFKD", text.casefold())
     plain = "".join(char for char in decomposed if not unicodedata.combining(char) and char not in "'’")
@@ -66,24 +66,45 @@ def _find_matches(word: str, vocabulary: Collection[str]) -> set[str]:
     return {other for other, _, _ in similar}
 
 
-def _score_word(matches: set[str], fields: Sequence[frozenset[str]]) -> int:
-    return sum(weight for weight, words in zip(FIELD_WEIGHTS, fields, strict=True) if matches & words)
+class _SearchIndex(NamedTuple):
+    # For each word, the position of each document that contains it, and the weight of each such field.
+    postings: dict[str, list[tuple[int, int]]]
+    title_words: list[frozenset[str]]
 
 
-def rank_documents(query: str, documents: Sequence[SearchDocument]) -> list[UUID]:
+@lru_cache(maxsize=1)
+def _build_index(documents: tuple[SearchDocument, ...]) -> _SearchIndex:
+    postings = defaultdict(list)
+    for position, (_, *texts) in enumerate(documents):
+        for weight, text in zip(FIELD_WEIGHTS, texts, strict=True):
+            for word in _tokenise(text):
+                postings[word].append((position, weight))
+    return _SearchIndex(dict(postings), [_tokenise(document.title) for document in documents])
+
+
+def _score_word(word: str, index: _SearchIndex) -> Counter[int]:
+    """Return the summed weights of the fields that match `word`, by document position."""
+    matches = _find_matches(word, index.postings.keys())
+    scores: Counter[int] = Counter()
+    for position, weight in {posting for match in matches for posting in index.postings.get(match, ())}:
+        scores[position] += weight
+    return scores
+
+
+def rank_documents(query: str, documents: tuple[SearchDocument, ...]) -> list[UUID]:
     """Return the ids of the documents that match every word of `query`, best first."""
-    fields_by_id = {
-        document.id: [_tokenise(document.title), _tokenise(document.tags), _tokenise(document.body)]
-        for document in documents
-    }
-    vocabulary = set[str]().union(*(words for fields in fields_by_id.values() for words in fields))
+    index = _build_index(documents)
     query_words = _tokenise(query)
-    word_matches = [_find_matches(word, vocabulary) for word in query_words - STOP_WORDS]
+    scores = dict.fromkeys(range(len(documents)), 0)
+    for word in query_words - STOP_WORDS:
+        word_scores = _score_word(word, index)
+        scores = {
+            position: score + word_scores[position]
+            for position, score in scores.items()
+            if position in word_scores
+        }
 
-    ranks = {}
-    for video_id, fields in fields_by_id.items():
-        scores = [_score_word(matches, fields) for matches in word_matches]
-        if all(scores):
-            is_exact_title = fields[0] == query_words
-            ranks[video_id] = (is_exact_title, sum(scores))
-    return sorted(ranks, key=ranks.__getitem__, reverse=True)
+    def rank_position(position: int) -> tuple[bool, int]:
+        return (index.title_words[position] == query_words, scores[position])
+
+    return [documents[position].id for position in sorted(scores, key=rank_position, reverse=True)]

@@ -3,20 +3,23 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import datetime
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Uuid, bindparam, delete, exists, func, literal, select
+from sqlalchemy import Integer, Select, Uuid, any_, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.sessions import AuthenticatedUser
 from bluebell.billing.service import VideoAccess, get_video_access
 from bluebell.content.workouts import load_workouts
+from bluebell.database import AnyRow
 from bluebell.errors import NotFoundError
-from bluebell.pagination import PageRequest, SortColumn, fetch_row_page
+from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.profiles.models import Profile
 from bluebell.signing import UrlBuilder
+from bluebell.videos.filters import IS_FAVOURITE, VideoListQuery
 from bluebell.videos.models import RELEASED_STATUSES, Favourite, Video, VideoStatus
 from bluebell.videos.schemas import VideoDetail, VideoPage, VideoSummary
 from bluebell.videos.search import SearchDocument, rank_documents
@@ -28,24 +31,34 @@ STREAM_URL_LIFETIME_SEC = 3 * 60 * 60
 DEFAULT_WEIGHT_KG = 70.0
 
 # These run for every catalogue page, so they are built once and load no ORM objects.
-IS_FAVOURITE = exists().where(Favourite.user_id == bindparam("user_id"), Favourite.video_id == Video.id)
+_videos, _profiles = Video.__table__.c, Profile.__table__.c
 _SELECT_SUMMARIES = select(
-    Video.id,
-    Video.title,
-    Video.category,
-    Video.level,
-    Video.focus,
-    Video.duration_sec,
-    Video.premium,
-    Video.low_impact,
-    Video.met,
+    _videos.id,
+    _videos.title,
+    _videos.category,
+    _videos.level,
+    _videos.focus,
+    _videos.duration_sec,
+    _videos.premium,
+    _videos.low_impact,
+    _videos.met,
     IS_FAVOURITE.label("is_favourite"),
-    select(Profile.weight_kg).where(Profile.user_id == bindparam("user_id")).label("weight_kg"),
+    select(_profiles.weight_kg).where(_profiles.user_id == bindparam("user_id")).label("weight_kg"),
 )
 _SUMMARY_COLUMN_NAMES = _SELECT_SUMMARIES.selected_columns.keys()
+_HAS_GIVEN_ID = _videos.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+_SELECT_SUMMARIES_BY_ID = _SELECT_SUMMARIES.where(_HAS_GIVEN_ID)
+_SELECT_RELEASED_VIDEOS = select(Video).where(_HAS_GIVEN_ID, _videos.status.in_(RELEASED_STATUSES))
+_SELECT_SEARCH_DOCUMENTS = select(
+    _videos.id,
+    _videos.title,
+    func.concat_ws(" ", _videos.category, _videos.focus, _videos.level, _videos.duration_sec // 60),
+    func.concat_ws(" ", _videos.description, _videos.exercise_names),
+).order_by(_videos.sequence_number.desc())
+_SEARCH_RANK = func.array_position(bindparam("ranked_ids", type_=ARRAY(Uuid)), _videos.id, type_=Integer)
 _SELECT_DETAIL = _SELECT_SUMMARIES.add_columns(
-    Video.status, Video.description, Video.has_own_audio, Video.cues
-).where(Video.id == bindparam("video_id"))
+    _videos.status, _videos.description, _videos.has_own_audio, _videos.cues
+).where(_videos.id == bindparam("video_id"))
 
 
 @dataclass(frozen=True)
@@ -91,43 +104,48 @@ def _build_summary(viewer: Viewer, row: Sequence[Any]) -> VideoSummary:
 
 
 async def _search_video_ids(session: AsyncSession, query: str) -> list[UUID]:
-    tags = func.concat_ws(" ", Video.category, Video.focus, Video.level, Video.duration_sec // 60)
-    body = func.concat_ws(" ", Video.description, Video.exercise_names)
-    rows = await session.execute(
-        select(Video.id, Video.title, tags, body).order_by(Video.sequence_number.desc())
+    """Return the ids of the videos that match `query`, best last."""
+    rows = (await session.execute(_SELECT_SEARCH_DOCUMENTS)).all()
+    return rank_documents(query, tuple(map(SearchDocument._make, rows)))[::-1]
+
+
+def build_list_query(statement: Select[*tuple[Any, ...]], *, is_search: bool) -> PagedQuery:
+    """Order `statement` by newest first, or for a search by best match first."""
+    if is_search:
+        return PagedQuery(statement.where(_SEARCH_RANK.is_not(None)), [_SEARCH_RANK], descending=True)
+    return PagedQuery(statement, [_videos.sequence_number], descending=True)
+
+
+async def fetch_list_rows(
+    session: AsyncSession, list_query: PagedQuery, query: str, page: PageRequest, **parameters: object
+) -> tuple[Sequence[AnyRow], str | None]:
+    ranked_ids = await _search_video_ids(session, query) if query else []
+    return await list_query.fetch_rows(session, page, ranked_ids=ranked_ids, **parameters)
+
+
+@lru_cache(maxsize=128)
+def _get_summary_query(request: VideoListQuery) -> PagedQuery:
+    return build_list_query(
+        _SELECT_SUMMARIES.where(*request.build_conditions()), is_search=bool(request.query)
     )
-    return rank_documents(query, [SearchDocument(*row) for row in rows])
 
 
-async def build_search(session: AsyncSession, query: str) -> tuple[list[ColumnElement[bool]], SortColumn]:
-    """Return the conditions that `query` adds to a list, and the column to sort it by, descending."""
-    if not query:
-        return [], Video.sequence_number
-    worst_first_ids = (await _search_video_ids(session, query))[::-1]
-    rank = func.array_position(literal(worst_first_ids, ARRAY(Uuid)), Video.id, type_=Integer)
-    return [rank.is_not(None)], rank
-
-
-async def list_videos(
-    session: AsyncSession,
-    viewer: Viewer,
-    query: str,
-    conditions: Collection[ColumnElement[bool]],
-    page: PageRequest,
-) -> VideoPage:
-    search_conditions, sort_column = await build_search(session, query)
-    statement = _SELECT_SUMMARIES.where(*conditions, *search_conditions).params(user_id=viewer.user.id)
-    rows, next_cursor = await fetch_row_page(session, statement, page, [sort_column], descending=True)
+async def list_videos(session: AsyncSession, viewer: Viewer, request: VideoListQuery) -> VideoPage:
+    list_query = _get_summary_query(request)
+    page = PageRequest(request.limit, request.cursor)
+    rows, next_cursor = await fetch_list_rows(
+        session, list_query, request.query, page, user_id=viewer.user.id
+    )
     return VideoPage(items=[_build_summary(viewer, row) for row in rows], next_cursor=next_cursor)
 
 
 async def get_summaries(
     session: AsyncSession, viewer: Viewer, video_ids: Collection[UUID]
 ) -> dict[UUID, VideoSummary]:
-    rows = await session.execute(
-        _SELECT_SUMMARIES.where(Video.id.in_(video_ids)), {"user_id": viewer.user.id}
+    result = await session.execute(
+        _SELECT_SUMMARIES_BY_ID, {"user_id": viewer.user.id, "ids": list(video_ids)}
     )
-    return {row.id: _build_summary(viewer, row) for row in rows}
+    return {row.id: _build_summary(viewer, row) for row in result.all()}
 
 
 def create_not_found_error(video_id: UUID) -> NotFoundError:
@@ -154,9 +172,7 @@ async def get_detail(session: AsyncSession, viewer: Viewer, video_id: UUID) -> V
 
 
 async def find_released_videos(session: AsyncSession, video_ids: Collection[UUID]) -> dict[UUID, Video]:
-    videos = await session.scalars(
-        select(Video).where(Video.id.in_(video_ids), Video.status.in_(RELEASED_STATUSES))
-    )
+    videos = await session.scalars(_SELECT_RELEASED_VIDEOS, {"ids": list(video_ids)})
     return {video.id: video for video in videos}
 
 

@@ -132,6 +132,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
+    op.create_index(
+        "ix_users_suspended_at",
+        "users",
+        ["suspended_at"],
+        unique=False,
+        postgresql_where=sa.text("suspended_at IS NOT NULL"),
+    )
     op.create_table(
         "videos",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -837,6 +844,7 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_recipes")),
         sa.UniqueConstraint("external_id", name=op.f("uq_recipes_external_id")),
     )
+    op.create_index(op.f("ix_recipes_created_at_id"), "recipes", ["created_at", "id"], unique=False)
     op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),

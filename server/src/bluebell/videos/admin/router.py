@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Query, Request, status
 from pydantic import Field
 
 from bluebell.auth.dependencies import Admin, AdminWithoutTransaction
-from bluebell.dependencies import ContextDependency, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, ContextDependency, SessionDependency
 from bluebell.pagination import PageRequestDependency
 from bluebell.schemas import Text
 from bluebell.signing import UrlBuilderDependency
@@ -29,7 +29,7 @@ async def lock_video(video_id: UUID, admin: Admin, session: SessionDependency) -
 LockedVideo = Annotated[Video, Depends(lock_video)]
 
 
-@router.get("")
+@router.get("", dependencies=[AUTOCOMMIT])
 async def list_admin_videos(
     admin: Admin,
     session: SessionDependency,

@@ -11,17 +11,18 @@ from bluebell.context import Context
 from bluebell.database import acquire_lock
 from bluebell.errors import ConflictError, create_field_error
 from bluebell.jobs import enqueue_after_commit
-from bluebell.pagination import PageRequest, fetch_page
+from bluebell.pagination import PageRequest
 from bluebell.profiles.models import Level
 from bluebell.signing import UrlBuilder
 from bluebell.videos.admin.schemas import AdminVideo, AdminVideoPage, TimedCue, VideoInput
 from bluebell.videos.admin.tasks import transcode_upload
 from bluebell.videos.models import RELEASED_STATUSES, Category, Focus, StoredCue, Video, VideoStatus
 from bluebell.videos.service import (
-    build_search,
+    build_list_query,
     build_stream_url,
     build_thumbnail_url,
     create_not_found_error,
+    fetch_list_rows,
 )
 from bluebell.videos.storage import get_filmed_files, get_upload_directory
 
@@ -53,9 +54,11 @@ def build_admin_video(video: Video, urls: UrlBuilder) -> AdminVideo:
 async def list_videos(
     session: AsyncSession, query: str, statuses: list[VideoStatus], page: PageRequest, urls: UrlBuilder
 ) -> AdminVideoPage:
-    conditions, sort_column = await build_search(session, query)
-    statement = select(Video).where(*conditions, Video.status.in_(statuses or VideoStatus))
-    videos, next_cursor = await fetch_page(session, statement, page, [sort_column], descending=True)
+    statement = select(Video).where(Video.status.in_(statuses or VideoStatus))
+    rows, next_cursor = await fetch_list_rows(
+        session, build_list_query(statement, is_search=bool(query)), query, page
+    )
+    videos = [row.Video for row in rows]
     return AdminVideoPage(items=[build_admin_video(video, urls) for video in videos], next_cursor=next_cursor)
 
 

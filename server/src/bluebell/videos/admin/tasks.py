@@ -9,7 +9,6 @@ from sqlalchemy import select, update
 
 from bluebell.context import Context
 from bluebell.jobs import define_job, enqueue_after_commit
-from bluebell.videos.admin.transcode import TranscodeError, transcode_video
 from bluebell.videos.models import TranscodeFailure, Video, VideoStatus
 from bluebell.videos.storage import FilmedFiles, get_filmed_files, get_upload_directory
 
@@ -30,6 +29,9 @@ async def _update_processing_video(context: Context, video_id: UUID, **values: o
 
 
 async def _run_transcode(context: Context, video_id: UUID, files: FilmedFiles) -> None:
+    # Imported here, so that FFmpeg takes no memory in the API, which only enqueues this job.
+    from bluebell.videos.admin.transcode import TranscodeError, transcode_video
+
     # Counted first, so that a file that crashes the worker is not retried for ever.
     video = await _update_processing_video(
         context, video_id, transcode_attempt_count=Video.transcode_attempt_count + 1

@@ -3,7 +3,7 @@ from sqlalchemy import func, select
 
 
 @pytest.mark.real_commits
-async def test_connection_of_a_read_only_route_returns_to_the_pool_transactional(member, context):
+async def test_connection_of_an_autocommit_route_returns_to_the_pool_transactional(member, context):
     await context.engine.dispose()
     (await member.get("/sync/food")).raise_for_status()
 
