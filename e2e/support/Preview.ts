@@ -54,8 +54,13 @@ export class Preview {
   /** Airplane mode also holds across `restart`, and blocks images, video and new sockets. */
   async setOnline(isOnline: boolean): Promise<void> {
     const apiPattern = `${process.env.E2E_API_URL}/**`;
-    if (isOnline) await this.page.unroute(apiPattern);
-    else await this.page.route(apiPattern, (route) => route.abort('internetdisconnected'));
+    if (isOnline) {
+      await this.page.unroute(apiPattern);
+    } else {
+      // Otherwise what is cached and what is queued would depend on which requests had finished.
+      await this.page.evaluate(() => bluebellDev.waitUntilIdle());
+      await this.page.route(apiPattern, (route) => route.abort('internetdisconnected'));
+    }
     await this.setDevSetting('isOnline', isOnline);
   }
 
