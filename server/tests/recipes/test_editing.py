@@ -106,6 +106,23 @@ async def test_replaced_image_is_deleted(admin):
     assert (await admin.get(f"/media/{first_media_id}")).status_code == 404
 
 
+async def test_removing_the_image_restores_the_starter_cover(admin, client):
+    await save_recipe(admin, SHAKSHUKA_ID, imageMediaId=await upload_photo(admin, "recipe"))
+
+    recipe = (await save_recipe(admin, SHAKSHUKA_ID, imageMediaId=None)).json()
+
+    assert (await client.get(recipe["imageUrl"])).headers["content-type"] == "image/webp"
+
+
+async def test_image_outlives_the_admin_who_uploaded_it(admin, client, run_jobs):
+    recipe = (await save_recipe(admin, imageMediaId=await upload_photo(admin, "recipe"))).json()
+
+    (await admin.delete("/me")).raise_for_status()
+    await run_jobs()
+
+    assert (await client.get(recipe["imageUrl"])).headers["content-type"] == "image/jpeg"
+
+
 async def test_member_photo_cannot_become_a_cover(admin, member):
     media_id = await upload_photo(member)
 

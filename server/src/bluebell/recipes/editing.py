@@ -12,12 +12,12 @@ from bluebell.context import Context
 from bluebell.database import acquire_lock
 from bluebell.errors import create_field_error
 from bluebell.foods.vocabulary import split_stems
-from bluebell.media.models import Media, MediaPurpose
-from bluebell.media.service import delete_media, get_owned_media
+from bluebell.recipes.images import replace_image
 from bluebell.recipes.models import Recipe
 from bluebell.recipes.nutrition import calculate_nutrition
 from bluebell.recipes.schemas import Measure, RecipeContent, RecipeIngredient, RecipeInput
 from bluebell.recipes.search import list_search_stems
+from bluebell.settings import Settings
 
 
 def _build_columns(content: RecipeContent) -> dict[str, Any]:
@@ -31,14 +31,17 @@ def _build_columns(content: RecipeContent) -> dict[str, Any]:
 
 
 async def save_recipe(
-    session: AsyncSession, admin_id: UUID, recipe_id: UUID, recipe_input: RecipeInput, now: datetime
+    session: AsyncSession,
+    settings: Settings,
+    admin_id: UUID,
+    recipe_id: UUID,
+    recipe_input: RecipeInput,
+    now: datetime,
 ) -> Recipe:
     """Create or replace `recipe_id`. The client chooses the id, so that a retry creates no duplicate."""
     await acquire_lock(session, f"recipes:{recipe_id}")
     recipe = await session.get(Recipe, recipe_id) or Recipe(id=recipe_id, created_at=now)
     previous_media_id, media_id = recipe.image_media_id, recipe_input.image_media_id
-    if media_id is not None and media_id != previous_media_id:
-        await get_owned_media(session, admin_id, media_id, MediaPurpose.RECIPE)
     if recipe_input.is_published and media_id is None and recipe.external_id is None:
         raise create_field_error("recipe_image_required", "imageMediaId", "is required to publish")
 
@@ -52,9 +55,8 @@ async def save_recipe(
         )
     )
     await session.flush()
-    if previous_media_id is not None and previous_media_id != media_id:
-        previous_media = await session.get_one(Media, previous_media_id)
-        await delete_media(session, previous_media.user_id, previous_media.id)
+    if media_id != previous_media_id:
+        await replace_image(session, settings, admin_id, recipe_id, media_id)
     return recipe
 
 

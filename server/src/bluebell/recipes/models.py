@@ -25,8 +25,8 @@ class Recipe(Base):
     minutes: Mapped[int]
     ingredients: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     instructions: Mapped[str]
-    # Replaces the starter cover.
-    image_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"))
+    # The upload that its `RecipeImage` was made from. It replaces the starter cover.
+    image_media_id: Mapped[UUID | None]
     is_published: Mapped[bool]
     # Set when an admin saves the recipe. The seed then leaves the row alone.
     is_edited: Mapped[bool]
@@ -41,6 +41,15 @@ class Recipe(Base):
     is_high_protein: Mapped[bool]
     title_stems: Mapped[list[str]] = mapped_column(ARRAY(Text))
     search_stems: Mapped[list[str]] = mapped_column(ARRAY(Text))
+
+
+class RecipeImage(Base):
+    """An uploaded cover. It is not a `Media` row, which is purged with the admin who uploaded it."""
+
+    __tablename__ = "recipe_images"
+
+    recipe_id: Mapped[UUID] = mapped_column(ForeignKey("recipes.id", ondelete="CASCADE"), primary_key=True)
+    jpeg: Mapped[bytes]
 
 
 class RecipeFavourite(Base):

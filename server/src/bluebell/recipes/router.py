@@ -1,14 +1,13 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
-from fastapi.responses import FileResponse
+from fastapi import APIRouter, Query, Response
 
 from bluebell.auth.dependencies import Admin, CurrentUser
 from bluebell.content.recipe_catalogue import RecipeCategory
 from bluebell.dependencies import AUTOCOMMIT, ContextDependency, Now, SessionDependency
 from bluebell.pagination import PageRequestDependency
-from bluebell.recipes import editing, service
+from bluebell.recipes import editing, images, service
 from bluebell.recipes.nutrition import Diet, RecipeNutrition, calculate_nutrition
 from bluebell.recipes.responses import build_detail, build_page
 from bluebell.recipes.schemas import (
@@ -63,15 +62,14 @@ async def get_recipe(
     return build_detail(urls, await service.get_recipe(session, recipe_id, include_unpublished=user.is_admin))
 
 
-@router.get("/recipes/{recipe_id}/image", dependencies=[AUTOCOMMIT], response_class=FileResponse)
-async def get_recipe_image(
-    recipe_id: UUID, context: ContextDependency, session: SessionDependency
-) -> FileResponse:
+@router.get("/recipes/{recipe_id}/image", dependencies=[AUTOCOMMIT], response_class=Response)
+async def get_recipe_image(recipe_id: UUID, session: SessionDependency) -> Response:
     """Return a recipe's cover. It is public, because image views send no session."""
-    path = await service.get_recipe_image_path(session, context.settings, recipe_id)
-    media_type = "image/webp" if path.suffix == ".webp" else "image/jpeg"
+    # A diary entry keeps its thumbnail after the recipe is unpublished.
+    recipe = await service.get_recipe(session, recipe_id, include_unpublished=True)
+    content, media_type = await images.read_image(session, recipe)
     headers = {"Cache-Control": f"public, max-age={IMAGE_CACHE_SEC}"}
-    return FileResponse(path, media_type=media_type, headers=headers)
+    return Response(content, media_type=media_type, headers=headers)
 
 
 @favourites_router.get("")
@@ -107,12 +105,14 @@ async def save_recipe(
     recipe_id: UUID,
     body: RecipeInput,
     admin: Admin,
+    context: ContextDependency,
     session: SessionDependency,
     urls: UrlBuilderDependency,
     now: Now,
 ) -> RecipeDetail:
     """Create or replace a recipe, computing its nutrition and tags."""
-    return build_detail(urls, await editing.save_recipe(session, admin.id, recipe_id, body, now))
+    recipe = await editing.save_recipe(session, context.settings, admin.id, recipe_id, body, now)
+    return build_detail(urls, recipe)
 
 
 @router.post("/admin/recipe-nutrition")

@@ -3,24 +3,20 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import lru_cache
-from pathlib import Path
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bluebell.content.recipe_catalogue import COVERS_DIRECTORY, RecipeCategory
+from bluebell.content.recipe_catalogue import RecipeCategory
 from bluebell.database import AnyRow
 from bluebell.errors import NotFoundError
-from bluebell.media.service import get_served_media
-from bluebell.media.storage import get_image_path
 from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.recipes.models import Recipe, RecipeFavourite
 from bluebell.recipes.nutrition import Diet, list_diets_within
 from bluebell.recipes.schemas import RecipeSummary
 from bluebell.recipes.search import SearchTerms, parse_query
-from bluebell.settings import Settings
 
 _recipes = Recipe.__table__.c
 # What `RecipeSummary` and its image URL are built from.
@@ -99,17 +95,6 @@ async def get_recipe(session: AsyncSession, recipe_id: UUID, *, include_unpublis
     if recipe is None or not (recipe.is_published or include_unpublished):
         raise NotFoundError("recipe_not_found", f"Recipe {recipe_id} does not exist")
     return recipe
-
-
-async def get_recipe_image_path(session: AsyncSession, settings: Settings, recipe_id: UUID) -> Path:
-    # A diary entry keeps its thumbnail after the recipe is unpublished.
-    recipe = await get_recipe(session, recipe_id, include_unpublished=True)
-    if recipe.image_media_id is not None:
-        media = await get_served_media(session, recipe.image_media_id)
-        return get_image_path(settings, media.user_id, media.id)
-    if recipe.external_id is None:
-        raise NotFoundError("recipe_image_not_found", f"Recipe {recipe_id} has no image")
-    return COVERS_DIRECTORY / f"{recipe.external_id}.webp"
 
 
 async def list_favourite_ids(session: AsyncSession, user_id: UUID) -> list[UUID]:

@@ -102,6 +102,55 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_rate_limit_hits_key_hash"), "rate_limit_hits", ["key_hash"], unique=False)
     op.create_table(
+        "recipes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=True),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "breakfast",
+                "lunch",
+                "dinner",
+                "soup",
+                "salad",
+                "snack",
+                "drink",
+                "dessert",
+                name="recipecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("servings", sa.Integer(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("ingredients", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("instructions", sa.Text(), nullable=False),
+        sa.Column("image_media_id", sa.Uuid(), nullable=True),
+        sa.Column("is_published", sa.Boolean(), nullable=False),
+        sa.Column("is_edited", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kcal_per_serving", sa.Integer(), nullable=False),
+        sa.Column("protein_g", sa.Double(), nullable=False),
+        sa.Column("carb_g", sa.Double(), nullable=False),
+        sa.Column("fat_g", sa.Double(), nullable=False),
+        sa.Column(
+            "diet",
+            sa.Enum(
+                "vegan", "vegetarian", "pescatarian", "omnivore", name="diet", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_high_protein", sa.Boolean(), nullable=False),
+        sa.Column("title_stems", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("search_stems", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipes")),
+        sa.UniqueConstraint("external_id", name=op.f("uq_recipes_external_id")),
+    )
+    op.create_index(op.f("ix_recipes_created_at_id"), "recipes", ["created_at", "id"], unique=False)
+    op.create_table(
         "sync_epochs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sync_epochs")),
@@ -606,6 +655,27 @@ def upgrade() -> None:
     op.create_index(op.f("ix_questions_session_id"), "questions", ["session_id"], unique=False)
     op.create_index(op.f("ix_questions_user_id"), "questions", ["user_id"], unique=False)
     op.create_table(
+        "recipe_favourites",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("recipe_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipe_id"], ["recipes.id"], name=op.f("fk_recipe_favourites_recipe_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_recipe_favourites_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "recipe_id", name=op.f("pk_recipe_favourites")),
+    )
+    op.create_table(
+        "recipe_images",
+        sa.Column("recipe_id", sa.Uuid(), nullable=False),
+        sa.Column("jpeg", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["recipe_id"], ["recipes.id"], name=op.f("fk_recipe_images_recipe_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("recipe_id", name=op.f("pk_recipe_images")),
+    )
+    op.create_table(
         "routes",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -794,58 +864,6 @@ def upgrade() -> None:
     op.create_index(op.f("ix_posts_photo_media_id"), "posts", ["photo_media_id"], unique=False)
     op.create_index("ix_posts_user_id_sequence_number", "posts", ["user_id", "sequence_number"], unique=False)
     op.create_table(
-        "recipes",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("external_id", sa.Text(), nullable=True),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("summary", sa.Text(), nullable=False),
-        sa.Column(
-            "category",
-            sa.Enum(
-                "breakfast",
-                "lunch",
-                "dinner",
-                "soup",
-                "salad",
-                "snack",
-                "drink",
-                "dessert",
-                name="recipecategory",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("servings", sa.Integer(), nullable=False),
-        sa.Column("minutes", sa.Integer(), nullable=False),
-        sa.Column("ingredients", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("instructions", sa.Text(), nullable=False),
-        sa.Column("image_media_id", sa.Uuid(), nullable=True),
-        sa.Column("is_published", sa.Boolean(), nullable=False),
-        sa.Column("is_edited", sa.Boolean(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("kcal_per_serving", sa.Integer(), nullable=False),
-        sa.Column("protein_g", sa.Double(), nullable=False),
-        sa.Column("carb_g", sa.Double(), nullable=False),
-        sa.Column("fat_g", sa.Double(), nullable=False),
-        sa.Column(
-            "diet",
-            sa.Enum(
-                "vegan", "vegetarian", "pescatarian", "omnivore", name="diet", native_enum=False, length=32
-            ),
-            nullable=False,
-        ),
-        sa.Column("is_high_protein", sa.Boolean(), nullable=False),
-        sa.Column("title_stems", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.Column("search_stems", postgresql.ARRAY(sa.Text()), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["image_media_id"], ["media.id"], name=op.f("fk_recipes_image_media_id"), ondelete="SET NULL"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_recipes")),
-        sa.UniqueConstraint("external_id", name=op.f("uq_recipes_external_id")),
-    )
-    op.create_index(op.f("ix_recipes_created_at_id"), "recipes", ["created_at", "id"], unique=False)
-    op.create_table(
         "comments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("post_id", sa.Uuid(), nullable=False),
@@ -889,18 +907,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_likes_user_id"), "likes", ["user_id"], unique=False)
     op.create_table(
-        "recipe_favourites",
-        sa.Column("user_id", sa.Uuid(), nullable=False),
-        sa.Column("recipe_id", sa.Uuid(), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["recipe_id"], ["recipes.id"], name=op.f("fk_recipe_favourites_recipe_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["user_id"], ["users.id"], name=op.f("fk_recipe_favourites_user_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("user_id", "recipe_id", name=op.f("pk_recipe_favourites")),
-    )
-    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -928,10 +934,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("reports")
-    op.drop_table("recipe_favourites")
     op.drop_table("likes")
     op.drop_table("comments")
-    op.drop_table("recipes")
     op.drop_table("posts")
     op.drop_table("workout_sessions")
     op.drop_table("weight_entries")
@@ -942,6 +946,8 @@ def downgrade() -> None:
     op.drop_table("sync_counters")
     op.drop_table("step_days")
     op.drop_table("routes")
+    op.drop_table("recipe_images")
+    op.drop_table("recipe_favourites")
     op.drop_table("questions")
     op.drop_table("purchases")
     op.drop_table("profiles")
@@ -963,6 +969,7 @@ def downgrade() -> None:
     op.drop_table("videos")
     op.drop_table("users")
     op.drop_table("sync_epochs")
+    op.drop_table("recipes")
     op.drop_table("rate_limit_hits")
     op.drop_table("purchase_events")
     op.drop_table("packages")
