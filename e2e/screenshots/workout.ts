@@ -47,6 +47,8 @@ test('summary and finished plan', async ({ app }) => {
   await waitForVideoTime(app, (await getPlan(account)).days[0]!.video!.durationSec * 0.9);
   await expect(app.getText('Points')).toBeVisible();
   await captureScreen(app, 'workout-summary');
+  await app.pressButton('Done');
+  await captureScreen(app, 'today-done');
   await finishPlanDays(account, 30);
   await app.restart();
   await expect(app.getText('You finished your 30 days!')).toBeVisible();

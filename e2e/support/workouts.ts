@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
 import { randomUUID } from 'node:crypto';
 
 import type { Plan } from '@/api/generated';
@@ -29,15 +30,15 @@ export async function waitForVideoTime({ page }: Preview, positionSec: number): 
     .toBeGreaterThan(positionSec);
 }
 
-/** Finishes the first `dayCount` days through the API, as another phone would. */
+/** Finishes the first `dayCount` days through the API, one per date up to yesterday, as another phone would. */
 export async function finishPlanDays(
   account: Account,
   dayCount: number,
   skippedDayIndex?: number,
 ): Promise<void> {
-  const now = new Date().toISOString();
-  const common = { updatedAt: now, isDeleted: false, date: now.slice(0, 10) };
   for (const { id, dayIndex, video } of (await getPlan(account)).days.slice(0, dayCount)) {
+    const instant = subDays(new Date(), dayCount - dayIndex + 1).toISOString();
+    const common = { updatedAt: instant, isDeleted: false, date: instant.slice(0, 10) };
     if (!video || dayIndex === skippedDayIndex) {
       await account.api.put('/sync/plan_day', {
         records: [{ ...common, id, state: video ? 'skipped' : 'done' }],
@@ -48,7 +49,7 @@ export async function finishPlanDays(
         id: randomUUID(),
         videoId: video.id,
         planDayId: id,
-        startedAt: now,
+        startedAt: instant,
         completed: true,
         title,
         completedSec,

@@ -1,7 +1,7 @@
 import type { PlanDayRecord, WorkoutRecord } from '@/api/generated';
 import { buildPlan, buildWorkout } from '@test/factories/plan';
 
-import { overlayPlanDays } from './planOverlay';
+import { getCompletionDate, overlayPlanDays } from './planOverlay';
 
 const skippedFirstDay: PlanDayRecord = {
   id: 'day-1',
@@ -37,4 +37,13 @@ it('opens the next day after a skip', () => {
 
 it('never turns a done day into a skipped one', () => {
   expect(listFirstStates(1, [], [skippedFirstDay])[0]).toBe('done');
+});
+
+it('dates a repeated day by its first completion', () => {
+  const workouts = ['2027-01-11', '2027-01-09'].map((date) => buildWorkout({ planDayId: 'day-1', date }));
+  expect(getCompletionDate(buildPlan(1).days[0]!, workouts, [])).toBe('2027-01-09');
+});
+
+it('gives a skipped day no completion date', () => {
+  expect(getCompletionDate(buildPlan().days[0]!, [], [skippedFirstDay])).toBeUndefined();
 });

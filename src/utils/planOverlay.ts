@@ -1,5 +1,7 @@
 import type { PlanDay, PlanDayRecord, WorkoutRecord } from '@/api/generated';
 
+import type { LocalDate } from './dates';
+
 export function isDayFinished({ state }: PlanDay): boolean {
   return state === 'done' || state === 'skipped';
 }
@@ -22,4 +24,17 @@ export function overlayPlanDays(
     isPreviousFinished = isDayFinished(overlaidDay);
     return overlaidDay;
   });
+}
+
+/** Returns the date on which `day` was first done, or undefined if no record completes it. */
+export function getCompletionDate(
+  day: PlanDay,
+  workouts: WorkoutRecord[],
+  dayRecords: PlanDayRecord[],
+): LocalDate | undefined {
+  const completions = [
+    ...workouts.filter(({ planDayId, completed }) => completed && planDayId === day.id),
+    ...dayRecords.filter(({ id, state }) => state === 'done' && id === day.id),
+  ];
+  return completions.map(({ date }) => date).sort()[0];
 }

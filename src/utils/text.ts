@@ -2,3 +2,7 @@
 export function countCharacters(text: string): number {
   return Array.from(text).length;
 }
+
+export function getFirstName(displayName: string): string {
+  return displayName.replace(/\s.*/, '');
+}

@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { workoutRecords } from '@/sync/areas/workouts';
 import { createBillingPhone, PREMIUM } from '@test/billingPhone';
+import { buildProfile } from '@test/factories/account';
 import { buildLedgerEntry, buildPointsSummary } from '@test/factories/billing';
+import { buildWorkout } from '@test/factories/plan';
 import { renderScreen } from '@test/renderScreen';
 
 import { PointsHistoryScreen } from './PointsHistoryScreen';
@@ -24,6 +27,15 @@ describe('PointsScreen', () => {
     },
   );
 
+  it('states the shortest rewarded walk in miles for imperial units', async () => {
+    const { phone, server } = createBillingPhone();
+    server.respond('GET /me/profile', buildProfile({ unitSystem: 'imperial' }));
+
+    await renderScreen(PointsScreen, { phone });
+
+    expect(await screen.findByText('Walk 1 km (0.62 mi) or more')).toBeOnTheScreen();
+  });
+
   it('tells a Premium member that packages are included before she buys points', async () => {
     const { phone, server } = createBillingPhone();
     server.respond('GET /me/entitlement', PREMIUM);
@@ -35,6 +47,20 @@ describe('PointsScreen', () => {
 });
 
 describe('PointsHistoryScreen', () => {
+  it('names the workout that earned the points', async () => {
+    const { phone, server } = createBillingPhone();
+    const workout = buildWorkout();
+    await (await phone.signIn()).records.save(workoutRecords, workout);
+    server.respond('GET /points/ledger', {
+      items: [buildLedgerEntry({ reason: 'workout', refId: workout.videoId, date: workout.date })],
+      nextCursor: null,
+    });
+
+    await renderScreen(PointsHistoryScreen, { phone });
+
+    expect(await screen.findByText('Today · Core Basics')).toBeOnTheScreen();
+  });
+
   it('shows a deduction with its reason', async () => {
     const { phone, server } = createBillingPhone();
     server.respond('GET /points/ledger', {

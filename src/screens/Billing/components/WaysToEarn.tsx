@@ -6,6 +6,8 @@ import { AppText } from '@/components/AppText';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
+import { useProfile } from '@/hooks/useProfile';
+import { toDisplayDistance } from '@/utils/units';
 
 import { REASON_APPEARANCE } from '../ledgerReasons';
 import { PointsDelta } from './PointsDelta';
@@ -16,12 +18,18 @@ interface WaysToEarnProps {
 
 export function WaysToEarn({ rules }: WaysToEarnProps): ReactNode {
   const { t } = useTranslation();
+  const { unitSystem } = useProfile();
   const ways = [
     { reason: 'workout', points: rules.workoutPoints },
     { reason: 'walk', points: rules.walkPoints },
     { reason: 'streak', points: rules.streakPoints },
   ] as const;
-  const values = { distanceKm: rules.minWalkDistanceM / 1000, dayCount: rules.streakLengthDays };
+  const values = {
+    context: unitSystem,
+    distanceKm: toDisplayDistance(rules.minWalkDistanceM, 'metric'),
+    distanceMi: toDisplayDistance(rules.minWalkDistanceM, 'imperial'),
+    dayCount: rules.streakLengthDays,
+  };
 
   return (
     <>

@@ -25,7 +25,7 @@ export const DAY_APPEARANCES = {
   done: { background: 'successTint', foreground: 'successText', icon: Check },
   restDone: { background: 'successTint', foreground: 'successText', icon: Moon },
   skipped: { background: 'card', foreground: 'secondary', icon: SkipForward },
-  premium: { background: 'card', foreground: 'pointsText', icon: Lock },
+  premium: { background: 'card', foreground: 'secondary', icon: Lock },
   available: { background: 'primary', foreground: 'onPrimary' },
   rest: { background: 'fastingTint', foreground: 'fastingText', icon: Moon },
   recovery: { background: 'fatTint', foreground: 'fatText', icon: Leaf },
@@ -84,6 +84,6 @@ export function DayCell({ day, onPress }: DayCellProps): ReactNode {
 const styles = StyleSheet.create({
   target: { width: `${100 / 7 - 0.001}%`, minHeight: MIN_TOUCH_TARGET, aspectRatio: 1, padding: 3 },
   cell: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
-  premium: { borderWidth: 1.5, borderColor: colors.pointsTint },
+  premium: { borderWidth: 1, borderColor: colors.inputBorder },
   skipped: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
 });

@@ -1,20 +1,20 @@
-import Flame from 'lucide-react-native/icons/flame';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useGetPointsQuery } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Badge } from '@/components/Badge';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 
 import { DAY_APPEARANCES, DayCell, getDayStatus } from './DayCell';
+import { StreakBadge } from './StreakBadge';
 import type { MemberPlan } from '../hooks/usePlan';
 import { usePlanActions } from '../hooks/usePlanActions';
 
-const LEGEND_STATUSES = ['rest', 'recovery', 'skipped', 'premium'] as const;
+const LEGEND_STATUSES = ['rest', 'recovery', 'skipped'] as const;
 
 interface PlanGridProps {
   plan: MemberPlan;
@@ -23,9 +23,8 @@ interface PlanGridProps {
 export function PlanGrid({ plan }: PlanGridProps): ReactNode {
   const { t } = useTranslation();
   const { openDay } = usePlanActions();
-  const streakDays = useGetPointsQuery().data?.streakDays ?? 0;
-  const doneCount = plan.days.filter(({ state }) => state === 'done').length;
   const shownStatuses = plan.days.map(getDayStatus);
+  const firstPremiumDay = plan.days.find((day) => getDayStatus(day) === 'premium');
 
   return (
     <Card padded={false} style={styles.card}>
@@ -37,14 +36,12 @@ export function PlanGrid({ plan }: PlanGridProps): ReactNode {
           <AppText variant="small">
             {t('plan.progress', {
               level: t(`plan.levels.${plan.level}`),
-              doneCount,
+              doneCount: plan.doneCount,
               dayCount: plan.days.length,
             })}
           </AppText>
         </View>
-        {streakDays > 0 && (
-          <Badge tone="points" icon={Flame} label={t('plan.streak', { count: streakDays })} />
-        )}
+        <StreakBadge />
       </View>
       <View style={styles.grid}>
         {plan.days.map((day) => (
@@ -62,6 +59,17 @@ export function PlanGrid({ plan }: PlanGridProps): ReactNode {
           );
         })}
       </View>
+      {firstPremiumDay && (
+        <Button
+          size="small"
+          variant="tonal"
+          tone="points"
+          icon={LockOpen}
+          label={t('plan.unlockDays', { dayCount: plan.days.length })}
+          onPress={() => openDay(firstPremiumDay)}
+          style={styles.unlockButton}
+        />
+      )}
     </Card>
   );
 }
@@ -78,5 +86,6 @@ const styles = StyleSheet.create({
   },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, paddingHorizontal: 5 },
+  unlockButton: { marginHorizontal: 3 },
   legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

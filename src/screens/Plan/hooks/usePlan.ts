@@ -7,7 +7,7 @@ import { useEntitlement } from '@/hooks/useEntitlement';
 import { useRecords } from '@/hooks/useRecords';
 import { planDayRecords, workoutRecords } from '@/sync/areas/workouts';
 import { addLocalDays } from '@/utils/dates';
-import { isDayFinished, overlayPlanDays } from '@/utils/planOverlay';
+import { getCompletionDate, isDayFinished, overlayPlanDays } from '@/utils/planOverlay';
 
 const OVERLAY_DAY_COUNT = 60;
 
@@ -17,6 +17,9 @@ export interface MemberPlan extends Plan {
   days: MemberPlanDay[];
   /** The first day that is neither done nor skipped; undefined when the plan is finished. */
   currentDay: MemberPlanDay | undefined;
+  /** The latest day that was first done on today's date. */
+  dayDoneToday: MemberPlanDay | undefined;
+  doneCount: number;
 }
 
 export interface PlanQuery {
@@ -40,8 +43,14 @@ export function usePlan(): PlanQuery {
       ...day,
       needsPremium: day.premium && !premiumActive,
     }));
-    return { ...data, days, currentDay: days.find((day) => !isDayFinished(day)) };
-  }, [data, workouts, dayRecords, premiumActive]);
+    return {
+      ...data,
+      days,
+      currentDay: days.find((day) => !isDayFinished(day)),
+      dayDoneToday: days.filter((day) => getCompletionDate(day, workouts, dayRecords) === today).at(-1),
+      doneCount: days.filter(({ state }) => state === 'done').length,
+    };
+  }, [data, workouts, dayRecords, premiumActive, today]);
 
   return { plan, error, refetch };
 }

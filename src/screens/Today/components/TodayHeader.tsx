@@ -15,6 +15,10 @@ import { useProfile } from '@/hooks/useProfile';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { formatLocalDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/numbers';
+import { countCharacters, getFirstName } from '@/utils/text';
+
+// A longer name is truncated beside the points and the avatar on a 360-point screen.
+const MAX_GREETED_NAME_LENGTH = 12;
 
 function getPartOfDay(now: Date): 'morning' | 'afternoon' | 'evening' {
   if (now.getHours() < 12) return 'morning';
@@ -28,11 +32,13 @@ export function TodayHeader(): ReactNode {
   const partOfDay = useClockValue(getPartOfDay, 60_000);
   const { avatarUrl, displayName } = useProfile();
   const balance = useGetPointsQuery().data?.balance;
+  const name = getFirstName(displayName);
+  const greetingKey = countCharacters(name) > MAX_GREETED_NAME_LENGTH ? 'greetingWithoutName' : 'greeting';
 
   return (
     <ScreenTitle
       eyebrow={formatLocalDate(today, 'EEEE d MMMM')}
-      title={t(`today.greeting.${partOfDay}`, { name: displayName.split(' ')[0] })}
+      title={t(`today.${greetingKey}.${partOfDay}`, { name })}
       action={
         <View style={styles.actions}>
           {balance !== undefined && (
