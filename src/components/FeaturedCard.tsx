@@ -1,3 +1,4 @@
+import ImageIcon from 'lucide-react-native/icons/image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -34,7 +35,9 @@ export function FeaturedCard({
 }: FeaturedCardProps): ReactNode {
   return (
     <View style={styles.card} testID={testID}>
-      {image ? <Picture image={image} position={PICTURE_POSITION} style={styles.picture} /> : null}
+      {image ? (
+        <Picture image={image} fallbackIcon={ImageIcon} position={PICTURE_POSITION} style={styles.picture} />
+      ) : null}
       <View style={styles.body}>
         <View style={styles.row}>
           <View style={styles.text}>

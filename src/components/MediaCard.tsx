@@ -1,4 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
+import ImageIcon from 'lucide-react-native/icons/image';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +42,7 @@ export function MediaCard({
   return (
     <Card padded={false} style={style} testID={testID}>
       <Touchable onPress={onPress}>
-        <Picture image={image} style={styles.picture} />
+        <Picture image={image} fallbackIcon={ImageIcon} style={styles.picture} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" numberOfLines={2}>
             {title}

@@ -1,9 +1,10 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/constants/colors';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 export type PictureSource = ImageProps['source'];
 
@@ -25,12 +26,23 @@ export function Picture({
   position,
   style,
 }: PictureProps): ReactNode {
+  const isOnline = useIsOnline();
+  const [hasFailedOffline, setHasFailedOffline] = useState(false);
+  const [retryCount, setRetryCount] = useState(0);
+  // expo-image does not retry a failed request, so the image is remounted on reconnection.
+  if (hasFailedOffline && isOnline) {
+    setHasFailedOffline(false);
+    setRetryCount(retryCount + 1);
+  }
+
   return (
     <View aria-hidden={!label} style={[styles.frame, style]}>
       {FallbackIcon && <FallbackIcon size={22} color={colors.secondary} />}
       {image ? (
         <Image
+          key={retryCount}
           source={image}
+          onError={() => setHasFailedOffline(!isOnline)}
           accessible={Boolean(label)}
           accessibilityLabel={label}
           contentFit="cover"

@@ -19,7 +19,8 @@ export type TabParamList = {
   Plan: { section: PlanSection } | undefined;
   Food: undefined;
   Walk: undefined;
-  Community: undefined;
+  /** A new `postedAtMs` scrolls the feed to the post that she has just written. */
+  Community: { postedAtMs: number } | undefined;
 };
 
 export type RootStackParamList = {

@@ -1,9 +1,10 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { FlashListRef } from '@shopify/flash-list';
 import CircleUser from 'lucide-react-native/icons/circle-user';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Plus from 'lucide-react-native/icons/plus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community';
@@ -17,6 +18,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useJobs } from '@/hooks/useJobs';
+import type { TabParamList } from '@/navigation/types';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useMember } from '@/session/hooks';
 import { postJob } from '@/sync/areas/community';
@@ -31,7 +33,7 @@ import { useContentMenu } from './modals/ContentMenu';
 
 const SCOPES = ['everyone', 'following'] as const;
 
-export function CommunityScreen(): ReactNode {
+export function CommunityScreen({ route }: BottomTabScreenProps<TabParamList, 'Community'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { store, userId } = useMember();
@@ -46,12 +48,16 @@ export function CommunityScreen(): ReactNode {
 
   const scrollToTop = (): void => listRef.current?.scrollToOffset({ offset: 0, animated: true });
 
-  function openCompose(): void {
-    navigation.navigate('Compose');
-    // Her post will appear at the top of Everyone.
+  const openCompose = (): void => navigation.navigate('Compose');
+
+  // Her new post appears at the top of Everyone, whichever screen she wrote it from.
+  const postedAtMs = route.params?.postedAtMs;
+  const [shownPostedAtMs, setShownPostedAtMs] = useState(postedAtMs);
+  if (postedAtMs !== shownPostedAtMs) {
+    setShownPostedAtMs(postedAtMs);
     setScope('everyone');
-    scrollToTop();
   }
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [postedAtMs]);
 
   async function showNewPosts(): Promise<void> {
     scrollToTop();

@@ -53,8 +53,10 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
     setIsPosting(true);
     const hasAccepted =
       acceptedGuidelines || (await save(queueProfileChange(member, { acceptedGuidelines: true })));
-    if (hasAccepted && (await queuePost())) navigation.popTo('Main', { screen: 'Community' });
-    else setIsPosting(false);
+    if (hasAccepted && (await queuePost())) {
+      const postedAtMs = member.services.clock.now().getTime();
+      navigation.popTo('Main', { screen: 'Community', params: { postedAtMs } });
+    } else setIsPosting(false);
   }
 
   const isOverLimit = isTooLong(draft.text, 'post');

@@ -55,7 +55,9 @@ export function RestDayScreen({ navigation, route }: ScreenProps<'RestDay'>): Re
       {day?.state === 'done' && (
         <Notice variant="success" message={t('plan.finished.done', { day: day.dayIndex })} />
       )}
-      {day?.state === 'available' && plan?.dayDoneToday && <Notice message={t('plan.rest.keepForTomorrow')} />}
+      {day?.state === 'available' && plan?.dayDoneToday && (
+        <Notice message={t('plan.rest.keepForTomorrow')} />
+      )}
       {day?.state === 'locked' && <Notice message={t('plan.notReached', { day: day.dayIndex - 1 })} />}
       <View>
         {TIPS.map(({ name, icon, tone }) => (

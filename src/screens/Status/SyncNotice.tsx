@@ -5,8 +5,18 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import type { AppState } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
-import { selectUnsyncedCount } from '@/sync/recordSelectors';
+import { stepsRecords } from '@/sync/areas/trackers';
+import { selectUnsyncedCount, selectUnsyncedRecords } from '@/sync/recordSelectors';
+
+/** Excludes step counts, which the phone records without her logging anything. */
+function selectPendingEntryCount(state: AppState): number {
+  const pendingSteps = selectUnsyncedRecords(state, stepsRecords.name).filter(
+    ({ status }) => status === 'pending',
+  );
+  return selectUnsyncedCount(state, 'pending') - pendingSteps.length;
+}
 
 /** Says when entries wait for a connection or were refused. Renders nothing while sync is working. */
 export function SyncNotice(): ReactNode {
@@ -15,7 +25,7 @@ export function SyncNotice(): ReactNode {
   const isOnline = useIsOnline();
   const rejectedCount = useAppSelector((state) => selectUnsyncedCount(state, 'rejected'));
   const delayedCount = useAppSelector((state) =>
-    !state.outbox.isOnline || state.outbox.hasLastSyncFailed ? selectUnsyncedCount(state, 'pending') : 0,
+    !state.outbox.isOnline || state.outbox.hasLastSyncFailed ? selectPendingEntryCount(state) : 0,
   );
 
   if (rejectedCount > 0) {

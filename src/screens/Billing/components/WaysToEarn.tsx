@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { SectionHeader } from '@/components/SectionHeader';
 import { useProfile } from '@/hooks/useProfile';
-import { toDisplayDistance } from '@/utils/units';
+import { formatDistance, getUnitLabels } from '@/utils/units';
 
 import { REASON_APPEARANCE } from '../ledgerReasons';
 import { PointsDelta } from './PointsDelta';
@@ -24,10 +24,10 @@ export function WaysToEarn({ rules }: WaysToEarnProps): ReactNode {
     { reason: 'walk', points: rules.walkPoints },
     { reason: 'streak', points: rules.streakPoints },
   ] as const;
+  const miles = formatDistance(rules.minWalkDistanceM, 'imperial');
+  const kilometres = `${rules.minWalkDistanceM / 1000} ${getUnitLabels('metric').distance}`;
   const values = {
-    context: unitSystem,
-    distanceKm: toDisplayDistance(rules.minWalkDistanceM, 'metric'),
-    distanceMi: toDisplayDistance(rules.minWalkDistanceM, 'imperial'),
+    distance: unitSystem === 'imperial' ? `${kilometres} (${miles})` : kilometres,
     dayCount: rules.streakLengthDays,
   };
 

@@ -12,6 +12,7 @@ import { HeroScreen } from '@/components/HeroScreen';
 import { Notice } from '@/components/Notice';
 import { StatRow } from '@/components/StatRow';
 import { formatNumber } from '@/utils/numbers';
+import { getFirstName } from '@/utils/text';
 import { formatVolume } from '@/utils/units';
 import celebrateImage from '@assets/illustrations/celebrate.webp';
 
@@ -35,7 +36,7 @@ export function PlanSummary({ profile, onFinish }: PlanSummaryProps): ReactNode 
         footer={<Button label={t('onboarding.summary.start')} onPress={onFinish} />}
       >
         <Heading
-          title={t('onboarding.summary.title', { name: profile.displayName })}
+          title={t('onboarding.summary.title', { name: getFirstName(profile.displayName) })}
           subtitle={planTraits.join(' · ')}
           align="center"
         />

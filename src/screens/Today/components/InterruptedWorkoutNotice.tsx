@@ -9,7 +9,7 @@ import { useSavedProgress } from '@/screens/Workout/hooks/useSavedProgress';
 
 interface InterruptedWorkoutNoticeProps {
   /** The plan card offers to resume this video itself. */
-  excludedVideoId: string | undefined;
+  excludedVideoId?: string;
 }
 
 /** Offers to resume a workout that she left or that was interrupted today. */

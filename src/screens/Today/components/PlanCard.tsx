@@ -10,12 +10,14 @@ import { QueryError } from '@/components/QueryError';
 import { Skeleton } from '@/components/Skeleton';
 import { radii } from '@/constants/layout';
 import { FinishedPlanCard } from '@/screens/Plan/components/FinishedPlanCard';
+import { UpcomingDayRow } from '@/screens/Plan/components/UpcomingDayRow';
 import { type MemberPlanDay, usePlan } from '@/screens/Plan/hooks/usePlan';
 import { usePlanActions } from '@/screens/Plan/hooks/usePlanActions';
 import { useSavedProgress } from '@/screens/Workout/hooks/useSavedProgress';
 import { toWholeMinutes } from '@/utils/dates';
 import restImage from '@assets/illustrations/rest.webp';
 
+import { DayDoneCard } from './DayDoneCard';
 import { FreeWorkoutRow } from './FreeWorkoutRow';
 import { InterruptedWorkoutNotice } from './InterruptedWorkoutNotice';
 
@@ -57,6 +59,14 @@ export function PlanCard(): ReactNode {
     );
   const day = plan.currentDay;
   if (!day) return <FinishedPlanCard />;
+  if (plan.dayDoneToday)
+    return (
+      <>
+        <InterruptedWorkoutNotice />
+        <DayDoneCard plan={plan} day={plan.dayDoneToday} />
+        <UpcomingDayRow day={day} />
+      </>
+    );
 
   const { video } = day;
   const position = { day: day.dayIndex, dayCount: plan.days.length };

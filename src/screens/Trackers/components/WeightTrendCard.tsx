@@ -26,7 +26,7 @@ interface WeightTrendCardProps {
 
 export function WeightTrendCard({ entries, today }: WeightTrendCardProps): ReactNode {
   const { t } = useTranslation();
-  const { weightKg, targetWeightKg, unitSystem: units } = useProfile();
+  const { weightKg, targetWeightKg, unitSystem: units, isPregnantOrBreastfeeding } = useProfile();
   const [period, setPeriod] = useState<(typeof PERIODS_IN_MONTHS)[number]>('1');
   const from = toLocalDate(subMonths(parseLocalDate(today), Number(period)));
   const periodEntries = entries.filter(({ date }) => date >= from);
@@ -35,15 +35,15 @@ export function WeightTrendCard({ entries, today }: WeightTrendCardProps): React
   const remainingKg = Math.abs(currentKg - targetWeightKg);
   const current = formatWeight(currentKg, units);
   const target = formatWeight(targetWeightKg, units);
+  const remainingText =
+    remainingKg < TARGET_TOLERANCE_KG
+      ? t('trackers.weight.atTarget')
+      : t('trackers.weight.toTarget', { weight: formatWeight(remainingKg, units) });
 
   return (
     <ChartCard
       title={t('trackers.weight.title')}
-      subtitle={
-        remainingKg < TARGET_TOLERANCE_KG
-          ? t('trackers.weight.atTarget')
-          : t('trackers.weight.toTarget', { weight: formatWeight(remainingKg, units) })
-      }
+      subtitle={isPregnantOrBreastfeeding ? t('trackers.weight.targetPaused') : remainingText}
     >
       <SegmentedControl
         label={t('trackers.weight.period')}
