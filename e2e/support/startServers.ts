@@ -20,7 +20,9 @@ async function exportPreview(): Promise<void> {
     ['expo', 'export', '--platform', 'web', '--dev', '--no-minify', '--output-dir', PREVIEW_DIRECTORY],
     {
       cwd: 'dev',
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      // Without Metro, Expo's development client reloads the page whenever it loads a split bundle
+      // after its Fast Refresh socket has failed.
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_BUNDLE_SPLITTING: '1' },
     },
   );
 }
