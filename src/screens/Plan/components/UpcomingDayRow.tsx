@@ -1,4 +1,5 @@
 import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +30,7 @@ export function UpcomingDayRow({ day }: UpcomingDayRowProps): ReactNode {
     <ListCard>
       <ListRow
         imageShape="wide"
+        icon={Dumbbell}
         image={video ? { uri: video.thumbUrl } : restImage}
         tone={status === 'available' ? 'primary' : 'neutral'}
         eyebrow={t(`plan.eyebrow.${eyebrowKey}`, { day: day.dayIndex })}

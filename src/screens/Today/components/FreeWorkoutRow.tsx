@@ -1,5 +1,6 @@
 import { getDayOfYear } from 'date-fns/getDayOfYear';
 import CirclePlay from 'lucide-react-native/icons/circle-play';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -25,6 +26,7 @@ export function FreeWorkoutRow(): ReactNode {
     <ListCard>
       <ListRow
         imageShape="wide"
+        icon={Dumbbell}
         image={{ uri: video.thumbUrl }}
         tone="primary"
         eyebrow={t('today.plan.freeWorkout')}

@@ -65,6 +65,7 @@ export function PlanCard(): ReactNode {
         <InterruptedWorkoutNotice />
         <DayDoneCard plan={plan} day={plan.dayDoneToday} />
         <UpcomingDayRow day={day} />
+        {day.needsPremium && <FreeWorkoutRow />}
       </>
     );
 
