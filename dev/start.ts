@@ -1,7 +1,6 @@
 import concurrently from 'concurrently';
 import { parseArgs } from 'node:util';
 
-
 const { lan: isOpenToLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
 
 const { result } = concurrently(

@@ -13,7 +13,9 @@ export class Preview {
   readonly consoleProblems: string[] = [];
 
   constructor(readonly page: Page) {
-    page.on('pageerror', (error) => this.consoleProblems.push(error.stack || `${error.name}: ${error.message}`));
+    page.on('pageerror', (error) =>
+      this.consoleProblems.push(error.stack || `${error.name}: ${error.message}`),
+    );
     page.on('console', (message) => {
       const isProblem =
         ['error', 'warning'].includes(message.type()) && !EXPECTED_MESSAGE_PATTERN.test(message.text());

@@ -2,7 +2,6 @@ import type { ApiTag } from '@/api/tags';
 import type { SyncRecord } from '@/store/recordsSlice';
 import { type DateRange, listLocalDates } from '@/utils/dates';
 
-
 /** Describes one kind of synced record. `Content` is its generated API type. */
 export interface RecordType<Content extends SyncRecord = SyncRecord, FileField extends string = never> {
   /** The `{type}` of `/sync/{type}`. */
