@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import contextmanager
 
 import pytest
 from websockets import ConnectionClosed
@@ -32,6 +33,15 @@ def assert_writes_stored_once(client, phones):
     assert balance == POINTS_PER_PURCHASE * len(phones.acknowledged_purchases)
 
 
+@contextmanager
+def interrupt(service):
+    service.kill()
+    try:
+        yield
+    finally:
+        service.start()
+
+
 def restart(service):
     service.kill()
     service.start()
@@ -40,33 +50,24 @@ def restart(service):
 
 @pytest.mark.parametrize("service_name", ["api", "postgres"])
 def test_acknowledged_writes_are_stored_once_across_an_outage(request, service_name, api, client, phones):
-    service = request.getfixturevalue(service_name)
-
-    with phones.write_continuously(api.port):
-        service.kill()
+    with phones.write_continuously(api.port), interrupt(request.getfixturevalue(service_name)):
         phones.wait_for_growth(phones.failed_requests)
-        service.start()
 
     assert_writes_stored_once(client, phones)
 
 
 @pytest.mark.parametrize("service_name", ["redis", "worker"])
 def test_writes_never_fail_while_a_background_service_is_down(request, service_name, api, client, phones):
-    service = request.getfixturevalue(service_name)
-
-    with phones.write_continuously(api.port):
-        service.kill()
+    with phones.write_continuously(api.port), interrupt(request.getfixturevalue(service_name)):
         phones.wait_for_growth(phones.acknowledged_purchases)
-        service.start()
 
     assert phones.failed_requests == []
     assert_writes_stored_once(client, phones)
 
 
 def test_job_enqueued_while_the_worker_is_down_runs_when_it_returns(deployment, worker, client, member):
-    worker.kill()
-    client.require_success(member.build_request("DELETE", "/me"))
-    worker.start()
+    with interrupt(worker):
+        client.require_success(member.build_request("DELETE", "/me"))
 
     wait_for_purge(deployment, member)
 
@@ -81,9 +82,10 @@ def test_jobs_resume_after_redis_restarts(deployment, redis, client, member):
 
 
 def test_sign_in_is_503_while_redis_is_down(redis, client, member):
-    redis.kill()
-    response = client.send_request(member.build_request("POST", "/auth/code", {"email": "maya@example.com"}))
-    redis.start()
+    with interrupt(redis):
+        response = client.send_request(
+            member.build_request("POST", "/auth/code", {"email": "maya@example.com"})
+        )
     redis.wait_until_serving()
 
     assert response.status == 503

@@ -2,6 +2,7 @@
 
 import hmac
 from dataclasses import dataclass
+from functools import lru_cache
 from typing import Annotated
 from uuid import UUID
 
@@ -12,16 +13,24 @@ from bluebell.errors import ForbiddenError
 from bluebell.settings import Settings
 
 DEFAULT_URL_LIFETIME_SEC = 24 * 60 * 60
+URL_SIGNATURE_CACHE_SIZE = 2048
+
+
+def _calculate_hmac(secret: str, message: str) -> str:
+    return hmac.digest(secret.encode(), message.encode(), "sha256").hex()
+
+
+# Every member's page repeats the same URLs until their expiry changes.
+_calculate_cached_hmac = lru_cache(maxsize=URL_SIGNATURE_CACHE_SIZE)(_calculate_hmac)
 
 
 def calculate_keyed_hash(settings: Settings, purpose: str, value: str) -> str:
     """Return the HMAC of `value` in hex. Hashes with different `purpose` values are unrelated."""
-    key = settings.session_secret.get_secret_value().encode()
-    return hmac.digest(key, f"{purpose}\n{value}".encode(), "sha256").hex()
+    return _calculate_hmac(settings.session_secret.get_secret_value(), f"{purpose}\n{value}")
 
 
 def _calculate_url_signature(settings: Settings, path: str, expires: int) -> str:
-    return calculate_keyed_hash(settings, "url", f"{path}\n{expires}")
+    return _calculate_cached_hmac(settings.session_secret.get_secret_value(), f"url\n{path}\n{expires}")
 
 
 @dataclass(frozen=True, slots=True)

@@ -6,7 +6,7 @@ from datetime import datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Uuid, func, literal, null, select, union_all, update
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, literal, null, select, union_all, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,6 +23,15 @@ from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.signing import UrlBuilder
 
 AUTO_HIDE_REPORT_COUNT = 3
+
+_REPORTED_ID = func.coalesce(Report.post_id, Report.comment_id, type_=Uuid)
+_ANY_ID = any_(bindparam("ids", type_=ARRAY(Uuid)))
+_COUNT_OPEN_REASONS = (
+    select(_REPORTED_ID, Report.reason, func.count())
+    .where((Report.post_id == _ANY_ID) | (Report.comment_id == _ANY_ID), ~Report.is_reviewed)
+    .group_by(_REPORTED_ID, Report.reason)
+    .order_by(func.count().desc(), Report.reason)
+)
 
 
 async def _hide_content(session: AsyncSession, content: Content, now: datetime) -> None:
@@ -70,13 +79,7 @@ async def moderate_content(
 
 
 async def _count_open_reasons(session: AsyncSession, ids: Sequence[UUID]) -> dict[UUID, list[ReasonCount]]:
-    content_id = func.coalesce(Report.post_id, Report.comment_id, type_=Uuid)
-    rows = await session.execute(
-        select(content_id, Report.reason, func.count())
-        .where(Report.post_id.in_(ids) | Report.comment_id.in_(ids), ~Report.is_reviewed)
-        .group_by(content_id, Report.reason)
-        .order_by(func.count().desc(), Report.reason)
-    )
+    rows = await session.execute(_COUNT_OPEN_REASONS, {"ids": ids})
     reasons = defaultdict(list)
     for reported_id, reason, count in rows:
         reasons[reported_id].append(ReasonCount(reason=reason, count=count))

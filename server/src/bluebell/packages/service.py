@@ -13,10 +13,13 @@ from bluebell.database import acquire_lock
 from bluebell.errors import create_field_error
 from bluebell.packages.schemas import PackageDetail, PackageInput, PackagePage, PackageSummary
 from bluebell.pagination import PagedQuery, PageRequest
-from bluebell.points.ledger import get_balance
+from bluebell.points.ledger import SELECT_BALANCE
 from bluebell.signing import UrlBuilder
 from bluebell.videos import service as videos
 
+_SELECT_PACKAGE_AND_BALANCE = select(Package, SELECT_BALANCE.scalar_subquery()).where(
+    Package.id == bindparam("package_id")
+)
 _NEWEST_FIRST = (Package.created_at, Package.id)
 _ALL_PACKAGES = PagedQuery(select(Package), _NEWEST_FIRST, descending=True)
 _OFFERED_PACKAGES = PagedQuery(
@@ -57,7 +60,10 @@ async def get_detail(
 ) -> PackageDetail:
     """Return a published package. Its owners and admins can also read an unpublished one."""
     user = viewer.user
-    package = await session.get(Package, package_id)
+    result = await session.execute(
+        _SELECT_PACKAGE_AND_BALANCE, {"package_id": package_id, "user_id": user.id}
+    )
+    package, balance = result.first() or (None, 0)
     if package is None or not (
         package.is_published
         or user.is_admin
@@ -70,7 +76,7 @@ async def get_detail(
     return PackageDetail(
         **dict(build_summary(package, viewer.urls)),
         videos=[summaries[video_id] for video_id in package.video_ids if video_id in summaries],
-        available_points=max(0, await get_balance(session, user.id) - reserved_points),
+        available_points=max(0, (balance or 0) - reserved_points),
         reserved_points=reserved_points,
     )
 

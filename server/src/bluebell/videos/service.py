@@ -7,6 +7,7 @@ from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
+from pydantic import TypeAdapter
 from sqlalchemy import Integer, Select, Uuid, any_, bindparam, delete, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -45,6 +46,7 @@ _SELECT_SUMMARIES = select(
     IS_FAVOURITE.label("is_favourite"),
     select(_profiles.weight_kg).where(_profiles.user_id == bindparam("user_id")).label("weight_kg"),
 )
+_SUMMARY_LIST_ADAPTER = TypeAdapter(list[VideoSummary])
 _SUMMARY_COLUMN_NAMES = _SELECT_SUMMARIES.selected_columns.keys()
 _HAS_GIVEN_ID = _videos.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
 _SELECT_SUMMARIES_BY_ID = _SELECT_SUMMARIES.where(_HAS_GIVEN_ID)
@@ -87,20 +89,16 @@ def build_stream_url(urls: UrlBuilder, video_id: UUID) -> str:
     return urls.build_signed_url(f"/videos/{video_id}/stream", STREAM_URL_LIFETIME_SEC)
 
 
-def _build_summary(viewer: Viewer, row: Sequence[Any]) -> VideoSummary:
-    """`row` starts with the columns of `_SELECT_SUMMARIES`."""
-    values = dict(zip(_SUMMARY_COLUMN_NAMES, row, strict=False))
-    video_id, weight_kg = values["id"], values["weight_kg"] or DEFAULT_WEIGHT_KG
-    is_locked = not viewer.access.can_access_video(video_id, is_premium=values["premium"])
-    return VideoSummary.model_validate(
-        values
-        | {
-            "thumb_url": build_thumbnail_url(viewer.urls, video_id),
-            "stream_url": None if is_locked else build_stream_url(viewer.urls, video_id),
-            "kcal_estimate": calculate_kcal(values["met"], weight_kg, values["duration_sec"]),
-            "is_locked": is_locked,
-        }
-    )
+def _build_summaries(viewer: Viewer, rows: Sequence[AnyRow]) -> list[VideoSummary]:
+    """Each of `rows` starts with the columns of `_SELECT_SUMMARIES`."""
+    summaries = [dict(zip(_SUMMARY_COLUMN_NAMES, row, strict=False)) for row in rows]
+    for values in summaries:
+        video_id, weight_kg = values["id"], values["weight_kg"] or DEFAULT_WEIGHT_KG
+        values["is_locked"] = not viewer.access.can_access_video(video_id, is_premium=values["premium"])
+        values["thumb_url"] = build_thumbnail_url(viewer.urls, video_id)
+        values["stream_url"] = None if values["is_locked"] else build_stream_url(viewer.urls, video_id)
+        values["kcal_estimate"] = calculate_kcal(values["met"], weight_kg, values["duration_sec"])
+    return _SUMMARY_LIST_ADAPTER.validate_python(summaries)
 
 
 async def _search_video_ids(session: AsyncSession, query: str) -> list[UUID]:
@@ -136,7 +134,7 @@ async def list_videos(session: AsyncSession, viewer: Viewer, request: VideoListQ
     rows, next_cursor = await fetch_list_rows(
         session, list_query, request.query, page, user_id=viewer.user.id
     )
-    return VideoPage(items=[_build_summary(viewer, row) for row in rows], next_cursor=next_cursor)
+    return VideoPage(items=_build_summaries(viewer, rows), next_cursor=next_cursor)
 
 
 async def get_summaries(
@@ -145,7 +143,7 @@ async def get_summaries(
     result = await session.execute(
         _SELECT_SUMMARIES_BY_ID, {"user_id": viewer.user.id, "ids": list(video_ids)}
     )
-    return {row.id: _build_summary(viewer, row) for row in result.all()}
+    return {summary.id: summary for summary in _build_summaries(viewer, result.all())}
 
 
 def create_not_found_error(video_id: UUID) -> NotFoundError:
@@ -164,7 +162,7 @@ async def get_detail(session: AsyncSession, viewer: Viewer, video_id: UUID) -> V
     else:
         segments = build_filmed_segments(video.cues, video.duration_sec, has_own_audio=video.has_own_audio)
     return VideoDetail(
-        **dict(_build_summary(viewer, video)),
+        **dict(_build_summaries(viewer, [video])[0]),
         description=video.description,
         has_own_audio=video.has_own_audio,
         segments=segments,
