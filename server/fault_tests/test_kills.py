@@ -72,7 +72,10 @@ def test_job_enqueued_while_the_worker_is_down_runs_when_it_returns(deployment, 
     wait_for_purge(deployment, member)
 
 
-def test_jobs_resume_after_redis_restarts(deployment, redis, client, member):
+def test_jobs_resume_after_redis_dies_while_the_worker_takes_one(deployment, redis, client, member):
+    earlier_member = deployment.create_member()
+    client.require_success(earlier_member.build_request("DELETE", "/me"))
+    wait_for_purge(deployment, earlier_member)
     client.require_success(member.build_request("POST", "/auth/code", {"email": "maya@example.com"}))
     restart(redis)
 

@@ -64,7 +64,10 @@ def create_celery(settings: Settings) -> Celery:
         worker_enable_remote_control=False,
         broker_connection_retry_on_startup=True,
         broker_connection_max_retries=None,
-        broker_transport_options={"global_keyprefix": settings.redis_key_prefix},
+        # With `ack_emulation`, kombu crashes the worker when Redis dies during an acknowledgement. Without
+        # it, a killed worker loses the calls that it has prefetched, so it prefetches few.
+        broker_transport_options={"global_keyprefix": settings.redis_key_prefix, "ack_emulation": False},
+        worker_prefetch_multiplier=1,
     )
     return celery
 
