@@ -13,7 +13,7 @@ import { useRefresh } from '@/hooks/useRefresh';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { SyncNotice } from '@/screens/Status/SyncNotice';
 
-import { NoRoutes, NoWalks } from './components/EmptyStates';
+import { NoRoutesRow, NoWalks } from './components/EmptyStates';
 import { FreeWalkCard } from './components/FreeWalkCard';
 import { LocationNotice } from './components/LocationNotice';
 import { RouteRow } from './components/RouteRow';
@@ -82,7 +82,7 @@ export function WalkScreen(): ReactNode {
         title={t('walks.routes.title')}
         list={routes}
         renderRow={(route) => <RouteRow key={route.id} route={route} launcher={launcher} />}
-        emptyState={<NoRoutes launcher={launcher} />}
+        emptyState={<NoRoutesRow launcher={launcher} />}
         onSeeAll={() => navigation.navigate('SavedRoutes')}
       />
       <Section

@@ -4,6 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 
 import type { WalkLauncher } from '../hooks/useWalkLauncher';
 
@@ -17,6 +19,24 @@ export function NoRoutes({ launcher }: { launcher: WalkLauncher }): ReactNode {
       actionLabel={launcher.problem ? undefined : t('walks.routes.create')}
       onAction={launcher.createRoute}
     />
+  );
+}
+
+/** The one-row form of `NoRoutes`, which leaves room for her recent walks below it. */
+export function NoRoutesRow({ launcher }: { launcher: WalkLauncher }): ReactNode {
+  const { t } = useTranslation();
+  const canCreate = launcher.problem === null;
+  return (
+    <ListCard>
+      <ListRow
+        icon={Route}
+        tone="primary"
+        title={t(canCreate ? 'walks.routes.create' : 'walks.routes.emptyTitle')}
+        subtitle={t('walks.routes.emptyMessage')}
+        chevron={canCreate}
+        onPress={canCreate ? launcher.createRoute : undefined}
+      />
+    </ListCard>
   );
 }
 
