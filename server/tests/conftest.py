@@ -90,7 +90,7 @@ async def context(request, seeded_app):
     async with context.engine.connect() as connection:
         await connection.begin()
         context.session_factory.configure(bind=connection, join_transaction_mode="create_savepoint")
-        with patch.object(context, "autocommit_session_factory", context.session_factory):
+        with patch.object(context, "autocommit_session_factory", context.session_factory.begin):
             yield context
         context.session_factory.configure(bind=context.engine)
 

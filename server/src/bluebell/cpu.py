@@ -1,4 +1,6 @@
 import asyncio
+import os
+import sys
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
@@ -7,16 +9,25 @@ from typing import ParamSpec, TypeVar
 from bluebell.errors import UnavailableError
 
 MAX_PENDING_CALL_COUNT = 64
+NICE_INCREMENT = 10
 
 Arguments = ParamSpec("Arguments")
 Result = TypeVar("Result")
+
+
+def _lower_thread_priority() -> None:
+    """Let the event loop run first when every core is busy. Only Linux applies `nice` to one thread."""
+    if sys.platform == "linux":
+        os.nice(NICE_INCREMENT)
 
 
 class CpuRunner:
     """Runs CPU-bound functions off the event loop, at most `concurrency` at a time."""
 
     def __init__(self, concurrency: int) -> None:
-        self._executor = ThreadPoolExecutor(concurrency, thread_name_prefix="cpu")
+        self._executor = ThreadPoolExecutor(
+            concurrency, thread_name_prefix="cpu", initializer=_lower_thread_priority
+        )
         self._pending_call_count = 0
 
     async def run(

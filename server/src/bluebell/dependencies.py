@@ -21,7 +21,7 @@ async def get_context(connection: HTTPConnection) -> Context:
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     context = await get_context(connection)
     is_autocommit = connection.scope.get(_AUTOCOMMIT_SCOPE_KEY, False)
-    async with context.autocommit_session_factory.begin() if is_autocommit else context.begin() as session:
+    async with context.autocommit_session_factory() if is_autocommit else context.begin() as session:
         yield session
 
 
@@ -39,5 +39,5 @@ ContextDependency = Annotated[Context, Depends(get_context)]
 SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function")]
 Now = Annotated[datetime, Depends(get_now)]
 # In a route's `dependencies`, it saves the round trips of BEGIN and COMMIT; reads see the same rows either
-# way. The route may execute one writing statement. It must not lock, enqueue or publish.
+# way. The route may execute one writing statement. It must not add ORM objects, lock, enqueue or publish.
 AUTOCOMMIT = Depends(select_autocommit)

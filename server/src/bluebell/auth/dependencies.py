@@ -10,12 +10,16 @@ from bluebell.errors import ForbiddenError, UnauthorizedError
 Credentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
 
+def require_token(credentials: HTTPAuthorizationCredentials | None) -> str:
+    if credentials is None:
+        raise UnauthorizedError("session_invalid", "The Authorization header has no bearer token")
+    return credentials.credentials
+
+
 async def get_current_user(
     request: Request, credentials: Credentials, session: SessionDependency
 ) -> AuthenticatedUser:
-    if credentials is None:
-        raise UnauthorizedError("session_invalid", "The Authorization header has no bearer token")
-    return await authenticate_token(session, await get_context(request), credentials.credentials)
+    return await authenticate_token(session, await get_context(request), require_token(credentials))
 
 
 async def get_optional_user(

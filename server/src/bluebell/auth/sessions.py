@@ -7,11 +7,12 @@ from hashlib import sha256
 from uuid import UUID, uuid4
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import Executable, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.models import DeletedAccount, Role, User, UserSession
 from bluebell.context import Context
+from bluebell.database import AnyRow
 from bluebell.errors import UnauthorizedError
 
 SESSION_LIFETIME = timedelta(days=90)
@@ -20,7 +21,7 @@ VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 _users, _sessions = User.__table__, UserSession.__table__
 # Runs on every request, so it is built once and bypasses the ORM.
-_SELECT_SESSION_USER = (
+SELECT_SESSION_USER = (
     select(_users.c.role, _users.c.suspended_at)
     .join_from(_sessions, _users)
     .where(_sessions.c.id == bindparam("session_id"), _users.c.deleted_at.is_(None))
@@ -87,16 +88,25 @@ def _verify_token(token: str, secret: str) -> tuple[UUID, UUID, int]:
 
 async def authenticate_token(session: AsyncSession, context: Context, token: str) -> AuthenticatedUser:
     """Return the user of `token`, or raise `UnauthorizedError`."""
+    user, _ = await fetch_session_row(session, context, token, SELECT_SESSION_USER)
+    return user
+
+
+async def fetch_session_row(
+    session: AsyncSession, context: Context, token: str, statement: Executable
+) -> tuple[AuthenticatedUser, AnyRow]:
+    """Authenticate with `statement`, which may add columns to `SELECT_SESSION_USER` to save a query."""
     user_id, session_id, expiry = _verify_token(token, context.settings.session_secret.get_secret_value())
     if expiry > context.clock.now().timestamp():
-        row = (await session.execute(_SELECT_SESSION_USER, {"session_id": session_id})).first()
+        row = (await session.execute(statement, {"session_id": session_id})).first()
         if row is not None:
-            return AuthenticatedUser(
+            user = AuthenticatedUser(
                 user_id,
                 session_id,
                 is_admin=row.role == Role.ADMIN,
                 is_suspended=row.suspended_at is not None,
             )
+            return user, row
 
     if await is_account_deleted(session, user_id):
         raise UnauthorizedError("account_deleted", "The account has been deleted")

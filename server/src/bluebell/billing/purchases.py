@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -23,6 +23,11 @@ from bluebell.database import acquire_lock
 from bluebell.errors import ForbiddenError
 from bluebell.points.ledger import LockedLedger, lock_ledger
 from bluebell.points.models import LedgerReason
+
+_SELECT_EVENTS = select(PurchaseEvent).where(
+    PurchaseEvent.original_transaction_id == bindparam("original_id")
+)
+_INSERT_EVENT = insert(PurchaseEvent).on_conflict_do_nothing()
 
 
 async def _check_package_tier(session: AsyncSession, claims: EventClaims) -> None:
@@ -49,17 +54,8 @@ async def _resolve_owner_id(
 
 
 async def _store_event(session: AsyncSession, claims: EventClaims, now: datetime) -> None:
-    await session.execute(
-        insert(PurchaseEvent)
-        .values(
-            transaction_id=claims.transaction_id,
-            type=claims.type,
-            original_transaction_id=claims.original_transaction_id,
-            expires_at=claims.expires_at,
-            received_at=now,
-        )
-        .on_conflict_do_nothing()
-    )
+    values = claims.model_dump(include={"transaction_id", "type", "original_transaction_id", "expires_at"})
+    await session.execute(_INSERT_EVENT, values | {"received_at": now})
 
 
 async def _grant_points(ledger: LockedLedger, purchase: Purchase) -> int:
@@ -79,10 +75,9 @@ async def _grant_points(ledger: LockedLedger, purchase: Purchase) -> int:
 
 async def _settle_purchase(ledger: LockedLedger, purchase: Purchase) -> None:
     """Bring `purchase` and the ledger in line with all of the purchase's events."""
-    statement = select(PurchaseEvent).where(
-        PurchaseEvent.original_transaction_id == purchase.original_transaction_id
-    )
-    events = (await ledger.session.scalars(statement)).all()
+    events = (
+        await ledger.session.scalars(_SELECT_EVENTS, {"original_id": purchase.original_transaction_id})
+    ).all()
     is_paid = bool(rules.list_paid_transaction_ids(events))
 
     if is_paid and not purchase.is_granted:
@@ -131,6 +126,7 @@ async def apply_event(
         package_id=claims.package_id,
     )
     purchase.user_id = owner_id
-    session.add(purchase)
     await _settle_purchase(ledger, purchase)
-    await _rewrite_entitlement(session, owner_id)
+    session.add(purchase)
+    if purchase.product_id not in POINTS_BY_PACK_PRODUCT_ID:
+        await _rewrite_entitlement(session, owner_id)

@@ -3,7 +3,7 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import bindparam, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.billing.models import MemberEntitlement, Package, PointsReservation
@@ -12,6 +12,12 @@ from bluebell.errors import ConflictError, NotFoundError
 from bluebell.points.ledger import lock_ledger
 
 RESERVATION_LIFETIME = timedelta(minutes=30)
+
+_SUM_OTHER_RESERVATIONS = select(func.sum(PointsReservation.points)).where(
+    PointsReservation.user_id == bindparam("user_id"),
+    PointsReservation.package_id != bindparam("package_id"),
+    PointsReservation.expires_at > bindparam("now"),
+)
 
 
 def create_package_not_found_error(package_id: UUID) -> NotFoundError:
@@ -23,11 +29,7 @@ async def sum_other_reservations(
 ) -> int:
     """Return the points that `user_id` has reserved for packages other than `package_id`."""
     reserved_points = await session.scalar(
-        select(func.sum(PointsReservation.points)).where(
-            PointsReservation.user_id == user_id,
-            PointsReservation.package_id != package_id,
-            PointsReservation.expires_at > now,
-        )
+        _SUM_OTHER_RESERVATIONS, {"user_id": user_id, "package_id": package_id, "now": now}
     )
     return reserved_points or 0
 

@@ -8,15 +8,19 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.models import User
-from bluebell.auth.sessions import AuthenticatedUser
+from bluebell.auth.sessions import SELECT_SESSION_USER, AuthenticatedUser
 from bluebell.billing.models import MemberEntitlement, Package
 from bluebell.billing.schemas import Entitlement
+from bluebell.database import AnyRow
 
 _entitlements = MemberEntitlement.__table__
-# Runs for every catalogue page, so it is built once and bypasses the ORM.
+# These run often, so they are built once and bypass the ORM.
 _SELECT_ENTITLEMENT = select(_entitlements.c.premium_expires_at, _entitlements.c.owned_package_ids).where(
     _entitlements.c.user_id == bindparam("user_id")
 )
+SELECT_SESSION_ENTITLEMENT = SELECT_SESSION_USER.add_columns(
+    _entitlements.c.premium_expires_at, _entitlements.c.owned_package_ids
+).outerjoin(_entitlements, _entitlements.c.user_id == User.__table__.c.id)
 
 
 @dataclass(frozen=True)
@@ -28,16 +32,21 @@ class VideoAccess:
         return not is_premium or self.has_premium or video_id in self.owned_video_ids
 
 
+def build_entitlement(user: AuthenticatedUser | User, row: AnyRow | None, now: datetime) -> Entitlement:
+    """`row` has the columns of `entitlements`. It, or they, are None for a member without purchases."""
+    expires_at, owned_package_ids = (row.premium_expires_at, row.owned_package_ids) if row else (None, None)
+    return Entitlement(
+        premium_active=user.is_admin or (expires_at is not None and expires_at > now),
+        expires_at=None if user.is_admin else expires_at,
+        owned_package_ids=owned_package_ids or [],
+    )
+
+
 async def get_entitlement(
     session: AsyncSession, user: AuthenticatedUser | User, now: datetime
 ) -> Entitlement:
     result = await session.execute(_SELECT_ENTITLEMENT, {"user_id": user.id})
-    expires_at, owned_package_ids = result.first() or (None, [])
-    return Entitlement(
-        premium_active=user.is_admin or (expires_at is not None and expires_at > now),
-        expires_at=None if user.is_admin else expires_at,
-        owned_package_ids=owned_package_ids,
-    )
+    return build_entitlement(user, result.first(), now)
 
 
 async def has_premium(session: AsyncSession, user: AuthenticatedUser | User, now: datetime) -> bool:
@@ -47,7 +56,10 @@ async def has_premium(session: AsyncSession, user: AuthenticatedUser | User, now
 async def get_video_access(
     session: AsyncSession, user: AuthenticatedUser | User, now: datetime
 ) -> VideoAccess:
-    entitlement = await get_entitlement(session, user, now)
+    return await resolve_video_access(session, await get_entitlement(session, user, now))
+
+
+async def resolve_video_access(session: AsyncSession, entitlement: Entitlement) -> VideoAccess:
     owned_video_ids: set[UUID] = set()
     if entitlement.owned_package_ids:
         statement = select(Package.video_ids).where(Package.id.in_(entitlement.owned_package_ids))

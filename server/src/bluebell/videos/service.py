@@ -2,7 +2,6 @@
 
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
-from datetime import datetime
 from functools import lru_cache
 from typing import Any
 from uuid import UUID
@@ -13,7 +12,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.sessions import AuthenticatedUser
-from bluebell.billing.service import VideoAccess, get_video_access
+from bluebell.billing.service import VideoAccess
 from bluebell.content.workouts import load_workouts
 from bluebell.database import AnyRow
 from bluebell.errors import NotFoundError
@@ -68,12 +67,6 @@ class Viewer:
     user: AuthenticatedUser
     access: VideoAccess
     urls: UrlBuilder
-
-
-async def load_viewer(
-    session: AsyncSession, user: AuthenticatedUser, now: datetime, urls: UrlBuilder
-) -> Viewer:
-    return Viewer(user, await get_video_access(session, user, now), urls)
 
 
 def calculate_kcal(met: float, weight_kg: float, duration_sec: int) -> int:
