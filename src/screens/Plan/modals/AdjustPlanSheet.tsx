@@ -31,6 +31,7 @@ export function AdjustPlanSheet({ visible, onClose }: AdjustPlanSheetProps): Rea
   const [profilePatch, setProfilePatch] = useState<ProfilePatch>({});
   const { goal, level, lowImpact } = { ...useProfile(), ...profilePatch };
   const [updateProfile, { isLoading, error, reset }] = useUpdateProfileMutation();
+  const hasChanges = Object.keys(profilePatch).length > 0;
   const change = (fields: ProfilePatch): void => setProfilePatch({ ...profilePatch, ...fields });
 
   function close(): void {
@@ -51,12 +52,13 @@ export function AdjustPlanSheet({ visible, onClose }: AdjustPlanSheetProps): Rea
     <BottomSheet
       visible={visible}
       title={t('plan.adjust.title')}
+      isDirty={hasChanges}
       onClose={close}
       footer={
         <Button
           label={t('plan.adjust.save')}
           loading={isLoading}
-          disabled={Object.keys(profilePatch).length === 0}
+          disabled={!hasChanges}
           onPress={() => void save()}
         />
       }

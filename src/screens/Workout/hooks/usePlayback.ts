@@ -62,7 +62,7 @@ export function usePlayback(options: PlaybackOptions): Playback {
   useEffect(() => {
     if (status === 'readyToPlay') moveToPosition();
     if (!shouldPlay) player.pause();
-    else if (status === 'readyToPlay') player.play();
+    else if (status === 'readyToPlay' && !player.playing) player.play();
   }, [player, shouldPlay, status]);
 
   useEffect(() => setPlayerProperties(player, { muted: isMuted }), [player, isMuted]);
