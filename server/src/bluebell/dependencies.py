@@ -10,7 +10,7 @@ from starlette.requests import HTTPConnection
 
 from bluebell.context import Context
 
-_AUTOCOMMIT_SCOPE_KEY = "bluebell.is_autocommit"
+_AUTOCOMMIT_SCOPE_KEY = "bluebell.autocommit_session"
 
 
 async def get_context(connection: HTTPConnection) -> Context:
@@ -19,14 +19,20 @@ async def get_context(connection: HTTPConnection) -> Context:
 
 
 async def get_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    if autocommit_session := connection.scope.get(_AUTOCOMMIT_SCOPE_KEY):
+        yield autocommit_session
+        return
     context = await get_context(connection)
-    is_autocommit = connection.scope.get(_AUTOCOMMIT_SCOPE_KEY, False)
-    async with context.autocommit_session_factory() if is_autocommit else context.begin() as session:
+    async with context.begin() as session:
         yield session
 
 
-async def select_autocommit(connection: HTTPConnection) -> None:
-    connection.scope[_AUTOCOMMIT_SCOPE_KEY] = True
+async def open_autocommit_session(connection: HTTPConnection) -> AsyncIterator[None]:
+    """It has nothing to commit, so it is closed after the response is sent."""
+    context = await get_context(connection)
+    async with context.autocommit_session_factory() as session:
+        connection.scope[_AUTOCOMMIT_SCOPE_KEY] = session
+        yield
 
 
 async def get_now(connection: HTTPConnection) -> datetime:
@@ -40,4 +46,4 @@ SessionDependency = Annotated[AsyncSession, Depends(get_session, scope="function
 Now = Annotated[datetime, Depends(get_now)]
 # In a route's `dependencies`, it saves the round trips of BEGIN and COMMIT; reads see the same rows either
 # way. The route may execute one writing statement. It must not add ORM objects, lock, enqueue or publish.
-AUTOCOMMIT = Depends(select_autocommit)
+AUTOCOMMIT = Depends(open_autocommit_session)
