@@ -1,7 +1,6 @@
 """Schemathesis over `openapi.json`, against a scratch server. Run with `python -m tools.fuzz`."""
 
 import subprocess
-import sys
 from contextlib import closing
 from pathlib import Path
 from typing import Annotated
@@ -13,7 +12,7 @@ from dev.logins import LoginKind
 from tools.benchmark.case import Round
 from tools.benchmark.cases import community
 from tools.harness.client import LOOPBACK_HOST, Client
-from tools.harness.deployment import SERVER_DIRECTORY, open_scratch_deployment
+from tools.harness.deployment import SERVER_DIRECTORY, build_script_command, open_scratch_deployment
 
 SESSION_ENDING_OPERATION_IDS = ("delete_account", "sign_out")
 
@@ -51,7 +50,8 @@ def fuzz_api(*options: str) -> int:
             # Without its model the analyser answers 503 by design.
             excluded_ids.append("analyse_meal")
         command: list[str | Path] = [
-            *(Path(sys.executable).with_name("schemathesis"), "run", SERVER_DIRECTORY / "openapi.json"),
+            *build_script_command("schemathesis"),
+            *("run", SERVER_DIRECTORY / "openapi.json"),
             f"--url=http://{LOOPBACK_HOST}:{api.port}",
             *("--checks=not_a_server_error", "--suppress-health-check=all", "--warnings=off"),
             *(f"--exclude-operation-id={operation_id}" for operation_id in excluded_ids),

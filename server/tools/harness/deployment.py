@@ -24,9 +24,13 @@ from tools.harness.client import LOOPBACK_HOST, Client, Member, Request
 from tools.harness.processes import ManagedProcess, find_free_port, wait_until
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
-BLUEBELL_EXECUTABLE = Path(sys.executable).with_name("bluebell")
 
 Result = TypeVar("Result")
+
+
+def build_script_command(name: str) -> list[str | Path]:
+    """Name the interpreter, because `poetry -C server install` gives scripts a relative shebang."""
+    return [sys.executable, Path(sys.executable).with_name(name)]
 
 
 class HttpServer(ManagedProcess):
@@ -70,10 +74,10 @@ class Deployment:
         return server
 
     def start_api(self) -> HttpServer:
-        return self.start_server(BLUEBELL_EXECUTABLE, "serve")
+        return self.start_server(*build_script_command("bluebell"), "serve")
 
     def start_worker(self) -> ManagedProcess:
-        command: list[str | Path] = [BLUEBELL_EXECUTABLE, "worker", "--concurrency=1"]
+        command: list[str | Path] = [*build_script_command("bluebell"), "worker", "--concurrency=1"]
         worker = ManagedProcess(command, self.directory / "worker.log", self._environment)
         self._stack.callback(worker.kill)
         return worker
