@@ -59,11 +59,15 @@ export function usePlayback(options: PlaybackOptions): Playback {
     if (!isPositioned.current) seek(options.getPositionSec());
     isPositioned.current = true;
   });
+  // It stays true through buffering, after which the player resumes by itself. A second `play` at
+  // that moment would restart a video that has just ended.
+  const [isLoaded, setIsLoaded] = useState(false);
+  if (status === 'readyToPlay' && !isLoaded) setIsLoaded(true);
   useEffect(() => {
-    if (status === 'readyToPlay') moveToPosition();
+    if (isLoaded) moveToPosition();
     if (!shouldPlay) player.pause();
-    else if (status === 'readyToPlay' && !player.playing) player.play();
-  }, [player, shouldPlay, status]);
+    else if (isLoaded) player.play();
+  }, [player, shouldPlay, isLoaded]);
 
   useEffect(() => setPlayerProperties(player, { muted: isMuted }), [player, isMuted]);
 
@@ -71,6 +75,7 @@ export function usePlayback(options: PlaybackOptions): Playback {
     setStatus(event.status);
     if (event.status !== 'error') return;
     isPositioned.current = false;
+    setIsLoaded(false);
     if (lastErrorPositionSec.current !== options.getPositionSec()) retry();
     lastErrorPositionSec.current = options.getPositionSec();
   });
