@@ -71,7 +71,7 @@ test('a fast stopped after 2 hours is broken, and a new one can start', async ({
   await expect.poll(() => countPendingNotifications(app, 'fasting')).toBe(0);
 
   await app.pressButton('Start fast');
-  await expect(app.getText(/^0:\d\d$/)).toBeVisible();
+  await expect(app.page.getByTestId('fast-headline')).toHaveText(/^0:\d\d$/);
   await app.setOnline(true);
   await expect.poll(listStates).toEqual(['active', 'broken']);
 });

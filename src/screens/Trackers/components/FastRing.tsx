@@ -44,7 +44,7 @@ export function FastRing({ fast: { active, eatingWindowEnd, now } }: { fast: Cur
         <AppText variant="label" maxFontSizeMultiplier={1.2}>
           {t('trackers.fasting.plan')}
         </AppText>
-        <AppText variant="display" maxFontSizeMultiplier={1} style={styles.headline}>
+        <AppText testID="fast-headline" variant="display" maxFontSizeMultiplier={1} style={styles.headline}>
           {headline}
         </AppText>
         <AppText variant="small" align="center" maxFontSizeMultiplier={1.2} style={styles.caption}>
