@@ -11,7 +11,9 @@ import { IconButton } from './IconButton';
 
 interface StepperProps {
   label: string;
-  valueText: string;
+  valueText?: string;
+  /** Shown between the buttons in place of `valueText`, for a value that can also be typed. */
+  children?: ReactNode;
   onDecrement: () => void;
   onIncrement: () => void;
   canDecrement?: boolean;
@@ -21,6 +23,7 @@ interface StepperProps {
 export function Stepper({
   label,
   valueText,
+  children,
   onDecrement,
   onIncrement,
   canDecrement = true,
@@ -39,9 +42,11 @@ export function Stepper({
           disabled={!canDecrement}
           onPress={onDecrement}
         />
-        <AppText variant="cardTitle" align="center" aria-live="polite" style={styles.value}>
-          {valueText}
-        </AppText>
+        {children ?? (
+          <AppText variant="cardTitle" align="center" aria-live="polite" style={styles.value}>
+            {valueText}
+          </AppText>
+        )}
         <IconButton
           icon={Plus}
           label={t('common.increase', { label })}
@@ -63,6 +68,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  value: { minWidth: 96, fontVariant: ['tabular-nums'] },
+  controls: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  value: { flexShrink: 1, minWidth: 96, fontVariant: ['tabular-nums'] },
 });
