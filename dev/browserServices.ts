@@ -5,6 +5,7 @@ import { navigationRef } from '@/navigation/navigationRef';
 import type { Services } from '@/services/Services';
 import { getSessionManager } from '@/session/SessionManager';
 
+import { installFontScaling, setFontScale } from './browserFontScale';
 import type { DevContext } from './DevContext';
 import { addAirplaneMode } from './standIns/airplaneMode';
 import { browserFileStorage } from './standIns/browserFileStorage';
@@ -13,6 +14,8 @@ import { createStandIns } from './standIns/createStandIns';
 /** What e2e tests reach as `window.bluebellDev`. */
 export interface DevHandle extends Pick<DevContext, 'calls' | 'settings'> {
   navigationRef: typeof navigationRef;
+  /** Emulates the phone's text size setting; 2 is 200%. */
+  setFontScale: (scale: number) => void;
   /** Resolves when the outbox has run and every running query has been answered and cached. */
   waitUntilIdle: () => Promise<void>;
 }
@@ -36,10 +39,12 @@ export function createServices(apiUrl: string, context: DevContext): Services {
     files: browserFileStorage,
     httpAdapter: addAirplaneMode(axios.getAdapter('xhr'), context.settings),
   };
+  installFontScaling();
   globalThis.bluebellDev = {
     calls: context.calls,
     settings: context.settings,
     navigationRef,
+    setFontScale,
     waitUntilIdle: () => waitUntilIdle(services),
   };
   return services;

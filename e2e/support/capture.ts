@@ -2,14 +2,18 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { appendFile, mkdir } from 'node:fs/promises';
 
+import { listClippedText } from './clippedText';
 import type { Preview } from './Preview';
 
 export const SCREENSHOT_DIRECTORY = 'artifacts/screenshots';
 export const CAPTURED_ROUTES_PATH = `${SCREENSHOT_DIRECTORY}/routes.txt`;
 
-const PHONES = [
-  { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
-  { width: 430, height: 932, insets: { top: 54, bottom: 34 } },
+const SMALL_PHONE = { width: 360, height: 640, insets: { top: 24, bottom: 0 } };
+const LARGE_PHONE = { width: 430, height: 932, insets: { top: 54, bottom: 34 } };
+const CAPTURES = [
+  { ...SMALL_PHONE, fontScale: 1, suffix: '360' },
+  { ...SMALL_PHONE, fontScale: 2, suffix: '360-large-text' },
+  { ...LARGE_PHONE, fontScale: 1, suffix: '430' },
 ];
 const LAYOUT_DELAY_MS = 400;
 const ACCESSIBILITY_RULES = [
@@ -25,18 +29,20 @@ const ACCESSIBILITY_RULES = [
   'role-img-alt',
 ];
 
-/** Saves the current screen at both phone sizes, and checks its labels and contrast. */
+/** Saves the current screen once per entry of `CAPTURES`, and checks its text, labels and contrast. */
 export async function captureScreen({ page }: Preview, name: string): Promise<void> {
   await mkdir(SCREENSHOT_DIRECTORY, { recursive: true });
   const devtools = await page.context().newCDPSession(page);
-  for (const { width, height, insets } of PHONES) {
+  for (const { width, height, insets, fontScale, suffix } of CAPTURES) {
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize({ width, height });
+    await page.evaluate((scale) => bluebellDev.setFontScale(scale), fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.waitForFunction(() =>
       Array.from(document.images).every((image) => image.complete || image.loading === 'lazy'),
     );
-    await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}-${width}.png` });
+    await page.screenshot({ path: `${SCREENSHOT_DIRECTORY}/${name}-${suffix}.png` });
+    expect.soft(await page.evaluate(listClippedText), `clipped text in ${name}-${suffix}`).toEqual([]);
   }
 
   const routeName = await page.evaluate(() => bluebellDev.navigationRef.getCurrentRoute()?.name);
