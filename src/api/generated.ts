@@ -1015,6 +1015,18 @@ const injectedRtkApi = api
         query: () => ({ url: `/points` }),
         providesTags: ["points"],
       }),
+      listActiveDays: build.query<
+        ListActiveDaysApiResponse,
+        ListActiveDaysApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/points/active-days`,
+          params: {
+            since: queryArg.since,
+          },
+        }),
+        providesTags: ["points"],
+      }),
       listLedgerEntries: build.query<
         ListLedgerEntriesApiResponse,
         ListLedgerEntriesApiArg
@@ -1629,6 +1641,11 @@ export type ReleasePointsApiArg = {
 export type GetPointsApiResponse =
   /** status 200 Successful Response */ PointsSummary;
 export type GetPointsApiArg = void;
+export type ListActiveDaysApiResponse =
+  /** status 200 Successful Response */ ActiveDayList;
+export type ListActiveDaysApiArg = {
+  since: string;
+};
 export type ListLedgerEntriesApiResponse =
   /** status 200 Successful Response */ PointsLedgerPage;
 export type ListLedgerEntriesApiArg = {
@@ -2680,6 +2697,13 @@ export type PointsSummary = {
   isActiveToday: boolean;
   rules: EarningRules;
 };
+export type ActiveDay = {
+  date: string;
+  streakDays: number;
+};
+export type ActiveDayList = {
+  items: ActiveDay[];
+};
 export type LedgerReason =
   "workout" | "walk" | "streak" | "purchase" | "redeem" | "refund";
 export type PointsLedgerEntry = {
@@ -2873,6 +2897,8 @@ export const {
   useReleasePointsMutation,
   useGetPointsQuery,
   useLazyGetPointsQuery,
+  useListActiveDaysQuery,
+  useLazyListActiveDaysQuery,
   useListLedgerEntriesQuery,
   useLazyListLedgerEntriesQuery,
   useUploadMediaMutation,

@@ -39,6 +39,7 @@ def record_statements(context):
         ("/packages", 3),
         ("/plan", 3),
         ("/points", 2),
+        ("/points/active-days?since=2027-01-01", 2),
         ("/points/ledger", 2),
         ("/me", 2),
         ("/me/profile", 3),

@@ -118,6 +118,26 @@ async def test_streak_survives_until_today_ends(award):
     assert (summary["streakDays"], summary["isActiveToday"]) == (2, False)
 
 
+async def test_active_days_count_streak_that_began_before_since(award, member):
+    await award(*(build_workout(days_ago) for days_ago in (0, 2, 3, 4, 5)))
+
+    response = await member.get("/points/active-days", params={"since": "2027-01-08"})
+
+    assert response.json()["items"] == [
+        {"date": "2027-01-08", "streakDays": 3},
+        {"date": "2027-01-09", "streakDays": 4},
+        {"date": "2027-01-11", "streakDays": 1},
+    ]
+
+
+async def test_active_days_exclude_other_members(award, other_member):
+    await award(build_workout())
+
+    response = await other_member.get("/points/active-days", params={"since": "2027-01-01"})
+
+    assert response.json()["items"] == []
+
+
 @given(st.lists(st.integers(0, 9).map(bool), max_size=60))
 def test_bonus_count_is_sum_of_whole_weeks_per_run(is_active_by_day):
     dates = {

@@ -6,7 +6,8 @@ from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
 from bluebell.pagination import PageRequestDependency, fetch_page
 from bluebell.points import service
 from bluebell.points.models import LedgerEntry
-from bluebell.points.schemas import PointsLedgerEntry, PointsLedgerPage, PointsSummary
+from bluebell.points.schemas import ActiveDayList, PointsLedgerEntry, PointsLedgerPage, PointsSummary
+from bluebell.schemas import LocalDate
 
 router = APIRouter(prefix="/points", tags=["points"])
 
@@ -14,6 +15,12 @@ router = APIRouter(prefix="/points", tags=["points"])
 @router.get("")
 async def get_points(user: CurrentUser, session: SessionDependency, now: Now) -> PointsSummary:
     return await service.get_summary(session, user.id, now)
+
+
+@router.get("/active-days", dependencies=[AUTOCOMMIT])
+async def list_active_days(user: CurrentUser, session: SessionDependency, since: LocalDate) -> ActiveDayList:
+    """List the dates from `since` that count toward a streak, each with the streak's length on that date."""
+    return ActiveDayList(items=await service.list_active_days(session, user.id, since))
 
 
 @router.get("/ledger", dependencies=[AUTOCOMMIT])

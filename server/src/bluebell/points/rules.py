@@ -54,16 +54,17 @@ def is_eligible(activity: Activity, account_created_at: dt.datetime, now: dt.dat
     return is_date_plausible and account_created_at <= activity.at <= now + MAX_FUTURE_OFFSET
 
 
+def map_streak_days(active_dates: Iterable[dt.date]) -> dict[dt.date, int]:
+    """Return, in date order, the length that its run had reached on each of `active_dates`."""
+    streak_days_by_date: dict[dt.date, int] = {}
+    for date in sorted(active_dates):
+        streak_days_by_date[date] = streak_days_by_date.get(date - ONE_DAY, 0) + 1
+    return streak_days_by_date
+
+
 def count_streak_bonuses(active_dates: Iterable[dt.date]) -> int:
     """Return the sum of `run_length // 7` over the runs of consecutive dates."""
-    bonus_count = run_length = 0
-    previous_date = None
-    for date in sorted(active_dates):
-        run_length = run_length + 1 if previous_date == date - ONE_DAY else 1
-        if run_length % STREAK_LENGTH_DAYS == 0:
-            bonus_count += 1
-        previous_date = date
-    return bonus_count
+    return sum(day_count % STREAK_LENGTH_DAYS == 0 for day_count in map_streak_days(active_dates).values())
 
 
 def count_current_streak_days(active_dates: Collection[dt.date], today: dt.date) -> int:

@@ -22,6 +22,15 @@ class PointsSummary(Schema):
     rules: EarningRules
 
 
+class ActiveDay(Schema):
+    date: LocalDate
+    streak_days: int
+
+
+class ActiveDayList(Schema):
+    items: list[ActiveDay]
+
+
 class PointsLedgerEntry(Schema):
     id: UUID
     delta: int

@@ -12,7 +12,7 @@ from bluebell.points import rules
 from bluebell.points.ledger import SELECT_BALANCE, LockedLedger, lock_ledger
 from bluebell.points.models import ActiveDate, LedgerEntry, LedgerReason
 from bluebell.points.rules import Activity, CompletedWorkout, FinishedWalk
-from bluebell.points.schemas import EarningRules, PointsSummary
+from bluebell.points.schemas import ActiveDay, EarningRules, PointsSummary
 from bluebell.profiles.models import Profile
 
 _SELECT_ACTIVE_DATES = select(func.array_agg(ActiveDate.date)).where(
@@ -120,3 +120,12 @@ async def get_summary(session: AsyncSession, user_id: UUID, now: dt.datetime) ->
         is_active_today=today in active_dates,
         rules=EarningRules(),
     )
+
+
+async def list_active_days(session: AsyncSession, user_id: UUID, since: dt.date) -> list[ActiveDay]:
+    dates = await session.scalar(_SELECT_ACTIVE_DATES, {"user_id": user_id})
+    return [
+        ActiveDay(date=date, streak_days=streak_days)
+        for date, streak_days in rules.map_streak_days(dates or ()).items()
+        if date >= since
+    ]
