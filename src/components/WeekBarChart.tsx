@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
-import { Rect } from 'react-native-svg';
+import { Rect, Text } from 'react-native-svg';
 
-import { type Tone, tones } from '@/constants/colors';
+import { colors, type Tone, tones } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { formatNumber } from '@/utils/numbers';
 
@@ -11,9 +11,13 @@ import { CHART_THEME, ChartFrame } from './ChartFrame';
 
 const MIN_BAR_HEIGHT = 3;
 const BAR_RADIUS = 4;
+/** More bars than this leave no room for their values, so the chart has an axis instead. */
+const MAX_BARS_WITH_VALUES = 7;
+const VALUE_GAP = 5;
 
 interface WeekBarChartProps {
-  data: { label: string; value: number }[];
+  /** A `target` is drawn as a track that the bar fills. */
+  data: { label: string; value: number; target?: number }[];
   label: string;
   tone?: Tone;
   height?: number;
@@ -33,8 +37,14 @@ export function WeekBarChart({
   formatValue = formatNumber,
 }: WeekBarChartProps): ReactNode {
   const color = tones[tone].solid;
-  const maxValue = Math.max(1, ...data.map(({ value }) => value));
-  const getOpacity = (index: number) => (index === highlightIndex ? 1 : 0.3);
+  // Bars are keyed by index, because weekday initials repeat.
+  const bars = data.map(({ value, target = 0 }, index) => ({
+    index: String(index),
+    extent: Math.max(value, target),
+  }));
+  const maxValue = Math.max(1, ...bars.map(({ extent }) => extent));
+  const showsValues = data.length <= MAX_BARS_WITH_VALUES;
+  const getOpacity = (index: number) => (index === highlightIndex ? 1 : 0.4);
 
   if (compact) {
     return (
@@ -58,30 +68,51 @@ export function WeekBarChart({
       height={height}
       renderChart={(width) => (
         <BarChart
-          // Bars are keyed by index, because weekday initials repeat.
-          data={data.map(({ value }, index) => ({ index: String(index), value }))}
+          data={bars}
           xKey="index"
-          yKey="value"
+          yKey="extent"
           width={width}
           height={height}
           theme={CHART_THEME}
-          yDomain={{ min: 0, max: maxValue, nice: true }}
+          yDomain={{ min: 0, max: maxValue, nice: !showsValues }}
           yTickCount={3}
-          showYAxisLabels={data.some(({ value }) => value > 0)}
+          showYAxisLabels={!showsValues}
+          showHorizontalGridLines={!showsValues}
           formatXLabel={(index) => data[Number(index)]?.label ?? ''}
-          formatYLabel={(value) => formatValue(value)}
+          // The library reserves the width of the axis labels even when it hides them.
+          formatYLabel={(value) => (showsValues ? '' : formatValue(value))}
           renderBar={({ bar }) => {
-            const barHeight = Math.max(MIN_BAR_HEIGHT, bar.height);
+            const { value = 0, target = 0 } = data[bar.dataIndex] ?? {};
+            const isHighlighted = bar.dataIndex === highlightIndex;
+            const getShape = (amount: number) => {
+              const barHeight = Math.max(MIN_BAR_HEIGHT, (amount / (bar.value || 1)) * bar.height);
+              return { x: bar.x, y: bar.baselineY - barHeight, width: bar.width, height: barHeight };
+            };
             return (
-              <Rect
-                x={bar.x}
-                y={bar.baselineY - barHeight}
-                width={bar.width}
-                height={barHeight}
-                rx={BAR_RADIUS}
-                fill={color}
-                opacity={getOpacity(bar.dataIndex)}
-              />
+              <>
+                <Rect {...getShape(target)} rx={BAR_RADIUS} fill={colors.track} />
+                {value > 0 && (
+                  <Rect
+                    {...getShape(value)}
+                    rx={BAR_RADIUS}
+                    fill={color}
+                    opacity={getOpacity(bar.dataIndex)}
+                  />
+                )}
+                {value > 0 && showsValues && (
+                  <Text
+                    x={bar.x + bar.width / 2}
+                    y={getShape(bar.value).y - VALUE_GAP}
+                    textAnchor="middle"
+                    fontFamily={CHART_THEME.typography.fontFamily}
+                    fontSize={CHART_THEME.typography.axisLabelSize}
+                    fontWeight={isHighlighted ? '700' : '400'}
+                    fill={isHighlighted ? colors.title : colors.secondary}
+                  >
+                    {formatValue(value)}
+                  </Text>
+                )}
+              </>
             );
           }}
         />
