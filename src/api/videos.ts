@@ -7,24 +7,19 @@ import {
 } from './generated';
 import { createPageRequest, cursorPaging } from './paging';
 
-export const videosApi = api
-  // A favourite is patched into the cached lists, which is cheaper than refetching all of their pages.
-  .enhanceEndpoints({
-    endpoints: { addFavourite: { invalidatesTags: [] }, removeFavourite: { invalidatesTags: [] } },
-  })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      videoPages: build.infiniteQuery<VideoPage, ListVideosApiArg, string | null>({
-        infiniteQueryOptions: cursorPaging,
-        query: createPageRequest('/videos'),
-        providesTags: ['videos'],
-      }),
-      adminVideoPages: build.infiniteQuery<AdminVideoPage, ListAdminVideosApiArg, string | null>({
-        infiniteQueryOptions: cursorPaging,
-        query: createPageRequest('/admin/videos'),
-        providesTags: ['videos'],
-      }),
+export const videosApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    videoPages: build.infiniteQuery<VideoPage, ListVideosApiArg, string | null>({
+      infiniteQueryOptions: cursorPaging,
+      query: createPageRequest('/videos'),
+      providesTags: ['videos'],
     }),
-  });
+    adminVideoPages: build.infiniteQuery<AdminVideoPage, ListAdminVideosApiArg, string | null>({
+      infiniteQueryOptions: cursorPaging,
+      query: createPageRequest('/admin/videos'),
+      providesTags: ['videos'],
+    }),
+  }),
+});
 
 export const { useVideoPagesInfiniteQuery, useAdminVideoPagesInfiniteQuery } = videosApi;

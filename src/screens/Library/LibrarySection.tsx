@@ -6,7 +6,6 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useVideoPagesInfiniteQuery } from '@/api/videos';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
@@ -22,6 +21,7 @@ import { countSheetFilters, type LibraryFilters, toListArguments } from '@/utils
 
 import { LibraryControls } from './components/LibraryControls';
 import { VideoCard } from './components/VideoCard';
+import { useLibraryVideos } from './hooks/useLibraryVideos';
 
 export function LibrarySection(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +31,7 @@ export function LibrarySection(): ReactNode {
   const [chosenFilters, setChosenFilters] = useState<LibraryFilters>({});
   const filters = { lowImpact: useProfile().lowImpact, ...chosenFilters };
   const query = useDebouncedValue(searchText.trim());
-  const videos = useVideoPagesInfiniteQuery(toListArguments(filters, query));
+  const videos = useLibraryVideos(toListArguments(filters, query));
   const openSaved = (): void => navigation.navigate('SavedVideos');
 
   function showAll(): void {

@@ -3,6 +3,7 @@ import { i18next } from '@/locales';
 
 import type { RecordType } from '../RecordType';
 import type { SyncArea } from '../SyncArea';
+import { videoFavouriteJob } from './videoFavourites';
 
 export const workoutRecords: RecordType<WorkoutRecord> = {
   name: 'workout',
@@ -19,4 +20,7 @@ export const planDayRecords: RecordType<PlanDayRecord> = {
   describe: () => i18next.t('plan.planDay'),
 };
 
-export const workoutsArea: SyncArea = { recordTypes: [workoutRecords, planDayRecords] };
+export const workoutsArea: SyncArea = {
+  recordTypes: [workoutRecords, planDayRecords],
+  jobTypes: [videoFavouriteJob],
+};

@@ -1,4 +1,4 @@
-import type { Category, Level, ListVideosApiArg } from '@/api/generated';
+import type { Category, Level, ListVideosApiArg, VideoSummary } from '@/api/generated';
 
 export const CATEGORIES: Category[] = ['wall_pilates', 'hiit', 'toning', 'core', 'mobility', 'full_body'];
 export const LENGTHS = ['short', 'medium', 'long'] as const;
@@ -35,4 +35,17 @@ export function toListArguments(filters: LibraryFilters, query: string): ListVid
     lowImpact: lowImpact || undefined,
     premium: freeOnly ? false : undefined,
   };
+}
+
+/** Applies the sheet's filters on the phone. Only the server can search, so nothing matches a `query`. */
+export function matchesListArguments(video: VideoSummary, listArguments: ListVideosApiArg): boolean {
+  const { query, level, minDurationSec, maxDurationSec, lowImpact, premium } = listArguments;
+  return (
+    !query &&
+    video.level === (level ?? video.level) &&
+    video.premium === (premium ?? video.premium) &&
+    video.durationSec >= (minDurationSec ?? 0) &&
+    video.durationSec <= (maxDurationSec ?? Infinity) &&
+    (video.lowImpact || !lowImpact)
+  );
 }

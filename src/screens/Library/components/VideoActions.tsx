@@ -3,25 +3,31 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { api, type VideoSummary } from '@/api/generated';
+import { api, type VideoDetail, type VideoSummary } from '@/api/generated';
 import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/constants/layout';
+import { useQueuedFavourites, useSetFavourite } from '@/hooks/useFavourites';
+import { videoFavouriteJob } from '@/sync/areas/videoFavourites';
 
 import { DownloadButton } from './DownloadButton';
-import { useToggleFavourite } from '../hooks/useToggleFavourite';
 
 interface VideoActionsProps {
-  video: VideoSummary;
+  video: VideoDetail;
   canDownload: boolean;
+}
+
+function toVideoSummary({ segments: _segments, ...summary }: VideoDetail): VideoSummary {
+  return summary;
 }
 
 /** The favourite and download buttons that float over a workout's picture. */
 export function VideoActions({ video, canDownload }: VideoActionsProps): ReactNode {
   const { t } = useTranslation();
-  const toggleFavourite = useToggleFavourite();
+  const setFavourite = useSetFavourite(videoFavouriteJob);
+  const { getQueuedValue } = useQueuedFavourites(videoFavouriteJob);
   // `video` may be the copy that was saved with a download.
   const latestVideo = api.endpoints.getVideo.useQueryState({ videoId: video.id }).data ?? video;
-  const { isFavourite } = latestVideo;
+  const isFavourite = getQueuedValue(video.id) ?? latestVideo.isFavourite;
 
   return (
     <View style={styles.row}>
@@ -31,7 +37,7 @@ export function VideoActions({ video, canDownload }: VideoActionsProps): ReactNo
         filled={isFavourite}
         color={isFavourite ? 'proteinText' : undefined}
         label={t(isFavourite ? 'library.removeFavourite' : 'library.addFavourite')}
-        onPress={() => toggleFavourite(latestVideo)}
+        onPress={() => setFavourite(toVideoSummary(latestVideo), !isFavourite)}
       />
       {canDownload && <DownloadButton video={video} />}
     </View>
