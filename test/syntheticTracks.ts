@@ -47,3 +47,13 @@ export function createFixes(path: readonly Coordinate[], options: FixOptions = {
 export function createStraightFixes(lengthM: number, options: FixOptions = {}): LocationFix[] {
   return createFixes(createPath([0, 0], [0, lengthM]), options);
 }
+
+/** Inserts `durationSec` of standing still after `fixes[index]`, with one fix a second, and delays the rest. */
+export function insertStop(fixes: readonly LocationFix[], index: number, durationSec: number): LocationFix[] {
+  const stopFix = fixes[index]!;
+  return [
+    ...fixes.slice(0, index),
+    ...Array.from({ length: durationSec }, (_, second) => ({ ...stopFix, t: stopFix.t + second * 1000 })),
+    ...fixes.slice(index).map((fix) => ({ ...fix, t: fix.t + durationSec * 1000 })),
+  ];
+}

@@ -6,7 +6,7 @@ import {
   MAX_TRACK_POINT_COUNT,
 } from '@/utils/walks/activeWalk';
 import { createMemoryStorage } from '@test/memoryStorage';
-import { createStraightFixes, TRACK_START_MS } from '@test/syntheticTracks';
+import { createCoordinate, createStraightFixes, TRACK_START_MS } from '@test/syntheticTracks';
 
 import { ActiveWalkStorage } from './ActiveWalkStorage';
 
@@ -40,6 +40,23 @@ it('loads the chunks of a long track in order', async () => {
   await storage.save(walk, null);
 
   expect(getTrack((await storage.load(TRACK_START_MS))!)).toEqual(getTrack(walk));
+});
+
+it('continues a walk that is stored in format 1', async () => {
+  const storage = createMemoryStorage();
+  const points = [0, 1].map((index) => ({
+    ...createCoordinate(0, 14 * index),
+    ele: 50,
+    t: TRACK_START_MS + 10_000 * index,
+  }));
+  await storage.write([
+    ['activeWalk/session', emptyWalk.session],
+    ['activeWalk/chunks/walk/0', { points, nextIndex: 0 }],
+  ]);
+
+  const restored = (await new ActiveWalkStorage(storage).load(TRACK_START_MS))!;
+
+  expect(fixes.slice(2, 11).reduce(applyFix, restored).statistics.distanceM).toBeCloseTo(140, -0.5);
 });
 
 it("pauses a walk at the server's limit of points", () => {

@@ -1,12 +1,9 @@
 import { filterFix, type FixFilterState, INITIAL_FIX_FILTER_STATE } from './fixFilter';
 import { calculateDistanceM, interpolateCoordinate } from './geodesy';
+import { createStopFilter, filterPosition, type StopFilterState } from './stopFilter';
 import type { LocationFix, TrackBreak, TrackPoint } from './types';
 
 const POINT_SPACING_M = 5;
-/** A stationary phone's fixes stay within about 15 m of the truth, so two of them differ by up to twice that. */
-const MAX_DRIFT_M = 30;
-/** About 1 km/h. Slower movement is treated as drift until it exceeds `MAX_DRIFT_M`. */
-const MIN_WALKING_SPEED_M_PER_SEC = 0.3;
 const POSITION_TIME_CONSTANT_MS = 3000;
 /** Half of the 50 m over which slope is measured. */
 const ELEVATION_DISTANCE_CONSTANT_M = 25;
@@ -15,6 +12,7 @@ export interface TrackSamplerState {
   filter: FixFilterState;
   /** The low-pass filtered position, which every accepted fix updates. */
   position: LocationFix | null;
+  stopFilter: StopFilterState | null;
   /** The point from which the next step is measured. */
   anchor: TrackPoint | null;
   /** A segment's first point is withheld until she moves, so that a wrong first fix is never stored. */
@@ -33,6 +31,7 @@ export interface TrackSamplerResult {
 export const INITIAL_TRACK_SAMPLER_STATE: TrackSamplerState = {
   filter: INITIAL_FIX_FILTER_STATE,
   position: null,
+  stopFilter: null,
   anchor: null,
   isAnchorStored: false,
   pendingBreak: null,
@@ -45,6 +44,7 @@ export function restoreTrackSampler(lastPoint: TrackPoint): TrackSamplerState {
   return {
     filter: { lastFix: position, outliers: [] },
     position,
+    stopFilter: createStopFilter(position),
     anchor: lastPoint,
     isAnchorStored: true,
     pendingBreak: null,
@@ -69,13 +69,7 @@ function blendElevation(previous: number | null, sample: number | null, weight: 
 function smoothPosition(previous: LocationFix, fix: LocationFix): LocationFix {
   const weight = calculateSampleWeight(fix.t - previous.t, POSITION_TIME_CONSTANT_MS);
   const ele = blendElevation(previous.ele, fix.ele, weight);
-  return { ...interpolateCoordinate(previous, fix, weight), ele, t: fix.t };
-}
-
-/** Grows from `POINT_SPACING_M` to `MAX_DRIFT_M` while she stays near the anchor. */
-function calculateRequiredStepM(elapsedMs: number): number {
-  const slowestWalkM = (MIN_WALKING_SPEED_M_PER_SEC * elapsedMs) / 1000;
-  return Math.min(Math.max(slowestWalkM, POINT_SPACING_M), MAX_DRIFT_M);
+  return { ...fix, ...interpolateCoordinate(previous, fix, weight), ele };
 }
 
 /** Rounds to about 10 cm, which halves the size of a stored track. */
@@ -88,18 +82,25 @@ function createTrackPoint({ lat, lng, t }: LocationFix, ele: number | null): Tra
   };
 }
 
-function sampleAcceptedFix(state: TrackSamplerState, fix: LocationFix): TrackSamplerResult {
-  const { anchor, pendingBreak } = state;
-  if (!state.position || !anchor) {
-    const firstPoint = createTrackPoint(fix, fix.ele);
-    return { state: { ...state, position: fix, anchor: firstPoint, elevationM: fix.ele }, points: [] };
-  }
+/** Threads `initialState` through `sample` for each of `fixes`, and collects the points. */
+function sampleEach(
+  initialState: TrackSamplerState,
+  fixes: readonly LocationFix[],
+  sample: (state: TrackSamplerState, fix: LocationFix) => TrackSamplerResult,
+): TrackSamplerResult {
+  let state = initialState;
+  const points = fixes.flatMap((fix) => {
+    const result = sample(state, fix);
+    state = result.state;
+    return result.points;
+  });
+  return { state, points };
+}
 
-  const position = smoothPosition(state.position, fix);
-  const stepM = calculateDistanceM(anchor, position);
-  if (stepM < calculateRequiredStepM(position.t - anchor.t)) {
-    return { state: { ...state, position }, points: [] };
-  }
+function samplePosition(state: TrackSamplerState, position: LocationFix): TrackSamplerResult {
+  const { anchor, pendingBreak } = state;
+  const stepM = anchor ? calculateDistanceM(anchor, position) : 0;
+  if (!anchor || stepM < POINT_SPACING_M) return { state, points: [] };
 
   const weight = calculateSampleWeight(stepM, ELEVATION_DISTANCE_CONSTANT_M);
   const elevationM = blendElevation(state.elevationM, position.ele, weight);
@@ -107,8 +108,7 @@ function sampleAcceptedFix(state: TrackSamplerState, fix: LocationFix): TrackSam
   const segmentStart = pendingBreak ? { ...anchor, breakBefore: pendingBreak } : anchor;
   return {
     state: {
-      filter: state.filter,
-      position,
+      ...state,
       anchor: point,
       isAnchorStored: true,
       pendingBreak: null,
@@ -118,25 +118,29 @@ function sampleAcceptedFix(state: TrackSamplerState, fix: LocationFix): TrackSam
   };
 }
 
+function sampleAcceptedFix(state: TrackSamplerState, fix: LocationFix): TrackSamplerResult {
+  if (!state.position || !state.stopFilter) {
+    const anchor = createTrackPoint(fix, fix.ele);
+    const stopFilter = createStopFilter(fix);
+    return { state: { ...state, position: fix, stopFilter, anchor, elevationM: fix.ele }, points: [] };
+  }
+
+  const position = smoothPosition(state.position, fix);
+  const { state: stopFilter, acceptedPositions } = filterPosition(state.stopFilter, position);
+  return sampleEach({ ...state, position, stopFilter }, acceptedPositions, samplePosition);
+}
+
 /** Returns the track points that `fix` adds, in constant time. */
 export function sampleFix(previous: TrackSamplerState, fix: LocationFix): TrackSamplerResult {
   const { state: filter, acceptedFixes, isAfterGap } = filterFix(previous.filter, fix);
-  let state = { ...(isAfterGap ? breakTrack(previous, 'gap') : previous), filter };
-  const points: TrackPoint[] = [];
-  for (const acceptedFix of acceptedFixes) {
-    const result = sampleAcceptedFix(state, acceptedFix);
-    state = result.state;
-    points.push(...result.points);
-  }
-  return { state, points };
+  const state = { ...(isAfterGap ? breakTrack(previous, 'gap') : previous), filter };
+  return sampleEach(state, acceptedFixes, sampleAcceptedFix);
 }
 
 /** Runs a whole recording through `sampleFix`. */
-export function buildTrack(fixes: readonly LocationFix[]): TrackPoint[] {
-  let state = INITIAL_TRACK_SAMPLER_STATE;
-  return fixes.flatMap((fix) => {
-    const result = sampleFix(state, fix);
-    state = result.state;
-    return result.points;
-  });
+export function buildTrack(
+  fixes: readonly LocationFix[],
+  initialState: TrackSamplerState = INITIAL_TRACK_SAMPLER_STATE,
+): TrackPoint[] {
+  return sampleEach(initialState, fixes, sampleFix).points;
 }
