@@ -1,9 +1,14 @@
-export interface DownloadOptions {
+export interface TransferOptions {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
 }
 
-export interface UploadOptions extends DownloadOptions {
+export interface DownloadOptions extends TransferOptions {
+  /** Keeps the bytes of an interrupted download beside `path`, and continues from them. */
+  isResumable?: boolean;
+}
+
+export interface UploadOptions extends TransferOptions {
   headers: Record<string, string>;
 }
 

@@ -39,13 +39,22 @@ it('opens a download offline after a restart, with a local thumbnail and no stre
   });
 });
 
-it('reports progress, and leaves nothing behind when cancelled', async () => {
+it('reports the progress of a running download', async () => {
+  const phone = await createPhone();
+  const stalled = stallVideoDownload(phone);
+
+  void getVideoDownloads(phone.member).download(video);
+  await stalled;
+
+  expect(getVideoDownloads(phone.member).percents$.value[video.id]).toBe(40);
+});
+
+it('leaves nothing behind when cancelled', async () => {
   const phone = await createPhone();
   const downloads = getVideoDownloads(phone.member);
   const stalled = stallVideoDownload(phone);
   const result = downloads.download(video);
   await stalled;
-  expect(downloads.percents$.value[video.id]).toBe(40);
 
   await downloads.remove(video.id);
 
@@ -54,16 +63,45 @@ it('reports progress, and leaves nothing behind when cancelled', async () => {
   expect([...phone.files.textByPath.keys()]).toEqual([]);
 });
 
-it('lists a download that termination interrupted as incomplete, and does not open it', async () => {
-  const phone = await createPhone();
-  const stalled = stallVideoDownload(phone);
-  void getVideoDownloads(phone.member).download(video);
-  await stalled;
+describe('a download that termination interrupted', () => {
+  async function terminateDuringDownload() {
+    const phone = await createPhone();
+    const { download } = phone.files;
+    const stalled = stallVideoDownload(phone);
+    void getVideoDownloads(phone.member).download(video);
+    await stalled;
+    await phone.restart();
+    phone.files.download = download;
+    return phone;
+  }
 
-  await phone.restart();
+  it('is listed as incomplete', async () => {
+    const { member } = await terminateDuringDownload();
 
-  expect(phone.member.values.get(savedVideos)).toMatchObject([{ id: video.id, sizeBytes: null }]);
-  expect(await getVideoDownloads(phone.member).open(video.id)).toBeNull();
+    expect(member.values.get(savedVideos)).toMatchObject([{ id: video.id, sizeBytes: null }]);
+  });
+
+  it('does not open', async () => {
+    const { member } = await terminateDuringDownload();
+
+    expect(await getVideoDownloads(member).open(video.id)).toBeNull();
+  });
+
+  it('is completed by resumeAll', async () => {
+    const downloads = getVideoDownloads((await terminateDuringDownload()).member);
+
+    await downloads.resumeAll(() => false);
+
+    expect(await downloads.open(video.id)).not.toBeNull();
+  });
+
+  it('is not resumed while it is locked', async () => {
+    const downloads = getVideoDownloads((await terminateDuringDownload()).member);
+
+    await downloads.resumeAll(() => true);
+
+    expect(await downloads.open(video.id)).toBeNull();
+  });
 });
 
 it('marks a download as incomplete when its file has gone missing', async () => {

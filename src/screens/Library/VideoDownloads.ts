@@ -74,6 +74,14 @@ export class VideoDownloads {
     await this.member.values.update(savedVideos, (entries) => entries.filter(({ id }) => id !== videoId));
   }
 
+  /** Continues the interrupted downloads. One that fails again stays listed as interrupted. */
+  async resumeAll(isLocked: (video: SavedVideo) => boolean): Promise<void> {
+    const entries = this.member.values
+      .get(savedVideos)
+      .filter((entry) => entry.sizeBytes === null && !isLocked(entry));
+    await Promise.allSettled(entries.map((entry) => this.download(entry)));
+  }
+
   abortAll(): void {
     this.tasks.forEach(({ controller }) => controller.abort());
   }
@@ -119,7 +127,8 @@ export class VideoDownloads {
     const onProgress = (fraction: number): void => {
       if (this.tasks.has(videoId)) this.setPercent(videoId, Math.floor(fraction * 100));
     };
-    totalBytes += (await files.download(streamUrl, getVideoPath(videoId), { signal, onProgress })).sizeBytes;
+    const options = { signal, onProgress, isResumable: true };
+    totalBytes += (await files.download(streamUrl, getVideoPath(videoId), options)).sizeBytes;
     await this.setSize(videoId, totalBytes);
   }
 

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import type { FileStorage } from '../FileStorage';
+import type { FileStorage, TransferOptions } from '../FileStorage';
+import { resumeDownload } from './resumeDownload';
 
 const getFile = (path: string): File => new File(Paths.document, path);
 
@@ -17,6 +18,17 @@ async function replaceFile(path: string, fill: (temporaryFile: File) => unknown)
   await temporaryFile.move(getFile(path), { overwrite: true });
 }
 
+function downloadWhole(url: string, path: string, { signal, onProgress }: TransferOptions): Promise<void> {
+  return replaceFile(path, (file) =>
+    File.downloadFileAsync(url, file, {
+      idempotent: true,
+      signal,
+      onProgress: ({ bytesWritten, totalBytes }) =>
+        onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
+    }),
+  );
+}
+
 export const fileStorage: FileStorage = {
   async readText(path) {
     const file = getFile(path);
@@ -25,15 +37,8 @@ export const fileStorage: FileStorage = {
   writeText: (path, text) => replaceFile(path, (file) => file.write(text)),
   importFile: (sourceUri, path) =>
     replaceFile(path, (file) => new File(sourceUri).copy(file, { overwrite: true })),
-  async download(url, path, { signal, onProgress } = {}) {
-    await replaceFile(path, (file) =>
-      File.downloadFileAsync(url, file, {
-        idempotent: true,
-        signal,
-        onProgress: ({ bytesWritten, totalBytes }) =>
-          onProgress?.(totalBytes > 0 ? bytesWritten / totalBytes : 0),
-      }),
-    );
+  async download(url, path, { isResumable, ...options } = {}) {
+    await (isResumable ? resumeDownload(url, getFile(path), options) : downloadWhole(url, path, options));
     return { sizeBytes: getFile(path).size };
   },
   upload: (uri, url, { onProgress, ...options }) =>
