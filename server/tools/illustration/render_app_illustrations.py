@@ -19,7 +19,7 @@ from tools.illustration.coach.rig.pose import Pose, Rotation, to_pair
 OUTPUT_DIRECTORY = Path(__file__).parents[3] / "assets" / "illustrations"
 WEBP_QUALITY = 86
 SUPERSAMPLING_FACTOR = 2
-HEADER_WIDTH, CARD_WIDTH = 1200, 640
+HEADER_WIDTH, CARD_WIDTH, PORTRAIT_WIDTH = 1200, 640, 192
 CARD_SLUGS = {
     "rest": "childs_pose",
     "goal-fat-burn": "jumping_jack",
@@ -71,6 +71,14 @@ def _create_illustrations() -> dict[str, Illustration]:
     illustrations = {
         "welcome": Illustration(
             _create_frame(WAVE), Camera(center_x=0, bottom=-24, width=232, height=232), HEADER_WIDTH
+        ),
+        "coach": Illustration(
+            _create_frame(WAVE), Camera(center_x=0, bottom=62, width=232, height=116), HEADER_WIDTH
+        ),
+        "coach-portrait": Illustration(
+            _create_frame(RELAXED_STANCE),
+            Camera(center_x=-2, bottom=118, width=54, height=54),
+            PORTRAIT_WIDTH,
         ),
         "celebrate": Illustration(
             _create_frame(CHEER),
