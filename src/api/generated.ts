@@ -1034,6 +1034,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/points/ledger`,
           params: {
+            refId: queryArg.refId,
             limit: queryArg.limit,
             cursor: queryArg.cursor,
           },
@@ -1649,6 +1650,7 @@ export type ListActiveDaysApiArg = {
 export type ListLedgerEntriesApiResponse =
   /** status 200 Successful Response */ PointsLedgerPage;
 export type ListLedgerEntriesApiArg = {
+  refId?: string | null;
   limit?: number;
   cursor?: string | null;
 };

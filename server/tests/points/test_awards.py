@@ -163,6 +163,15 @@ async def test_ledger_is_paged_newest_first(award, member):
     assert second_page["nextCursor"] is None
 
 
+async def test_ledger_is_filtered_by_ref_id(award, member):
+    walk = build_walk()
+    await award(walk, build_walk(), build_workout())
+
+    page = (await member.get("/points/ledger", params={"refId": str(walk.walk_id)})).json()
+
+    assert [entry["refId"] for entry in page["items"]] == [str(walk.walk_id)]
+
+
 async def test_other_member_does_not_see_ledger(award, other_member):
     await award(build_workout())
 

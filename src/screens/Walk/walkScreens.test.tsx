@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { routeRecords, walkRecords } from '@/sync/areas/walks';
+import { buildLedgerEntry } from '@test/factories/billing';
 import { buildRoute, buildWalk } from '@test/factories/walks';
 import { renderScreen } from '@test/renderScreen';
 import { createPath, createStraightFixes } from '@test/syntheticTracks';
@@ -156,6 +157,19 @@ describe('WalkSummaryScreen', () => {
     await renderSummary(buildWalk([...fixes.slice(0, 300), ...fixes.slice(500)]));
 
     expect(await screen.findByText(/GPS was lost once/)).toBeOnTheScreen();
+  });
+
+  it("shows the points of a walk that is older than the ledger's first page", async () => {
+    const walk = buildWalk();
+    const entry = buildLedgerEntry({ reason: 'walk', refId: walk.id, delta: 5 });
+    phone.server.respond('GET /points/ledger', ({ params }) => ({
+      items: params.refId === walk.id ? [entry] : [],
+      nextCursor: null,
+    }));
+
+    await renderSummary(walk);
+
+    expect(await screen.findByText('+5 points')).toBeOnTheScreen();
   });
 
   it('explains a walk without elevations', async () => {

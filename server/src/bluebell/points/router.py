@@ -1,4 +1,7 @@
-from fastapi import APIRouter
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
 from sqlalchemy import select
 
 from bluebell.auth.dependencies import CurrentUser
@@ -25,10 +28,15 @@ async def list_active_days(user: CurrentUser, session: SessionDependency, since:
 
 @router.get("/ledger", dependencies=[AUTOCOMMIT])
 async def list_ledger_entries(
-    user: CurrentUser, session: SessionDependency, page: PageRequestDependency
+    user: CurrentUser,
+    session: SessionDependency,
+    page: PageRequestDependency,
+    ref_id: Annotated[UUID | None, Query(alias="refId")] = None,
 ) -> PointsLedgerPage:
-    """List the member's ledger, newest entry first."""
+    """List the member's ledger, newest entry first. `refId` selects one walk, video or package."""
     statement = select(LedgerEntry).where(LedgerEntry.user_id == user.id)
+    if ref_id is not None:
+        statement = statement.where(LedgerEntry.ref_id == ref_id)
     entries, next_cursor = await fetch_page(
         session, statement, page, [LedgerEntry.sequence_number], descending=True
     )

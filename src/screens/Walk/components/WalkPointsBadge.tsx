@@ -6,14 +6,12 @@ import { Badge } from '@/components/Badge';
 import { useIsRecordPending } from '@/hooks/useRecords';
 import { type WalkListItem, walkRecords } from '@/sync/areas/walks';
 
-const LEDGER_PAGE_SIZE = 100;
-
 /** The points that the server awarded for `walk`, or those expected while it waits to sync. */
 export function WalkPointsBadge({ walk }: { walk: WalkListItem }): ReactNode {
   const { t } = useTranslation();
   const isPending = useIsRecordPending(walkRecords, walk.id);
   const rules = useGetPointsQuery().data?.rules;
-  const ledger = useListLedgerEntriesQuery({ limit: LEDGER_PAGE_SIZE }).data;
+  const ledger = useListLedgerEntriesQuery({ refId: walk.id }).currentData;
 
   const entry = ledger?.items.find(({ refId }) => refId === walk.id);
   if (entry) return <Badge tone="points" label={t('walks.summary.points', { points: entry.delta })} />;
