@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, type Tone, tones } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 
@@ -23,7 +24,11 @@ export function Badge({ label, tone = 'neutral', icon: Icon, onPrimary = false }
     <View style={styles.row}>
       <View style={[styles.badge, { backgroundColor: tint }]}>
         {Icon && <Icon size={13} color={text} />}
-        <AppText variant="caption" maxFontSizeMultiplier={1.5} style={[styles.label, { color: text }]}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={[styles.label, { color: text }]}
+        >
           {label}
         </AppText>
       </View>

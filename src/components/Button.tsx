@@ -4,7 +4,7 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 
 import { colors, type Tone, tones } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
-import { MAX_FONT_SCALE } from '@/constants/typography';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -78,7 +78,7 @@ export function Button({
       <AppText
         variant="button"
         align="center"
-        maxFontSizeMultiplier={isSmall ? 1.5 : MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={[styles.label, isSmall && styles.smallLabel, { color: text }]}
       >
         {label}

@@ -1,27 +1,36 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
-export const CHART_THEME = {
+const AXIS_LABEL_SIZE = 11;
+const CHART_COLORS = {
   background: colors.card,
   plotBackground: colors.card,
   grid: colors.cardBorder,
   axis: colors.inputBorder,
   text: colors.body,
   mutedText: colors.secondary,
-  typography: { fontFamily: 'System, Helvetica, sans-serif', axisLabelSize: 11 },
 };
+
+type ChartTheme = typeof CHART_COLORS & { typography: { fontFamily: string; axisLabelSize: number } };
 
 interface ChartFrameProps {
   label: string;
   height: number;
-  renderChart: (width: number) => ReactNode;
+  renderChart: (width: number, theme: ChartTheme) => ReactNode;
 }
 
 /** Measures the width that a chart needs, and presents the chart to screen readers as one image. */
 export function ChartFrame({ label, height, renderChart }: ChartFrameProps): ReactNode {
   const [width, setWidth] = useState(0);
+  // SVG text does not follow the phone's text size by itself.
+  const axisLabelSize = AXIS_LABEL_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE);
+  const theme = {
+    ...CHART_COLORS,
+    typography: { fontFamily: 'System, Helvetica, sans-serif', axisLabelSize },
+  };
   return (
     <View
       accessible
@@ -30,7 +39,7 @@ export function ChartFrame({ label, height, renderChart }: ChartFrameProps): Rea
       style={{ height }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
-      <View aria-hidden>{width > 0 && renderChart(width)}</View>
+      <View aria-hidden>{width > 0 && renderChart(width, theme)}</View>
     </View>
   );
 }

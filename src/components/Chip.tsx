@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -27,7 +28,12 @@ export function Chip({ label, onPress, selected, icon: Icon }: ChipProps): React
     >
       <View style={[styles.chip, selected && styles.selected]}>
         {Icon && <Icon size={15} color={colors[color]} />}
-        <AppText variant="smallStrong" color={color} style={styles.label}>
+        <AppText
+          variant="smallStrong"
+          color={color}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.label}
+        >
           {label}
         </AppText>
       </View>

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -17,10 +18,9 @@ export interface DialogCardProps {
   loading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
-  children?: ReactNode;
 }
 
-/** A question and its two buttons, centred in an Overlay. */
+/** A question and its two buttons, centred in an Overlay. A long question scrolls above the buttons. */
 export function DialogCard({
   title,
   message,
@@ -30,33 +30,38 @@ export function DialogCard({
   loading = false,
   onConfirm,
   onCancel,
-  children,
 }: DialogCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.centre}>
       <View style={styles.dialog}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <AppText variant="cardTitle" role="heading" align="center">
+        <ScrollView contentContainerStyle={styles.content}>
+          <AppText
+            variant="cardTitle"
+            role="heading"
+            align="center"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {title}
           </AppText>
-          <AppText align="center">{message}</AppText>
-          {children}
-          <View style={styles.buttons}>
-            <Button
-              label={confirmLabel}
-              variant={destructive ? 'destructive' : 'primary'}
-              loading={loading}
-              onPress={onConfirm}
-            />
-            <Button
-              label={cancelLabel ?? t('common.cancel')}
-              variant="tonal"
-              tone="neutral"
-              onPress={onCancel}
-            />
-          </View>
+          <AppText align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+            {message}
+          </AppText>
         </ScrollView>
+        <View style={styles.buttons}>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'destructive' : 'primary'}
+            loading={loading}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="tonal"
+            tone="neutral"
+            onPress={onCancel}
+          />
+        </View>
       </View>
     </View>
   );
@@ -78,6 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  content: { gap: spacing.sm, padding: spacing.xl },
-  buttons: { gap: spacing.sm, marginTop: spacing.md },
+  content: { gap: spacing.sm, padding: spacing.xl, paddingBottom: spacing.sm },
+  buttons: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.md },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { Badge } from './Badge';
@@ -33,6 +34,7 @@ export function FeaturedCard({
   children,
   testID,
 }: FeaturedCardProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.card} testID={testID}>
       {image ? (
@@ -40,7 +42,7 @@ export function FeaturedCard({
       ) : null}
       <View style={styles.body}>
         <View style={styles.row}>
-          <View style={styles.text}>
+          <View style={[styles.text, isTextLarge && styles.fullWidth]}>
             {eyebrow ? (
               <AppText variant="label" color="onPrimaryMuted">
                 {eyebrow}
@@ -70,5 +72,6 @@ const styles = StyleSheet.create({
   body: { gap: spacing.md, padding: spacing.lg },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  fullWidth: { flexBasis: '100%' },
   description: { marginTop: -spacing.sm },
 });

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 
 import { AppText } from './AppText';
 
-/** The error of a control that is not a text field. */
 export function FieldError({ message }: { message?: string | null }): ReactNode {
   if (!message) return null;
   return (

@@ -7,6 +7,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -39,12 +40,13 @@ export function MediaCard({
   testID,
 }: MediaCardProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <Card padded={false} style={style} testID={testID}>
       <Touchable onPress={onPress}>
         <Picture image={image} fallbackIcon={ImageIcon} style={styles.picture} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
+          <AppText variant="bodyStrong" numberOfLines={isTextLarge ? undefined : 2}>
             {title}
           </AppText>
           {caption ? <AppText variant="caption">{caption}</AppText> : null}

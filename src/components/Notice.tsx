@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { tones } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, radii, spacing } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -40,6 +41,7 @@ export function Notice({
   testID,
 }: NoticeProps): ReactNode {
   const { tint, text: color } = VARIANTS[variant].palette;
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(variant === 'error' ? message : null);
 
   return (
@@ -49,9 +51,11 @@ export function Notice({
       style={[styles.notice, { backgroundColor: tint }]}
       testID={testID}
     >
-      <View style={styles.icon}>
-        <Icon size={18} color={color} />
-      </View>
+      {!isTextLarge && (
+        <View style={styles.icon}>
+          <Icon size={18} color={color} />
+        </View>
+      )}
       <View style={styles.text}>
         {title ? (
           <AppText variant="bodyStrong" style={{ color }}>

@@ -32,8 +32,9 @@ export function OptionCard({
   onPress,
   trailing,
 }: OptionCardProps): ReactNode {
-  // Beside the picture, large text would break inside its words.
-  const hasPicture = !useIsTextLarge() && Boolean(image);
+  // Beside a picture or an icon, large text would break inside its words.
+  const isTextLarge = useIsTextLarge();
+  const hasPicture = !isTextLarge && Boolean(image);
   return (
     <Touchable
       role="radio"
@@ -41,10 +42,10 @@ export function OptionCard({
       onPress={onPress}
       style={[styles.card, selected && styles.selectedCard]}
     >
-      <View style={[styles.content, hasPicture && styles.contentWithPicture]}>
+      <View style={[styles.content, hasPicture && styles.contentWithPicture, isTextLarge && styles.wrapping]}>
         {hasPicture && <Picture image={image} style={styles.picture} />}
-        {icon && <IconTile icon={icon} size={44} />}
-        <View style={styles.text}>
+        {icon && !isTextLarge && <IconTile icon={icon} size={44} />}
+        <View style={[styles.text, isTextLarge && styles.largeText]}>
           <AppText variant="button">{title}</AppText>
           {description ? (
             <AppText variant="small" color={selected ? 'body' : 'secondary'}>
@@ -80,7 +81,10 @@ const styles = StyleSheet.create({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: 14 },
   contentWithPicture: { paddingLeft: 7, paddingVertical: 7 },
   picture: { width: '35%', aspectRatio: 4 / 3, borderRadius: radii.control },
-  text: { flex: 1, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  // A wide `trailing` moves under large text.
+  wrapping: { flexWrap: 'wrap' },
+  largeText: { flexBasis: 220 },
   radio: {
     width: 22,
     height: 22,

@@ -52,6 +52,8 @@ export function PagedGrid<Item extends { id: string }>({
 
   return (
     <PagedList
+      // FlashList's measured layouts do not apply to another column count.
+      key={columnCount}
       query={{ ...query, currentData: query.currentData && { pages: [{ items: rows, nextCursor: null }] } }}
       renderItem={renderRow}
       skeletonHeight={ROW_SKELETON_HEIGHT}

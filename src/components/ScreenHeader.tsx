@@ -35,7 +35,7 @@ export function ScreenHeader({
           align="center"
           numberOfLines={2}
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
-          style={styles.title}
+          style={[styles.title, action ? styles.titleBesideAction : null]}
         >
           {title}
         </AppText>
@@ -57,5 +57,6 @@ const styles = StyleSheet.create({
   centringSide: { flex: 1 },
   trailing: { justifyContent: 'flex-end' },
   content: { flex: 1 },
-  title: { flexShrink: 1, maxWidth: '56%' },
+  title: { flexShrink: 1 },
+  titleBesideAction: { maxWidth: '56%' },
 });

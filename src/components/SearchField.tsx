@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { IconButton } from './IconButton';
 import { InputFrame, type InputFrameProps } from './InputFrame';
@@ -29,6 +30,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
       enterKeyHint="search"
       autoCapitalize="none"
       autoCorrect={false}
+      maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
       maxLength={MAX_QUERY_LENGTH}
       leading={<Search size={18} color={colors.secondary} />}
       trailing={

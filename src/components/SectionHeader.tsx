@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -20,7 +21,7 @@ export function SectionHeader({ title, actionLabel, onAction }: SectionHeaderPro
       </AppText>
       {actionLabel && onAction ? (
         <Touchable onPress={onAction} style={styles.action}>
-          <AppText variant="bodyStrong" color="primary">
+          <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {actionLabel}
           </AppText>
         </Touchable>

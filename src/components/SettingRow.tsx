@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, type Tone } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
@@ -40,9 +41,10 @@ export function SettingRow({
   disabled = false,
   testID,
 }: SettingRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={destructive ? 'destructive' : tone} size={32} />}
+      {icon && !isTextLarge && <IconTile icon={icon} tone={destructive ? 'destructive' : tone} size={32} />}
       <View style={styles.text}>
         <View style={styles.labelRow}>
           <AppText color={destructive ? 'destructive' : 'title'} style={styles.label}>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 
@@ -13,10 +14,11 @@ interface StatRowProps {
 }
 
 export function StatRow({ items, size = 'medium', onPrimary = false }: StatRowProps): ReactNode {
+  const hasTwoColumns = useIsTextLarge() && items.length === 4;
   return (
     <View style={styles.row}>
       {items.map(({ label, value, color }) => (
-        <View key={label} accessible style={styles.item}>
+        <View key={label} accessible style={[styles.item, hasTwoColumns && styles.halfWidth]}>
           <AppText
             variant={size === 'large' ? 'hero' : 'statistic'}
             color={onPrimary ? 'onPrimary' : color}
@@ -37,5 +39,6 @@ export function StatRow({ items, size = 'medium', onPrimary = false }: StatRowPr
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   item: { flexGrow: 1, minWidth: '20%' },
+  halfWidth: { flexBasis: '45%' },
   value: { fontVariant: ['tabular-nums'] },
 });

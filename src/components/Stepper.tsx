@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -30,10 +31,11 @@ export function Stepper({
   canIncrement = true,
 }: StepperProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
       <AppText variant="bodyStrong">{label}</AppText>
-      <View style={styles.controls}>
+      <View style={[styles.controls, isTextLarge && styles.fullWidthControls]}>
         <IconButton
           icon={Minus}
           label={t('common.decrease', { label })}
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   controls: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  fullWidthControls: { flexBasis: '100%', justifyContent: 'space-between' },
   value: { flexShrink: 1, minWidth: 96, fontVariant: ['tabular-nums'] },
 });

@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { formatNumber } from '@/utils/numbers';
 import { countCharacters } from '@/utils/text';
 
 import { AppText } from './AppText';
+import { FieldError } from './FieldError';
 import { InputFrame, type InputFrameProps } from './InputFrame';
 
 export interface TextFieldProps extends Omit<InputFrameProps, 'leading' | 'trailing' | 'invalid'> {
@@ -36,6 +39,7 @@ export function TextField({
   const { t } = useTranslation();
   const characterCount = countCharacters(value);
   const isTooLong = maxCharacters !== undefined && characterCount > maxCharacters;
+  const isTextLarge = useIsTextLarge();
   useAnnouncement(error);
 
   return (
@@ -49,21 +53,21 @@ export function TextField({
         aria-label={label}
         value={value}
         invalid={Boolean(error) || isTooLong}
-        trailing={suffix ? <AppText color="secondary">{suffix}</AppText> : null}
+        trailing={
+          suffix ? (
+            <AppText color="secondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+              {suffix}
+            </AppText>
+          ) : null
+        }
         {...inputProps}
       />
       {error || hint || maxCharacters ? (
-        <View style={styles.footer}>
+        <View style={[styles.footer, isTextLarge && styles.stackedFooter]}>
           {error ? (
-            <AppText
-              role="alert"
-              aria-live="polite"
-              variant="small"
-              color="destructiveText"
-              style={styles.message}
-            >
-              {error}
-            </AppText>
+            <View style={styles.message}>
+              <FieldError message={error} />
+            </View>
           ) : null}
           {!error && hint ? (
             <AppText variant="caption" style={styles.message}>
@@ -87,5 +91,6 @@ export function TextField({
 const styles = StyleSheet.create({
   field: { gap: 6 },
   footer: { flexDirection: 'row', justifyContent: 'flex-end', gap: spacing.md },
-  message: { flex: 1 },
+  stackedFooter: { flexDirection: 'column', gap: 0 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { SlideIn } from './SlideIn';
@@ -57,12 +58,21 @@ export function ToastProvider({ children }: ToastProviderProps): ReactNode {
       {toast && (
         <View style={[styles.layer, { bottom: bottom + BOTTOM_CLEARANCE }, !toast.onUndo && styles.passive]}>
           <SlideIn offset={spacing.lg} style={styles.toast}>
-            <AppText variant="small" color="onPrimary" style={styles.message}>
+            <AppText
+              variant="small"
+              color="onPrimary"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              style={styles.message}
+            >
               {toast.message}
             </AppText>
             {toast.onUndo && (
               <Touchable onPress={undoAction} style={styles.undo}>
-                <AppText variant="bodyStrong" color="primaryBorder">
+                <AppText
+                  variant="bodyStrong"
+                  color="primaryBorder"
+                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                >
                   {t('common.undo')}
                 </AppText>
               </Touchable>
@@ -89,6 +99,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inverse,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  message: { flex: 1, minWidth: 0, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   undo: { justifyContent: 'center', paddingHorizontal: spacing.lg },
 });

@@ -4,7 +4,7 @@ import { LineChart } from 'react-native-chart-kit/v2';
 import { colors } from '@/constants/colors';
 import { formatNumber } from '@/utils/numbers';
 
-import { CHART_THEME, ChartFrame } from './ChartFrame';
+import { ChartFrame } from './ChartFrame';
 
 const MAX_POINTS_WITH_DOTS = 14;
 
@@ -36,7 +36,7 @@ export function TrendChart({
     <ChartFrame
       label={label}
       height={height}
-      renderChart={(width) =>
+      renderChart={(width, theme) =>
         data.length > 0 && (
           <LineChart
             data={data}
@@ -44,7 +44,7 @@ export function TrendChart({
             series={[{ yKey: 'y', color: colors.primary, strokeWidth: 2.5 }]}
             width={width}
             height={height}
-            theme={CHART_THEME}
+            theme={theme}
             curve="monotone"
             area
             legend={false}

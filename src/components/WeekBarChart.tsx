@@ -7,9 +7,11 @@ import { colors, type Tone, tones } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { formatNumber } from '@/utils/numbers';
 
-import { CHART_THEME, ChartFrame } from './ChartFrame';
+import { ChartFrame } from './ChartFrame';
 
 const MIN_BAR_HEIGHT = 3;
+/** Fixed, because larger values would overlap their neighbours. */
+const VALUE_FONT_SIZE = 11;
 const BAR_RADIUS = 4;
 /** More bars than this leave no room for their values, so the chart has an axis instead. */
 const MAX_BARS_WITH_VALUES = 7;
@@ -66,14 +68,14 @@ export function WeekBarChart({
     <ChartFrame
       label={label}
       height={height}
-      renderChart={(width) => (
+      renderChart={(width, theme) => (
         <BarChart
           data={bars}
           xKey="index"
           yKey="extent"
           width={width}
           height={height}
-          theme={CHART_THEME}
+          theme={theme}
           yDomain={{ min: 0, max: maxValue, nice: !showsValues }}
           yTickCount={3}
           showYAxisLabels={!showsValues}
@@ -104,8 +106,8 @@ export function WeekBarChart({
                     x={bar.x + bar.width / 2}
                     y={getShape(bar.value).y - VALUE_GAP}
                     textAnchor="middle"
-                    fontFamily={CHART_THEME.typography.fontFamily}
-                    fontSize={CHART_THEME.typography.axisLabelSize}
+                    fontFamily={theme.typography.fontFamily}
+                    fontSize={VALUE_FONT_SIZE}
                     fontWeight={isHighlighted ? '700' : '400'}
                     fill={isHighlighted ? colors.title : colors.secondary}
                   >

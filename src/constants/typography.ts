@@ -32,5 +32,7 @@ export const typography = {
 export type TextVariant = keyof typeof typography;
 
 export const MAX_FONT_SCALE = 2;
+/** For the label of a control, so that two fit side by side and a footer leaves room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.5;
 /** For text that does not scroll away, such as a header, so that it leaves room for the content. */
 export const MAX_FIXED_FONT_SCALE = 1.3;

@@ -35,6 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabParamList;
         const Icon = ICONS[name];
+        const label = t(`today.tabs.${name}`);
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'secondary';
         const openTab = (): void => {
@@ -46,6 +47,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={route.key}
             role="tab"
             aria-selected={isSelected}
+            // The label cannot grow, so iOS shows it enlarged on a long press.
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={openTab}
             style={styles.tab}
           >
@@ -57,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               maxFontSizeMultiplier={1.1}
               style={styles.label}
             >
-              {t(`today.tabs.${name}`)}
+              {label}
             </AppText>
           </Touchable>
         );
