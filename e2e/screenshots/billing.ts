@@ -80,7 +80,7 @@ test('points and packages', async ({ app }) => {
   await app.navigate('Points');
   await expect(app.getText('10-day streak')).toBeVisible();
   await captureScreen(app, 'billing-points');
-  await app.getText('History').scrollIntoViewIfNeeded();
+  await app.getText('700 points').scrollIntoViewIfNeeded();
   await captureScreen(app, 'billing-points-packs');
 
   await app.pressButton('Redeem on a package');
@@ -101,6 +101,8 @@ test('points and packages', async ({ app }) => {
   await app.getText('Use points for discount').click();
   await captureScreen(app, 'billing-package-too-few-points');
   await app.pressButton('Get points');
+  await expect(app.getText('Back to the package')).toBeVisible();
+  await captureScreen(app, 'billing-points-for-package');
   await app.pressButton(/^See all/);
   await expect(app.getText('Streak bonus').last()).toBeVisible();
   await captureScreen(app, 'billing-points-history');

@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { BehaviorSubject, distinctUntilChanged, map } from 'rxjs';
 
 import type { Member } from '@/session/Member';
+import { memoizeByMember } from '@/session/memoizeByMember';
 import { walkRecords } from '@/sync/areas/walks';
 import { toLocalDate } from '@/utils/dates';
 import type { LocationFix } from '@/utils/geo/types';
@@ -138,10 +139,4 @@ export class WalkRecorder {
   }
 }
 
-const recorderByMember = new WeakMap<Member, WalkRecorder>();
-
-export function getWalkRecorder(member: Member): WalkRecorder {
-  const recorder = recorderByMember.get(member) ?? new WalkRecorder(member);
-  recorderByMember.set(member, recorder);
-  return recorder;
-}
+export const getWalkRecorder = memoizeByMember((member) => new WalkRecorder(member));

@@ -12,7 +12,8 @@ import { Stack } from '../Stack';
 
 export type BillingParamList = {
   Paywall: undefined;
-  Points: undefined;
+  /** With `isForPackage` she came from a package to buy points, so the packs are shown first. */
+  Points: { isForPackage: true } | undefined;
   PointsHistory: undefined;
   Subscription: undefined;
   Package: { packageId: string };

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { workoutRecords } from '@/sync/areas/workouts';
 import { createBillingPhone, PREMIUM } from '@test/billingPhone';
 import { buildEntitlement, buildPackageDetail } from '@test/factories/billing';
+import { buildWorkout } from '@test/factories/plan';
 import { renderScreen } from '@test/renderScreen';
 
 import { AdminPackageEditorScreen } from './admin/AdminPackageEditorScreen';
@@ -37,6 +39,20 @@ describe('PackagesSection', () => {
 });
 
 describe('PackageScreen', () => {
+  it('starts the first workout that she has not completed', async () => {
+    const options = setUp();
+    options.server.respond('GET /me/entitlement', PREMIUM);
+    const { records } = await options.phone.signIn();
+    await records.save(workoutRecords, buildWorkout({ videoId: 'first', completed: true }));
+    const { navigationActions } = await renderScreen(PackageScreen, options);
+
+    await pressButton('Start Second');
+
+    expect(navigationActions).toMatchObject([
+      { payload: { name: 'Workout', params: { videoId: 'second' } } },
+    ]);
+  });
+
   it('offers more points instead of Redeem when she has too few', async () => {
     await renderScreen(PackageScreen, setUp(buildPackageDetail({ availablePoints: 149 })));
     await pressButton('Get this package');

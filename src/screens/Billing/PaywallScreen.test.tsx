@@ -82,6 +82,13 @@ describe('useBillingEffects', () => {
 });
 
 describe('SubscriptionScreen', () => {
+  it('offers no subscription management to a member who has never subscribed', async () => {
+    await renderScreen(SubscriptionScreen, createBillingPhone());
+    await screen.findByText('Free');
+
+    expect(screen.queryByText('Manage subscription')).toBeNull();
+  });
+
   it.each([
     ['2027-02-09T12:00:00Z', 'Paid until 10 February 2027.'],
     ['2027-02-11T12:00:00Z', /Premium ended on 10 February 2027/],

@@ -36,6 +36,12 @@ describe('PointsScreen', () => {
     expect(await screen.findByText('Walk 1 km (0.62 mi) or more')).toBeOnTheScreen();
   });
 
+  it('leads back to the package for which she came to buy points', async () => {
+    await renderScreen(PointsScreen, { ...createBillingPhone(), params: { isForPackage: true } });
+
+    expect(await screen.findByRole('button', { name: 'Back to the package' })).toBeOnTheScreen();
+  });
+
   it('tells a Premium member that packages are included before she buys points', async () => {
     const { phone, server } = createBillingPhone();
     server.respond('GET /me/entitlement', PREMIUM);
@@ -58,7 +64,22 @@ describe('PointsHistoryScreen', () => {
 
     await renderScreen(PointsHistoryScreen, { phone });
 
-    expect(await screen.findByText('Today · Core Basics')).toBeOnTheScreen();
+    expect(await screen.findByText('Core Basics')).toBeOnTheScreen();
+  });
+
+  it("totals a week's earned points without its purchases and deductions", async () => {
+    const { phone, server } = createBillingPhone();
+    const entries = [
+      buildLedgerEntry({ id: 'walk', reason: 'walk', delta: 5 }),
+      buildLedgerEntry({ id: 'streak', reason: 'streak', delta: 20 }),
+      buildLedgerEntry({ id: 'purchase', reason: 'purchase', delta: 300 }),
+      buildLedgerEntry({ id: 'redeem', reason: 'redeem', delta: -150 }),
+    ];
+    server.respond('GET /points/ledger', { items: entries, nextCursor: null });
+
+    await renderScreen(PointsHistoryScreen, { phone });
+
+    expect(await screen.findByText('25 points earned')).toBeOnTheScreen();
   });
 
   it('shows a deduction with its reason', async () => {

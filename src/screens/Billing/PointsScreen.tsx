@@ -24,12 +24,15 @@ import { WaysToEarn } from './components/WaysToEarn';
 
 const RECENT_ENTRY_COUNT = 3;
 
-export function PointsScreen({ navigation }: ScreenProps<'Points'>): ReactNode {
+export function PointsScreen({ navigation, route }: ScreenProps<'Points'>): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { data: summary, error, refetch } = useGetPointsQuery();
   const ledger = useLedgerPagesInfiniteQuery();
   const { isRefreshing, refresh } = useRefresh(refetch, ledger.refetch);
+  const isForPackage = route.params?.isForPackage ?? false;
+  const openPackages = (): void =>
+    navigation.popTo('Main', { screen: 'Plan', params: { section: 'packages' } });
   const entries = flattenPages(ledger.data);
 
   return (
@@ -49,11 +52,11 @@ export function PointsScreen({ navigation }: ScreenProps<'Points'>): ReactNode {
           <SyncNotice />
           <BalanceCard
             balance={summary.balance}
-            onRedeem={() => navigation.popTo('Main', { screen: 'Plan', params: { section: 'packages' } })}
+            actionLabel={t(isForPackage ? 'billing.points.backToPackage' : 'billing.points.redeem')}
+            onAction={isForPackage ? navigation.goBack : openPackages}
           />
+          {isForPackage && <PointsPacks />}
           <StreakCard summary={summary} />
-          <WaysToEarn rules={summary.rules} />
-          <PointsPacks />
           <SectionHeader
             title={t('billing.history.title')}
             actionLabel={entries.length > RECENT_ENTRY_COUNT ? t('common.seeAll') : undefined}
@@ -68,6 +71,8 @@ export function PointsScreen({ navigation }: ScreenProps<'Points'>): ReactNode {
               ))}
             </ListCard>
           )}
+          <WaysToEarn rules={summary.rules} />
+          {!isForPackage && <PointsPacks />}
         </>
       )}
     </Screen>

@@ -42,6 +42,7 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
   const checkout = useCheckout();
 
   const membership = getMembership(entitlement);
+  const hasSubscribed = entitlement.expiresAt !== null;
   const date = entitlement.expiresAt ? format(entitlement.expiresAt, 'd MMMM yyyy') : '';
   const openManagement = (): void => {
     billing
@@ -77,8 +78,10 @@ export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>):
       <Card>
         <PremiumBenefits />
       </Card>
-      <SettingGroup footer={t('billing.subscription.footer')}>
-        <SettingRow icon={CreditCard} label={t('billing.subscription.manage')} onPress={openManagement} />
+      <SettingGroup footer={membership === 'active' ? t('billing.subscription.footer') : undefined}>
+        {hasSubscribed && (
+          <SettingRow icon={CreditCard} label={t('billing.subscription.manage')} onPress={openManagement} />
+        )}
         <SettingRow
           icon={RotateCcw}
           label={t('billing.restore')}

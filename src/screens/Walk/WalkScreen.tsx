@@ -30,9 +30,18 @@ interface SectionProps<Item> {
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactElement;
   onSeeAll: () => void;
+  /** Shows above the rows. */
+  children?: ReactNode;
 }
 
-function Section<Item>({ title, list, renderRow, emptyState, onSeeAll }: SectionProps<Item>): ReactNode {
+function Section<Item>({
+  title,
+  list,
+  renderRow,
+  emptyState,
+  onSeeAll,
+  children,
+}: SectionProps<Item>): ReactNode {
   const { t } = useTranslation();
   const rows = list.records.slice(0, PREVIEW_ROW_COUNT).map(renderRow);
   const placeholder = list.isLoading ? <SkeletonList count={2} /> : emptyState;
@@ -44,6 +53,7 @@ function Section<Item>({ title, list, renderRow, emptyState, onSeeAll }: Section
         actionLabel={hasMore ? t('common.seeAll') : undefined}
         onAction={onSeeAll}
       />
+      {children}
       {rows.length > 0 ? <ListCard>{rows}</ListCard> : placeholder}
     </>
   );
@@ -77,7 +87,6 @@ export function WalkScreen(): ReactNode {
       <SyncNotice />
       <LocationNotice problem={launcher.problem} />
       {!launcher.hasActiveWalk && <FreeWalkCard launcher={launcher} />}
-      {walks.records.length > 0 && <WeekDistanceCard walks={walks.records} />}
       <Section
         title={t('walks.routes.title')}
         list={routes}
@@ -91,7 +100,9 @@ export function WalkScreen(): ReactNode {
         renderRow={(walk) => <WalkRow key={walk.id} walk={walk} />}
         emptyState={<NoWalks />}
         onSeeAll={() => navigation.navigate('WalkHistory')}
-      />
+      >
+        {walks.records.length > 0 && <WeekDistanceCard walks={walks.records} />}
+      </Section>
     </Screen>
   );
 }

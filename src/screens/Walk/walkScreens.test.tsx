@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { routeRecords, walkRecords } from '@/sync/areas/walks';
+import { getWalkName } from '@/utils/walks/walkName';
 import { buildLedgerEntry } from '@test/factories/billing';
 import { buildRoute, buildWalk } from '@test/factories/walks';
 import { renderScreen } from '@test/renderScreen';
@@ -63,11 +64,22 @@ it('opens a summary from the history', async () => {
   await phone.member.records.save(walkRecords, walk);
   const { navigationActions } = await renderScreen(WalkHistoryScreen, { phone });
 
-  fireEvent.press(await screen.findByText('Free walk'));
+  fireEvent.press(await screen.findByText(getWalkName(walk)));
 
   expect(navigationActions).toMatchObject([
     { payload: { name: 'WalkSummary', params: { walkId: walk.id } } },
   ]);
+});
+
+it('totals each week of the history', async () => {
+  const walks = ['2027-01-04', '2027-01-10', '2027-01-11'].map((date) =>
+    buildWalk(undefined, { date, distanceM: 1500 }),
+  );
+  await phone.member.records.save(walkRecords, ...walks);
+
+  await renderScreen(WalkHistoryScreen, { phone });
+
+  expect(await screen.findByText('2 walks · 3.00 km')).toBeOnTheScreen();
 });
 
 describe('LiveWalkScreen', () => {

@@ -43,11 +43,11 @@ export function AdminPackagesScreen({ navigation }: ScreenProps<'AdminPackages'>
               imageShape="wide"
               icon={Package}
               title={title}
-              subtitle={[
-                t('billing.packages.workoutCount', { count: videoIds.length }),
-                t(`billing.admin.tiers.${priceTier}`),
-                t('billing.points.count', { count: pointsCost }),
-              ].join(' · ')}
+              subtitle={t('billing.admin.summary', {
+                count: videoIds.length,
+                tier: t(`billing.admin.tiers.${priceTier}`),
+                points: pointsCost,
+              })}
               trailing={!isPublished && <Badge label={t('billing.admin.draft')} tone="warning" />}
               chevron
               onPress={() => navigation.navigate('AdminPackageEditor', { packageId: id })}

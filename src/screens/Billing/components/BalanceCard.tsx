@@ -11,10 +11,11 @@ import { formatNumber } from '@/utils/numbers';
 
 interface BalanceCardProps {
   balance: number;
-  onRedeem: () => void;
+  actionLabel: string;
+  onAction: () => void;
 }
 
-export function BalanceCard({ balance, onRedeem }: BalanceCardProps): ReactNode {
+export function BalanceCard({ balance, actionLabel, onAction }: BalanceCardProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.card}>
@@ -34,7 +35,7 @@ export function BalanceCard({ balance, onRedeem }: BalanceCardProps): ReactNode 
           <Star size={32} color={colors.carbs} fill={colors.carbs} />
         </View>
       </View>
-      <Button label={t('billing.points.redeem')} variant="onPrimary" onPress={onRedeem} />
+      <Button label={actionLabel} variant="onPrimary" onPress={onAction} />
     </View>
   );
 }

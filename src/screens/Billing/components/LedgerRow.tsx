@@ -5,8 +5,9 @@ import type { PointsLedgerEntry } from '@/api/generated';
 import { ListRow } from '@/components/ListRow';
 import { useRecords } from '@/hooks/useRecords';
 import { workoutRecords } from '@/sync/areas/workouts';
-import { formatDayLabel, type LocalDate, toLocalDate } from '@/utils/dates';
+import { formatDayLabel, type LocalDate } from '@/utils/dates';
 
+import { getLedgerDate } from '../ledgerDate';
 import { REASON_APPEARANCE } from '../ledgerReasons';
 import { PointsDelta } from './PointsDelta';
 
@@ -17,14 +18,14 @@ interface LedgerRowProps {
 
 export function LedgerRow({ entry, today }: LedgerRowProps): ReactNode {
   const { t } = useTranslation();
-  const date = entry.date ?? toLocalDate(new Date(entry.createdAt));
+  const date = getLedgerDate(entry);
   const workouts = useRecords(workoutRecords, { from: date, to: date }).records;
   const workoutTitle = workouts.find(({ videoId }) => videoId === entry.refId)?.title;
   return (
     <ListRow
       {...REASON_APPEARANCE[entry.reason]}
-      title={t(`billing.history.reasons.${entry.reason}`)}
-      subtitle={[formatDayLabel(date, today), workoutTitle].filter(Boolean).join(' · ')}
+      title={workoutTitle ?? t(`billing.history.reasons.${entry.reason}`)}
+      subtitle={formatDayLabel(date, today)}
       trailing={<PointsDelta delta={entry.delta} />}
     />
   );

@@ -1,28 +1,26 @@
-import Lock from 'lucide-react-native/icons/lock';
 import Package from 'lucide-react-native/icons/package';
+import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { PackageDetail } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { Heading } from '@/components/Heading';
-import { ListCard } from '@/components/ListCard';
+import { HeroScreen } from '@/components/HeroScreen';
 import { Notice } from '@/components/Notice';
 import { Picture } from '@/components/Picture';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { colors } from '@/constants/colors';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { useEntitlement } from '@/hooks/useEntitlement';
+import { useRecords } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { workoutRecords } from '@/sync/areas/workouts';
 
 import { useCheckout } from '../hooks/useCheckout';
 import { PackagePurchaseSheet } from '../modals/PackagePurchaseSheet';
 import { getPackageAccess } from '../packageAccess';
 import { CheckoutNotice } from './CheckoutNotice';
-import { WorkoutRow } from './WorkoutRow';
+import { PackageWorkouts } from './PackageWorkouts';
 
 interface PackageOverviewProps {
   detail: PackageDetail;
@@ -33,6 +31,7 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
   const navigation = useRootNavigation();
   const checkout = useCheckout();
   const access = getPackageAccess(useEntitlement(), detail.id);
+  const workouts = useRecords(workoutRecords).records;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const fullPrice = checkout.store.findProduct(detail.fullProductId)?.displayPrice;
@@ -40,12 +39,13 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
   const isForSale = Boolean(fullPrice && discountPrice) && checkout.store.status === 'ready';
   const isSheetVisible = isSheetOpen && access !== 'owned';
   const minutes = Math.round(detail.videos.reduce((sum, video) => sum + video.durationSec, 0) / 60);
-  const [firstVideo] = detail.videos;
+  const doneVideoIds = new Set(workouts.filter(({ completed }) => completed).map(({ videoId }) => videoId));
+  const nextVideo = detail.videos.find(({ id }) => !doneVideoIds.has(id)) ?? detail.videos[0];
   const openSheet = (): void => setIsSheetOpen(true);
   const openWorkout = (videoId: string): void => navigation.navigate('Workout', { videoId });
   const openPoints = (): void => {
     setIsSheetOpen(false);
-    navigation.navigate('Points');
+    navigation.navigate('Points', { isForPackage: true });
   };
 
   const lockedFooter = (
@@ -59,8 +59,12 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
       )}
     </>
   );
-  const unlockedFooter = firstVideo && (
-    <Button label={t('billing.packages.start')} onPress={() => openWorkout(firstVideo.id)} />
+  const unlockedFooter = nextVideo && (
+    <Button
+      label={t('billing.packages.start', { title: nextVideo.title })}
+      icon={Play}
+      onPress={() => openWorkout(nextVideo.id)}
+    />
   );
   const noticeActions = {
     owned: { variant: 'success' },
@@ -69,32 +73,27 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
   } as const;
 
   return (
-    <Screen
-      header={<ScreenHeader title={t('billing.packages.screenTitle')} />}
-      background="card"
+    <HeroScreen
+      hero={<Picture image={detail.coverUrl} fallbackIcon={Package} position="top" style={styles.cover} />}
+      leading="back"
       footer={access === 'locked' ? lockedFooter : unlockedFooter}
     >
-      <Picture image={detail.coverUrl} fallbackIcon={Package} style={styles.cover} />
-      <AppText variant="label" color="primary">
-        {`${t('billing.packages.workoutCount', { count: detail.videos.length })} · ${t('billing.packages.minutes', { minutes })}`}
-      </AppText>
-      <Heading title={detail.title} subtitle={detail.description} />
+      <View style={styles.heading}>
+        <AppText variant="label" color="primary">
+          {`${t('billing.packages.workoutCount', { count: detail.videos.length })} · ${t('billing.packages.minutes', { minutes })}`}
+        </AppText>
+        <AppText variant="title" role="heading">
+          {detail.title}
+        </AppText>
+        {detail.description ? <AppText variant="small">{detail.description}</AppText> : null}
+      </View>
       <Notice message={t(`billing.packages.${access}Note`)} {...noticeActions[access]} />
-      <ListCard>
-        {detail.videos.map((video) => {
-          const isLocked = access === 'locked' && video.isLocked;
-          return (
-            <WorkoutRow
-              key={video.id}
-              video={video}
-              imageShape="wide"
-              chevron={!isLocked}
-              trailing={isLocked && <Lock size={16} color={colors.secondary} />}
-              onPress={() => openWorkout(video.id)}
-            />
-          );
-        })}
-      </ListCard>
+      <PackageWorkouts
+        videos={detail.videos}
+        doneVideoIds={doneVideoIds}
+        isLocked={access === 'locked'}
+        onOpen={openWorkout}
+      />
       <PackagePurchaseSheet
         visible={isSheetVisible}
         detail={detail}
@@ -102,10 +101,11 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
         onClose={() => setIsSheetOpen(false)}
         onGetPoints={openPoints}
       />
-    </Screen>
+    </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  cover: { aspectRatio: 4 / 3, marginBottom: spacing.xs, borderRadius: radii.featured },
+  cover: { flex: 1 },
+  heading: { gap: spacing.xs },
 });

@@ -9,16 +9,10 @@ import { ListRow } from '@/components/ListRow';
 
 import type { WalkLauncher } from '../hooks/useWalkLauncher';
 
-export function NoRoutes({ launcher }: { launcher: WalkLauncher }): ReactNode {
+export function NoRoutes(): ReactNode {
   const { t } = useTranslation();
   return (
-    <EmptyState
-      icon={Route}
-      title={t('walks.routes.emptyTitle')}
-      message={t('walks.routes.emptyMessage')}
-      actionLabel={launcher.problem ? undefined : t('walks.routes.create')}
-      onAction={launcher.createRoute}
-    />
+    <EmptyState icon={Route} title={t('walks.routes.emptyTitle')} message={t('walks.routes.emptyMessage')} />
   );
 }
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { colors } from '@/constants/colors';
-import { radii } from '@/constants/layout';
 
 const PALETTE = {
   sun: '#fde68a',
@@ -49,8 +48,6 @@ export function Landscape(): ReactNode {
 const styles = StyleSheet.create({
   frame: {
     aspectRatio: 360 / 104,
-    overflow: 'hidden',
-    borderRadius: radii.card,
     backgroundColor: colors.primaryTintStrong,
   },
 });

@@ -12,6 +12,7 @@ import { formatLocalDate, formatTimer } from '@/utils/dates';
 import type { Coordinate } from '@/utils/geo/types';
 import { formatFixed, formatNumber } from '@/utils/numbers';
 import { formatLength, getUnitLabels, toDisplayDistance } from '@/utils/units';
+import { getWalkName } from '@/utils/walks/walkName';
 
 import { PathDrawing } from './PathDrawing';
 
@@ -52,7 +53,7 @@ export function ShareCard({ walk, publicSegments, width }: ShareCardProps): Reac
     >
       <View style={styles.header}>
         <View style={styles.fill}>
-          {renderText(walk.routeName ?? t('walks.freeWalk'), 19, 'strong')}
+          {renderText(getWalkName(walk), 19, 'strong')}
           {renderText(formatLocalDate(walk.date, 'd MMMM yyyy'), 13, 'muted')}
         </View>
         <Logo size={28 * scale} showName onPrimary />

@@ -8,6 +8,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { WalkListItem } from '@/sync/areas/walks';
 import { formatDayLabel, toWholeMinutes } from '@/utils/dates';
 import { formatDistance } from '@/utils/units';
+import { getWalkName } from '@/utils/walks/walkName';
 
 import { PathThumbnail } from './PathThumbnail';
 import { useWalk } from '../hooks/useWalkRecords';
@@ -21,10 +22,9 @@ export function WalkRow({ walk }: { walk: WalkListItem }): ReactNode {
   return (
     <ListRow
       leading={<PathThumbnail path={track} tone="steps" />}
-      title={walk.routeName ?? t('walks.freeWalk')}
+      title={getWalkName(walk)}
       subtitle={`${formatDayLabel(walk.date, today)} · ${t('walks.minutes', { minutes: toWholeMinutes(walk.durationSec) })}`}
       value={formatDistance(walk.distanceM, unitSystem)}
-      chevron
       onPress={() => navigation.navigate('WalkSummary', { walkId: walk.id })}
     />
   );

@@ -10,8 +10,7 @@ import type { WalkListItem } from '@/sync/areas/walks';
 import { formatLocalDate, getTrailingRange, listLocalDates } from '@/utils/dates';
 import { formatNumber } from '@/utils/numbers';
 import { formatDistance, toDisplayDistance } from '@/utils/units';
-
-const sumDistanceM = (walks: WalkListItem[]): number => walks.reduce((sum, walk) => sum + walk.distanceM, 0);
+import { sumDistanceM } from '@/utils/walks/totals';
 
 export function WeekDistanceCard({ walks }: { walks: WalkListItem[] }): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +35,7 @@ export function WeekDistanceCard({ walks }: { walks: WalkListItem[] }): ReactNod
           data={bars}
           label={t('walks.overview.weekChart')}
           tone="steps"
-          height={120}
+          height={104}
           formatValue={(value) => formatNumber(value, 1)}
         />
       )}

@@ -1,10 +1,13 @@
-import { type ReactNode, useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { TextField } from '@/components/TextField';
-import { countCharacters } from '@/utils/text';
+import { FormTextField } from '@/components/FormTextField';
+import { createTextSchema } from '@/utils/textSchema';
 
 const MAX_NAME_LENGTH = 60;
 
@@ -17,16 +20,16 @@ interface RouteNameSheetProps {
 
 export function RouteNameSheet({ visible, initialName, onSave, onClose }: RouteNameSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [text, setText] = useState(initialName);
-  const [error, setError] = useState<string>();
-
-  function submitName(): void {
-    const name = text.trim();
-    if (!name) setError(t('walks.builder.nameRequired'));
-    else if (countCharacters(name) > MAX_NAME_LENGTH)
-      setError(t('walks.builder.nameTooLong', { count: MAX_NAME_LENGTH }));
-    else onSave(name);
-  }
+  const tooLongMessage = t('walks.builder.nameTooLong', { count: MAX_NAME_LENGTH });
+  const nameSchema = createTextSchema(MAX_NAME_LENGTH, tooLongMessage).min(
+    1,
+    t('walks.builder.nameRequired'),
+  );
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ name: nameSchema })),
+    defaultValues: { name: initialName },
+  });
+  const submitName = (): void => void handleSubmit(({ name }) => onSave(name))();
 
   return (
     <BottomSheet
@@ -35,18 +38,14 @@ export function RouteNameSheet({ visible, initialName, onSave, onClose }: RouteN
       onClose={onClose}
       footer={<Button label={t('common.save')} onPress={submitName} />}
     >
-      <TextField
+      <FormTextField
+        control={control}
+        name="name"
         label={t('walks.builder.name')}
         placeholder={t('walks.builder.namePlaceholder')}
-        value={text}
-        error={error}
         maxCharacters={MAX_NAME_LENGTH}
         autoFocus={!initialName}
         returnKeyType="done"
-        onChangeText={(value) => {
-          setText(value);
-          setError(undefined);
-        }}
         onSubmitEditing={submitName}
       />
     </BottomSheet>
