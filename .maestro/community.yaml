@@ -14,7 +14,7 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - tapOn: Send comment
 - assertVisible: And tomorrow too
 - tapOn:
-    text: Options for Ada
+    text: Options for .*
     index: 0
 - tapOn: Delete post
 - tapOn: Delete
@@ -23,5 +23,5 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - tapOn: Ask a question
 - inputText: How do I warm up?
 - tapOn: Send question
-- tapOn: Your questions and reminder
+- tapOn: Live Q&A.*
 - assertVisible: In the queue

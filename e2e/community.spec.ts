@@ -7,7 +7,7 @@ test.describe.configure({ mode: 'default' });
 
 test("a post reported by three members leaves another member's open feed", async ({ app, secondApp }) => {
   const [author, reader, reporter] = await Promise.all([
-    createAuthor('Tess'),
+    createAuthor('Member B'),
     createAccount(),
     createAccount(),
   ]);
@@ -24,7 +24,7 @@ test("a post reported by three members leaves another member's open feed", async
   await reportPost(postId, ['spam', 'harmful_advice']);
   await expect(readerPost).toBeVisible();
 
-  await reporterPost.getByRole('button', { name: 'Options for Tess' }).click();
+  await reporterPost.getByRole('button', { name: 'Options for Member B' }).click();
   await app.pressButton('Report post');
   await app.page.getByRole('radio', { name: 'Spam or selling' }).click();
   await app.pressButton('Send report');
@@ -87,7 +87,7 @@ test("the coach starts a session, and a member's Join enables without a refresh"
   const [member, coach] = await Promise.all([createAccount(), createAccount('coach')]);
   await Promise.all([app.launch(member), secondApp.launch(coach)]);
   await app.openTab('Community');
-  await app.pressButton('Your questions and reminder');
+  await app.pressButton(/^Live Q&A/);
   const joinButton = app.page.getByRole('button', { name: 'Join' });
   await expect(joinButton).toBeDisabled();
 

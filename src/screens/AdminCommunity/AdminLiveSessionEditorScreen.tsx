@@ -1,30 +1,27 @@
-import { addWeeks } from 'date-fns/addWeeks';
+import { zodResolver } from '@hookform/resolvers/zod';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { type ReactNode, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useSaveLiveSessionMutation } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { DateTimeField } from '@/components/DateTimeField';
 import { DiscardDialog } from '@/components/DiscardDialog';
+import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SettingGroup } from '@/components/SettingGroup';
 import { SettingRow } from '@/components/SettingRow';
-import { TextField } from '@/components/TextField';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import type { ScreenProps } from '@/navigation/types';
 import { describeCommunityError } from '@/screens/Community/describeCommunityError';
 import { useServices } from '@/services/ServicesContext';
 import { MAX_LENGTHS } from '@/utils/community/limits';
-import {
-  createSessionForm,
-  normaliseStreamUrl,
-  type SessionForm,
-  validateSessionForm,
-} from '@/utils/community/sessionForm';
 import { createId } from '@/utils/ids';
+
+import { calculateNextRepeat, createSessionForm, createSessionSchema, type SessionForm } from './sessionForm';
 
 export function AdminLiveSessionEditorScreen({
   navigation,
@@ -35,35 +32,24 @@ export function AdminLiveSessionEditorScreen({
   const { sessionId, values, isLive = false } = route.params ?? {};
   // Fixed for the life of the screen, so that saving again after a failure creates no duplicate.
   const [ids] = useState(() => ({ session: sessionId ?? createId(), repeat: createId() }));
-  const [initialForm] = useState<SessionForm>(() =>
-    values
-      ? { ...values, startsAt: new Date(values.startsAt), isRepeated: false }
-      : createSessionForm(clock.now()),
-  );
-  const [form, setForm] = useState(initialForm);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const defaultValues = values
+    ? { ...values, startsAt: new Date(values.startsAt), isRepeated: false }
+    : createSessionForm(clock.now());
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createSessionSchema(clock, sessionId ? defaultValues.startsAt : undefined)),
+    defaultValues,
+  });
   const [saveSession, { error, isLoading }] = useSaveLiveSessionMutation();
-  const guard = useDiscardGuard(form !== initialForm);
+  const guard = useDiscardGuard(formState.isDirty);
 
-  const errors = validateSessionForm(form, clock.now(), sessionId ? initialForm.startsAt : undefined);
-  const getError = (field: keyof typeof errors): string | null =>
-    hasSubmitted && errors[field] ? t(`community.editor.errors.${field}`) : null;
-  const changeForm = (changes: Partial<SessionForm>): void => setForm({ ...form, ...changes });
+  async function submitForm({ topic, streamUrl, startsAt, isRepeated }: SessionForm): Promise<void> {
+    async function saveAt(id: string, start: Date): Promise<boolean> {
+      const liveSessionInput = { topic, streamUrl, startsAt: start.toISOString() };
+      return !(await saveSession({ sessionId: id, liveSessionInput })).error;
+    }
 
-  async function saveAt(id: string, startsAt: Date): Promise<boolean> {
-    const liveSessionInput = {
-      topic: form.topic,
-      startsAt: startsAt.toISOString(),
-      streamUrl: normaliseStreamUrl(form.streamUrl),
-    };
-    return !(await saveSession({ sessionId: id, liveSessionInput })).error;
-  }
-
-  async function submitForm(): Promise<void> {
-    setHasSubmitted(true);
-    if (Object.values(errors).includes(true) || !(await saveAt(ids.session, form.startsAt))) return;
-    // `addWeeks` keeps the local time of day across a daylight-saving change.
-    if (form.isRepeated && !(await saveAt(ids.repeat, addWeeks(form.startsAt, 1)))) return;
+    if (!(await saveAt(ids.session, startsAt))) return;
+    if (isRepeated && !(await saveAt(ids.repeat, calculateNextRepeat(startsAt, clock.now())))) return;
     guard.allowLeaving();
     if (sessionId) navigation.goBack();
     else navigation.popTo('AdminLiveSessions');
@@ -83,47 +69,57 @@ export function AdminLiveSessionEditorScreen({
           <Button
             label={t(sessionId ? 'common.save' : 'community.editor.schedule')}
             loading={isLoading}
-            onPress={() => void submitForm()}
+            onPress={() => void handleSubmit(submitForm)()}
           />
         </>
       }
     >
       {!isLive && (
-        <DateTimeField
-          label={t('community.editor.startsAt')}
-          value={form.startsAt}
-          minimumDate={clock.now()}
-          onChange={(startsAt) => changeForm({ startsAt })}
-          error={getError('startsAt')}
+        <Controller
+          control={control}
+          name="startsAt"
+          render={({ field, fieldState }) => (
+            <DateTimeField
+              label={t('community.editor.startsAt')}
+              value={field.value}
+              minimumDate={clock.now()}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
         />
       )}
-      <TextField
+      <FormTextField
+        control={control}
+        name="streamUrl"
         label={t('community.editor.streamUrl')}
         hint={t('community.editor.streamUrlHint')}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}
-        value={form.streamUrl}
-        onChangeText={(streamUrl) => changeForm({ streamUrl })}
-        error={getError('streamUrl')}
       />
-      <TextField
+      <FormTextField
+        control={control}
+        name="topic"
         label={t('community.editor.topic')}
         maxCharacters={MAX_LENGTHS.topic}
-        value={form.topic}
-        onChangeText={(topic) => changeForm({ topic })}
-        error={getError('topic')}
       />
       {!values && (
-        <SettingGroup>
-          <SettingRow
-            icon={Repeat}
-            label={t('community.sessions.repeat')}
-            description={t('community.editor.repeatDescription')}
-            checked={form.isRepeated}
-            onCheckedChange={(isRepeated) => changeForm({ isRepeated })}
-          />
-        </SettingGroup>
+        <Controller
+          control={control}
+          name="isRepeated"
+          render={({ field }) => (
+            <SettingGroup>
+              <SettingRow
+                icon={Repeat}
+                label={t('community.sessions.repeat')}
+                description={t('community.editor.repeatDescription')}
+                checked={field.value}
+                onCheckedChange={field.onChange}
+              />
+            </SettingGroup>
+          )}
+        />
       )}
       <DiscardDialog {...guard.dialogProps} />
     </Screen>

@@ -15,12 +15,12 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { useNow } from '@/hooks/useClock';
 import type { ScreenProps } from '@/navigation/types';
 import { QuestionCard } from '@/screens/Community/components/QuestionCard';
 import { useRequestToast } from '@/screens/Community/hooks/useRequestToast';
 import { useSocketEvents } from '@/screens/Community/hooks/useSocketEvents';
-import { useServices } from '@/services/ServicesContext';
-import { formatAge } from '@/utils/community/times';
+import { AGE_REFRESH_INTERVAL_MS, formatAge } from '@/utils/community/times';
 
 import { ActionRow, type RowAction } from './components/ActionRow';
 import { SessionControls } from './components/SessionControls';
@@ -30,7 +30,7 @@ const QUESTION_STATES = ['queued', 'answered', 'dismissed'] as const;
 
 export function AdminLiveSessionScreen({ route }: ScreenProps<'AdminLiveSession'>): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const now = useNow(AGE_REFRESH_INTERVAL_MS);
   const { sessionId } = route.params;
   const runRequest = useRequestToast();
   const [state, setState] = useState<QuestionState>('queued');
@@ -79,7 +79,7 @@ export function AdminLiveSessionScreen({ route }: ScreenProps<'AdminLiveSession'
         renderItem={(question) => (
           <QuestionCard
             question={question}
-            caption={`${question.authorName} · ${formatAge(new Date(question.createdAt), clock.now())}`}
+            caption={`${question.authorName} · ${formatAge(new Date(question.createdAt), now)}`}
           >
             <ActionRow actions={listActions(question)} />
           </QuestionCard>

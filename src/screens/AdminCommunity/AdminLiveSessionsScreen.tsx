@@ -2,29 +2,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import Radio from 'lucide-react-native/icons/radio';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { communityApi } from '@/api/community';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
 import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { ScreenProps } from '@/navigation/types';
 import { useSocketEvents } from '@/screens/Community/hooks/useSocketEvents';
-import { useServices } from '@/services/ServicesContext';
-import { formatSessionStart } from '@/utils/community/times';
 
-import { SessionBadge } from './components/SessionBadge';
+import { SessionRow } from './components/SessionRow';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
 export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSessions'>): ReactNode {
   const { t } = useTranslation();
-  const { clock } = useServices();
   const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
   const sessions = communityApi.useLiveSessionPagesInfiniteQuery({ period });
   useSocketEvents();
@@ -59,21 +53,11 @@ export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSe
             message={t(`community.sessions.emptyMessage.${period}`)}
           />
         }
-        renderItem={({ id, startsAt, topic, questionCount, state }) => (
-          <ListCard>
-            <ListRow
-              title={formatSessionStart(new Date(startsAt), clock.now())}
-              eyebrow={topic}
-              subtitle={t('community.sessions.questionCount', { count: questionCount })}
-              trailing={
-                <View>
-                  <SessionBadge state={state} />
-                </View>
-              }
-              chevron
-              onPress={() => navigation.navigate('AdminLiveSession', { sessionId: id })}
-            />
-          </ListCard>
+        renderItem={(session) => (
+          <SessionRow
+            session={session}
+            onPress={() => navigation.navigate('AdminLiveSession', { sessionId: session.id })}
+          />
         )}
       />
     </Screen>

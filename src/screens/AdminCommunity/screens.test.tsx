@@ -48,6 +48,15 @@ it('repeats a session at the same local time across a daylight-saving change', a
   ]);
 });
 
+it('says what is wrong with a stream link', async () => {
+  await renderScreen(AdminLiveSessionEditorScreen, { phone: createCommunityPhone() });
+  fireEvent.changeText(screen.getByLabelText('Stream link'), 'http://stream.example/live');
+
+  await pressButton('Schedule');
+
+  expect(screen.getByText('Enter a secure link, starting with https://')).toBeOnTheScreen();
+});
+
 it('dismisses a question', async () => {
   const phone = createCommunityPhone({
     'GET /admin/live-sessions/session': buildLiveSession(),

@@ -70,6 +70,14 @@ it('refetches the feed and the session when the socket reconnects', async () => 
   await waitFor(() => expect(screen.getByRole('button', { name: 'Join' })).toBeEnabled());
 });
 
+it('treats a cached session that has expired as not scheduled', async () => {
+  const session = buildLiveSession({ expiresAt: new Date(2027, 0, 10).toISOString() });
+
+  await renderFeed({ 'GET /live-sessions/next': { session } });
+
+  expect(await screen.findByText('Nothing scheduled yet')).toBeOnTheScreen();
+});
+
 it('keeps a post that passes the daily limit, and says why it was not posted', async () => {
   const { member } = await renderFeed({ 'POST /posts': new FakeError(429, 'post_limit_reached') });
 

@@ -28,8 +28,8 @@ import { NewPostsPill } from './components/NewPostsPill';
 import { OfflineNotice } from './components/OfflineNotice';
 import { PostCard } from './components/PostCard';
 import { QueuedPostCard } from './components/QueuedPostCard';
+import { useContentMenu } from './hooks/useContentMenu';
 import { useNewPostCount } from './hooks/useNewPostCount';
-import { useContentMenu } from './modals/ContentMenu';
 
 const SCOPES = ['everyone', 'following'] as const;
 

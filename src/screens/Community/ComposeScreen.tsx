@@ -1,31 +1,33 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Trophy from 'lucide-react-native/icons/trophy';
-import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { ListCard } from '@/components/ListCard';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
-import { TextField } from '@/components/TextField';
 import { spacing } from '@/constants/layout';
 import { useProfile } from '@/hooks/useProfile';
 import { useSave } from '@/hooks/useSave';
 import type { ScreenProps } from '@/navigation/types';
 import { useMember } from '@/session/hooks';
 import { queueProfileChange } from '@/sync/areas/profile';
-import { isTooLong, MAX_LENGTHS } from '@/utils/community/limits';
+import { isTooLong } from '@/utils/community/limits';
 import { type DraftAttachment, isDraftEmpty } from '@/utils/community/postDraft';
 
-import { AchievementTile } from './components/AchievementTile';
+import { AchievementRow } from './components/AchievementRow';
+import { DraftAttachments } from './components/DraftAttachments';
 import { GuidelineList } from './components/GuidelineList';
-import { DraftPhoto } from './components/PostPhoto';
-import { useAchievements } from './hooks/useAchievements';
+import { PostInput } from './components/PostInput';
+import { selectRecentAchievements, useAchievements } from './hooks/useAchievements';
 import { usePostDraft } from './hooks/usePostDraft';
 import { AchievementSheet } from './modals/AchievementSheet';
+
+const SUGGESTION_COUNT = 3;
 
 export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +36,7 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
   const { acceptedGuidelines } = useProfile();
   const { draft, changeDraft, choosePhoto, removePhoto, queuePost } = usePostDraft();
   const achievements = useAchievements();
+  const recentAchievements = selectRecentAchievements(achievements);
   const [sheet, setSheet] = useState<'achievement' | 'guidelines' | null>(null);
   const [isPosting, setIsPosting] = useState(false);
 
@@ -59,12 +62,11 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
     } else setIsPosting(false);
   }
 
-  const isOverLimit = isTooLong(draft.text, 'post');
   const postButton = (
     <Button
       size="small"
       label={t('community.compose.post')}
-      disabled={isDraftEmpty(draft) || isOverLimit}
+      disabled={isDraftEmpty(draft) || isTooLong(draft.text, 'post')}
       loading={isPosting}
       onPress={() => (acceptedGuidelines ? void publishPost() : openSheet('guidelines'))}
       style={styles.postButton}
@@ -95,48 +97,27 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
         </View>
       }
     >
-      <TextField
-        label={t('community.compose.label')}
-        placeholder={t('community.compose.placeholder')}
-        hint={t(isDraftEmpty(draft) ? 'community.compose.audience' : 'community.compose.draftSaved')}
-        error={isOverLimit ? t('community.compose.tooLong') : null}
-        hideLabel
-        multiline
-        autoFocus
-        maxCharacters={MAX_LENGTHS.post}
-        value={draft.text}
-        onChangeText={(text) => void changeDraft({ text })}
-        style={styles.input}
+      <PostInput text={draft.text} onChangeText={(text) => void changeDraft({ text })} />
+      <DraftAttachments
+        draft={draft}
+        onRemovePhoto={() => void removePhoto()}
+        onRemoveAchievement={() => void changeDraft({ attachment: null })}
       />
-      {draft.attachment && (
-        <AchievementTile
-          achievement={draft.attachment.preview}
-          action={
-            <IconButton
-              icon={X}
-              size={32}
-              label={t('community.compose.removeAchievement')}
-              onPress={() => void changeDraft({ attachment: null })}
-            />
-          }
-        />
-      )}
-      {draft.photo && (
-        <View>
-          <DraftPhoto photo={draft.photo} />
-          <IconButton
-            icon={X}
-            size={32}
-            variant="floating"
-            label={t('community.compose.removePhoto')}
-            onPress={() => void removePhoto()}
-            style={styles.removePhoto}
-          />
-        </View>
+      {!draft.attachment && !draft.photo && recentAchievements.length > 0 && (
+        <>
+          <AppText variant="label" role="heading">
+            {t('community.compose.suggestions')}
+          </AppText>
+          <ListCard>
+            {recentAchievements.slice(0, SUGGESTION_COUNT).map((option) => (
+              <AchievementRow key={option.refId} option={option} onPress={() => attach(option)} />
+            ))}
+          </ListCard>
+        </>
       )}
       <AchievementSheet
         visible={sheet === 'achievement'}
-        options={achievements}
+        options={recentAchievements}
         onSelect={(option) => {
           attach(option);
           setSheet(null);
@@ -157,8 +138,6 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
 
 const styles = StyleSheet.create({
   postButton: { marginRight: spacing.sm },
-  input: { minHeight: 140, maxHeight: 220 },
   tools: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tool: { flexGrow: 1 },
-  removePhoto: { position: 'absolute', top: spacing.xs, right: spacing.xs },
 });

@@ -14,6 +14,7 @@ import { PagedList } from '@/components/PagedList';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
+import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/constants/layout';
 import { useServices } from '@/services/ServicesContext';
 import { formatSessionStart } from '@/utils/community/times';
@@ -62,8 +63,9 @@ export function LiveSessionScreen(): ReactNode {
         header={
           <>
             <OfflineNotice />
-            {next.data && <LiveSessionCard session={next.data.session} />}
-            <ReminderSetting />
+            {next.isLoading && <Skeleton height={320} />}
+            {next.data && <LiveSessionCard nextSession={next.data.session} />}
+            {next.data?.session?.state !== 'live' && <ReminderSetting />}
             <SectionHeader title={t('community.questions.title')} />
           </>
         }

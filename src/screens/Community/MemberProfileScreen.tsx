@@ -17,8 +17,8 @@ import { useMember } from '@/session/hooks';
 
 import { MemberHeader } from './components/MemberHeader';
 import { PostCard } from './components/PostCard';
+import { useContentMenu } from './hooks/useContentMenu';
 import { BlockDialog } from './modals/BlockDialog';
-import { useContentMenu } from './modals/ContentMenu';
 
 export function MemberProfileScreen({ navigation, route }: ScreenProps<'MemberProfile'>): ReactNode {
   const { t } = useTranslation();

@@ -14,11 +14,11 @@ import { SectionHeader } from '@/components/SectionHeader';
 import type { ScreenProps } from '@/navigation/types';
 import { useAppSelector } from '@/store/hooks';
 
-import { CommentCard } from './components/CommentCard';
 import { CommentComposer } from './components/CommentComposer';
+import { CommentRow } from './components/CommentRow';
 import { PostCard } from './components/PostCard';
+import { useContentMenu } from './hooks/useContentMenu';
 import { useSocketEvents } from './hooks/useSocketEvents';
-import { useContentMenu } from './modals/ContentMenu';
 
 export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +36,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
     <Screen
       header={<ScreenHeader title={t('community.post.title')} />}
       footer={post && !isGone && <CommentComposer postId={postId} />}
+      background={isGone ? 'screen' : 'card'}
       scroll={isGone}
       padded={isGone}
     >
@@ -45,6 +46,8 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
           tone="neutral"
           title={t('community.post.gone')}
           message={t('community.post.goneMessage')}
+          actionLabel={t('community.post.backToFeed')}
+          onAction={() => navigation.popTo('Main', { screen: 'Community' })}
         />
       ) : (
         <PagedList
@@ -66,7 +69,7 @@ export function PostScreen({ navigation, route }: ScreenProps<'Post'>): ReactNod
             />
           }
           renderItem={(comment) => (
-            <CommentCard
+            <CommentRow
               comment={comment}
               onOpenMenu={() => openMenu({ type: 'comment', id: comment.id, postId, author: comment.author })}
             />

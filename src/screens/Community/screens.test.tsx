@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { weightRecords } from '@/sync/areas/trackers';
+import { walkRecords } from '@/sync/areas/walks';
 import { buildProfile } from '@test/factories/account';
 import {
   AUTHOR,
@@ -10,6 +11,7 @@ import {
   createCommunityPhone,
   listRequestBodies,
 } from '@test/factories/community';
+import { buildWalk } from '@test/factories/walks';
 import { FakeError } from '@test/FakeServer';
 import { FakeSocket } from '@test/FakeSocket';
 import { renderScreen } from '@test/renderScreen';
@@ -34,6 +36,16 @@ describe('Compose', () => {
 
     expect(screen.getByLabelText('Your post')).toHaveDisplayValue('💪'.repeat(1001));
     expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
+  });
+
+  it('attaches a suggested achievement with one tap', async () => {
+    const phone = createCommunityPhone();
+    await (await phone.signIn()).records.save(walkRecords, buildWalk(undefined, { distanceM: 2410 }));
+    await renderScreen(ComposeScreen, { phone });
+
+    fireEvent.press(await screen.findByText('2.41 km'));
+
+    expect(await screen.findByRole('button', { name: 'Remove achievement' })).toBeOnTheScreen();
   });
 
   it('attaches the record that a summary screen names, and sends only its reference', async () => {
@@ -130,7 +142,7 @@ describe('Live Q&A', () => {
     expect(await screen.findByText('Not reached')).toBeOnTheScreen();
   });
 
-  it('schedules the reminder 15 minutes ahead, and cancels it with the session', async () => {
+  async function turnOnReminder() {
     const phone = createCommunityPhone({ 'GET /me/questions': buildPage() });
     const push = {
       register: async () => true,
@@ -143,14 +155,32 @@ describe('Live Q&A', () => {
       return <LiveSessionScreen />;
     }
     await renderScreen(ScreenWithEffects, { phone });
-
     await act(async () => fireEvent.press(screen.getByRole('switch')));
+    return { phone, push };
+  }
+
+  it('schedules the reminder 15 minutes ahead', async () => {
+    const { push } = await turnOnReminder();
+
     expect(push.schedule).toHaveBeenCalledWith(
       expect.objectContaining({ at: new Date(2027, 0, 13, 18, 45) }),
     );
+  });
+
+  it('cancels the reminder with the session', async () => {
+    const { phone, push } = await turnOnReminder();
     phone.server.respond('GET /live-sessions/next', { session: null });
+
     await act(async () => FakeSocket.latest.receive({ type: 'session.updated', sessionId: 'session' }));
 
     await waitFor(() => expect(push.cancel).toHaveBeenCalledWith(['live-session']));
+  });
+
+  it('disables Join while the session is only scheduled', async () => {
+    await renderScreen(LiveSessionScreen, {
+      phone: createCommunityPhone({ 'GET /me/questions': buildPage() }),
+    });
+
+    expect(await screen.findByRole('button', { name: 'Join' })).toBeDisabled();
   });
 });

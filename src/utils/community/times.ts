@@ -7,6 +7,8 @@ import { i18next } from '@/locales';
 import { formatDayLabel, formatTime, toLocalDate } from '../dates';
 
 const MINUTES_PER_DAY = 24 * 60;
+/** The resolution of `formatAge`. */
+export const AGE_REFRESH_INTERVAL_MS = 60_000;
 
 /** Returns "Just now", "12 min ago", "3 h ago", or the day. */
 export function formatAge(instant: Date, now: Date): string {

@@ -12,8 +12,8 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { useModerateContent } from '@/screens/Community/hooks/useModerateContent';
 
-import { useSetSuspension } from '../useSetSuspension';
 import { ModerationCard } from './ModerationCard';
+import { useSetSuspension } from '../hooks/useSetSuspension';
 
 export function ReportQueue({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { LiveSessionState } from '@/api/generated';
 import { Badge } from '@/components/Badge';
 
-const STATE_TONES = {
+export const SESSION_TONES = {
   scheduled: 'primary',
   live: 'destructive',
   ended: 'neutral',
@@ -13,5 +13,5 @@ const STATE_TONES = {
 
 export function SessionBadge({ state }: { state: LiveSessionState }): ReactNode {
   const { t } = useTranslation();
-  return <Badge label={t(`community.sessions.states.${state}`)} tone={STATE_TONES[state]} />;
+  return <Badge label={t(`community.sessions.states.${state}`)} tone={SESSION_TONES[state]} />;
 }

@@ -1,4 +1,3 @@
-import { addWeeks } from 'date-fns/addWeeks';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -28,6 +27,7 @@ import { formatSessionStart } from '@/utils/community/times';
 import { formatTime } from '@/utils/dates';
 
 import { SessionBadge } from './SessionBadge';
+import { calculateNextRepeat } from '../sessionForm';
 
 type Transition = 'start' | 'end' | 'cancel';
 
@@ -55,7 +55,7 @@ export function SessionControls({ session }: { session: LiveSessionDetails }): R
     icon: Repeat,
     onPress: () =>
       navigation.navigate('AdminLiveSessionEditor', {
-        values: { ...values, startsAt: addWeeks(startsAt, 1).toISOString() },
+        values: { ...values, startsAt: calculateNextRepeat(new Date(startsAt), clock.now()).toISOString() },
       }),
   };
   const cancelAction: SheetAction = {

@@ -7,7 +7,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { PagedList } from '@/components/PagedList';
 import { MemberRow } from '@/screens/Community/components/MemberRow';
 
-import { useSetSuspension } from '../useSetSuspension';
+import { useSetSuspension } from '../hooks/useSetSuspension';
 
 export function SuspendedMembers({ header }: { header: ReactNode }): ReactNode {
   const { t } = useTranslation();

@@ -13,9 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { useNow } from '@/hooks/useClock';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import { formatAge } from '@/utils/community/times';
-
-const AGE_REFRESH_INTERVAL_MS = 60_000;
+import { AGE_REFRESH_INTERVAL_MS, formatAge } from '@/utils/community/times';
 
 interface AuthorRowProps {
   author: CommunityMember;
@@ -60,7 +58,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   author: { flex: 1, minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 10 },
   text: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   name: { flexShrink: 1 },
   menuButton: { marginRight: -spacing.sm },
 });

@@ -1,89 +1,55 @@
 import Radio from 'lucide-react-native/icons/radio';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { LiveSessionDetails } from '@/api/generated';
 import { AppText } from '@/components/AppText';
-import { Button } from '@/components/Button';
-import { FeaturedCard } from '@/components/FeaturedCard';
-import { useToast } from '@/components/ToastProvider';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Picture } from '@/components/Picture';
 import { spacing } from '@/constants/layout';
-import { useNow } from '@/hooks/useClock';
-import { formatCountdown, formatSessionStart } from '@/utils/community/times';
+import coachImage from '@assets/illustrations/coach.webp';
 
-import { AskQuestionSheet } from '../modals/AskQuestionSheet';
+import { LiveSessionButtons } from './LiveSessionButtons';
+import { useLiveSession } from '../hooks/useLiveSession';
 
-const COUNTDOWN_INTERVAL_MS = 15_000;
-
-interface LiveSessionCardProps {
-  session: LiveSessionDetails | null;
-  /** A link below the buttons. */
-  children?: ReactNode;
-}
-
-export function LiveSessionCard({ session, children }: LiveSessionCardProps): ReactNode {
+/** The next session, at the top of the live Q&A screen. */
+export function LiveSessionCard({ nextSession }: { nextSession: LiveSessionDetails | null }): ReactNode {
   const { t } = useTranslation();
-  const { showToast } = useToast();
-  const now = useNow(COUNTDOWN_INTERVAL_MS);
-  const [isAsking, setIsAsking] = useState(false);
-
-  // A cached session may have expired while the phone was offline.
-  if (!session || new Date(session.expiresAt) <= now) {
-    return (
-      <FeaturedCard title={t('community.live.title')} description={t('community.live.none')}>
-        {children}
-      </FeaturedCard>
-    );
-  }
-
-  const { streamUrl, topic, questionCount } = session;
-  const startsAt = new Date(session.startsAt);
-  const time = streamUrl ? t('community.live.onAir') : formatSessionStart(startsAt, now);
-  const joinStream = (): void => {
-    if (streamUrl)
-      Linking.openURL(streamUrl).catch(() => showToast({ message: t('community.live.joinFailed') }));
-  };
+  const { session, status, title, details } = useLiveSession(nextSession);
+  const isLive = session?.state === 'live';
 
   return (
-    <FeaturedCard
-      title={t('community.live.title')}
-      badge={streamUrl ? t('community.live.liveNow') : formatCountdown(startsAt, now)}
-      description={
-        questionCount > 0 ? t('community.live.timeAndQuestions', { time, count: questionCount }) : time
-      }
-    >
-      {topic ? (
-        <AppText variant="bodyStrong" color="onPrimary">
-          {topic}
-        </AppText>
+    <Card padded={false}>
+      <Picture image={coachImage} style={styles.picture} />
+      {status ? (
+        <View style={styles.status}>
+          {isLive ? (
+            <Badge label={status} icon={Radio} tone="destructive" />
+          ) : (
+            <Badge label={status} onPrimary />
+          )}
+        </View>
       ) : null}
-      <View style={styles.buttons}>
-        <Button
-          size="small"
-          variant="onPrimary"
-          label={t('community.live.ask')}
-          onPress={() => setIsAsking(true)}
-          style={styles.askButton}
-        />
-        <Button
-          size="small"
-          variant="onPrimary"
-          icon={Radio}
-          label={t('community.live.join')}
-          disabled={!streamUrl}
-          onPress={joinStream}
-          style={styles.joinButton}
-        />
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <AppText variant="statistic" role="heading">
+            {title}
+          </AppText>
+          {session?.topic ? <AppText variant="bodyStrong">{session.topic}</AppText> : null}
+          <AppText variant="small">{details}</AppText>
+        </View>
+        {session && <LiveSessionButtons session={session} />}
+        {session && !isLive && <AppText variant="caption">{t('community.live.joinHint')}</AppText>}
       </View>
-      {children}
-      <AskQuestionSheet sessionId={session.id} visible={isAsking} onClose={() => setIsAsking(false)} />
-    </FeaturedCard>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  askButton: { flexGrow: 2 },
-  joinButton: { flexGrow: 1 },
+  picture: { width: '100%', aspectRatio: 2 },
+  status: { position: 'absolute', top: spacing.md, right: spacing.md },
+  body: { gap: spacing.md, padding: spacing.lg },
+  text: { gap: 2 },
 });

@@ -1,5 +1,4 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Heart from 'lucide-react-native/icons/heart';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,15 +9,14 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { OptionalTouchable } from '@/components/OptionalTouchable';
-import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 import { formatNumber } from '@/utils/numbers';
 
 import { AchievementTile } from './AchievementTile';
 import { AuthorRow } from './AuthorRow';
+import { LikeButton } from './LikeButton';
 import { PostPhoto } from './PostPhoto';
-import { useToggleLike } from '../hooks/useToggleLike';
 import type { MenuTarget } from '../modals/ContentMenu';
 
 const FEED_LINE_COUNT = 8;
@@ -32,11 +30,9 @@ interface PostCardProps {
 
 export const PostCard = memo(function PostCard({ post, onOpen, onOpenMenu }: PostCardProps): ReactNode {
   const { t } = useTranslation();
-  const toggleLike = useToggleLike();
   const openPost = onOpen && (() => onOpen(post.id));
-  const heartColor = post.isLiked ? colors.proteinText : colors.body;
   return (
-    <Card style={styles.card} testID={`post-${post.id}`}>
+    <Card style={[styles.card, !onOpen && styles.fullWidth]} testID={`post-${post.id}`}>
       <AuthorRow
         author={post.author}
         createdAt={post.createdAt}
@@ -51,18 +47,7 @@ export const PostCard = memo(function PostCard({ post, onOpen, onOpenMenu }: Pos
         {post.attachment && <AchievementTile achievement={post.attachment} />}
       </OptionalTouchable>
       <View style={styles.actions}>
-        <Touchable
-          role="checkbox"
-          aria-checked={post.isLiked}
-          aria-label={t('community.post.like', { count: post.likeCount })}
-          onPress={() => toggleLike(post)}
-          style={styles.action}
-        >
-          <Heart size={21} color={heartColor} fill={post.isLiked ? heartColor : 'none'} />
-          <AppText variant="smallStrong" color="body">
-            {formatNumber(post.likeCount)}
-          </AppText>
-        </Touchable>
+        <LikeButton post={post} style={styles.action} />
         <OptionalTouchable
           aria-label={t('community.post.comments', { count: post.commentCount })}
           onPress={openPost}
@@ -80,6 +65,14 @@ export const PostCard = memo(function PostCard({ post, onOpen, onOpenMenu }: Pos
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  fullWidth: {
+    paddingHorizontal: 0,
+    paddingTop: 0,
+    borderWidth: 0,
+    borderBottomWidth: 1,
+    borderRadius: 0,
+    overflow: 'visible',
+  },
   content: { gap: 10 },
   actions: { flexDirection: 'row', gap: spacing.sm, marginTop: -spacing.xs },
   action: { minWidth: 60, minHeight: MIN_TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -41,7 +41,7 @@ export function QuestionCard({ question, caption, trailing, children }: Question
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  caption: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  caption: { flexGrow: 1, flexShrink: 1 },
   answer: { gap: 2, padding: spacing.md, borderRadius: radii.card, backgroundColor: colors.primaryTint },
 });

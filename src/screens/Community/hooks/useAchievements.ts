@@ -7,6 +7,8 @@ import { workoutRecords } from '@/sync/areas/workouts';
 import type { DraftAttachment } from '@/utils/community/postDraft';
 import { type LocalDate, parseLocalDate } from '@/utils/dates';
 
+const MAX_RECENT_COUNT = 20;
+
 export interface AchievementOption extends DraftAttachment {
   date: LocalDate;
   at: string;
@@ -48,4 +50,12 @@ export function useAchievements(): AchievementOption[] {
     })),
   ];
   return options.sort(compareInstants).reverse();
+}
+
+/** Returns the newest of `options`, with only the latest weight among them. */
+export function selectRecentAchievements(options: AchievementOption[]): AchievementOption[] {
+  const latestWeight = options.find(({ preview }) => preview.type === 'weight');
+  return options
+    .filter((option) => option.preview.type !== 'weight' || option === latestWeight)
+    .slice(0, MAX_RECENT_COUNT);
 }

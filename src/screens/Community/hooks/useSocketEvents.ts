@@ -1,13 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
-import { type Observable, share, tap } from 'rxjs';
+import { share, tap } from 'rxjs';
 
 import { getPostTag, patchCachedPost, refreshCachedPost, removeCachedPost } from '@/api/community';
 import { api, type SocketEvent } from '@/api/generated';
 import { createSocketStream } from '@/api/socket';
 import { useMember } from '@/session/hooks';
 import type { Member } from '@/session/Member';
-
-const streams = new WeakMap<Member, Observable<SocketEvent>>();
+import { memoizeByMember } from '@/session/memoizeByMember';
 
 function updateCache({ store: { dispatch } }: Member, event: SocketEvent): void {
   switch (event.type) {
@@ -35,16 +34,12 @@ function updateCache({ store: { dispatch } }: Member, event: SocketEvent): void 
   }
 }
 
-function getStream(member: Member): Observable<SocketEvent> {
-  const stream =
-    streams.get(member) ??
-    createSocketStream(member).pipe(
-      tap((event) => updateCache(member, event)),
-      share(),
-    );
-  streams.set(member, stream);
-  return stream;
-}
+const getStream = memoizeByMember((member) =>
+  createSocketStream(member).pipe(
+    tap((event) => updateCache(member, event)),
+    share(),
+  ),
+);
 
 /** Keeps the cached community data current while the caller is mounted. All callers share one socket. */
 export function useSocketEvents(onEvent?: (event: SocketEvent) => void): void {

@@ -3,7 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useCallback, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getPostTag, removeCachedPost } from '@/api/community';
@@ -27,17 +27,17 @@ export interface MenuTarget {
   author: CommunityMember;
 }
 
-type Step = 'menu' | 'report' | 'block' | 'delete' | 'closed';
+export type MenuStep = 'menu' | 'report' | 'block' | 'delete' | 'closed';
 
 interface ContentMenuProps {
   target: MenuTarget;
-  step: Step;
-  setStep: (step: Step) => void;
+  step: MenuStep;
+  setStep: (step: MenuStep) => void;
   /** Runs after she deletes the post or blocks its author. */
   onPostRemoved?: () => void;
 }
 
-function ContentMenu({ target, step, setStep, onPostRemoved }: ContentMenuProps): ReactNode {
+export function ContentMenu({ target, step, setStep, onPostRemoved }: ContentMenuProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const dispatch = useAppDispatch();
@@ -96,7 +96,7 @@ function ContentMenu({ target, step, setStep, onPostRemoved }: ContentMenuProps)
       <ActionSheet
         visible={step === 'menu'}
         title={t(`community.menu.title.${type}`)}
-        actions={[guidelinesAction, ...(isOwn ? ownActions : otherActions)]}
+        actions={[...(isOwn ? ownActions : otherActions), guidelinesAction]}
         onClose={closeMenu}
       />
       <ReportSheet visible={step === 'report'} type={type} id={id} onClose={closeMenu} />
@@ -117,30 +117,4 @@ function ContentMenu({ target, step, setStep, onPostRemoved }: ContentMenuProps)
       />
     </>
   );
-}
-
-/** Returns the menu of a post or a comment, and its opener. Render it once, outside the recycled rows. */
-export function useContentMenu(onPostRemoved?: () => void): {
-  menu: ReactNode;
-  openMenu: (target: MenuTarget) => void;
-} {
-  const [target, setTarget] = useState<MenuTarget>();
-  const [step, setStep] = useState<Step>('closed');
-  const openMenu = useCallback((nextTarget: MenuTarget) => {
-    setTarget(nextTarget);
-    setStep('menu');
-  }, []);
-
-  return {
-    menu: target && (
-      <ContentMenu
-        key={target.id}
-        target={target}
-        step={step}
-        setStep={setStep}
-        onPostRemoved={onPostRemoved}
-      />
-    ),
-    openMenu,
-  };
 }
