@@ -36,7 +36,10 @@ function addScheme(link: string): string {
 }
 
 /** An unchanged start, `savedStartsAt`, stays valid after it has passed. */
-export function createSessionSchema(clock: Pick<Clock, 'now'>, savedStartsAt?: Date): z.ZodType<SessionForm, SessionForm> {
+export function createSessionSchema(
+  clock: Pick<Clock, 'now'>,
+  savedStartsAt?: Date,
+): z.ZodType<SessionForm, SessionForm> {
   return z.object({
     topic: createTextSchema(MAX_LENGTHS.topic, i18next.t('community.editor.errors.topic')),
     startsAt: z
