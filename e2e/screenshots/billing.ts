@@ -14,6 +14,7 @@ async function completeDailyWorkouts({ api }: Account, dayCount: number): Promis
       id: randomUUID(),
       updatedAt: startedAt,
       videoId: video.id,
+      title: video.title,
       startedAt,
       date: startedAt.slice(0, 10),
       completedSec: video.durationSec,

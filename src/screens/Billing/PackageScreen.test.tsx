@@ -46,7 +46,7 @@ describe('PackageScreen', () => {
     await records.save(workoutRecords, buildWorkout({ videoId: 'first', completed: true }));
     const { navigationActions } = await renderScreen(PackageScreen, options);
 
-    await pressButton('Start Second');
+    await pressButton('Start: Second');
 
     expect(navigationActions).toMatchObject([
       { payload: { name: 'Workout', params: { videoId: 'second' } } },

@@ -53,9 +53,12 @@ describe('PointsScreen', () => {
 });
 
 describe('PointsHistoryScreen', () => {
-  it('names the workout that earned the points', async () => {
+  it.each([
+    ['Core Basics', 'Core Basics'],
+    ['', 'Workout finished'],
+  ])('names the entry of a workout titled %j', async (title, expectedName) => {
     const { phone, server } = createBillingPhone();
-    const workout = buildWorkout();
+    const workout = buildWorkout({ title });
     await (await phone.signIn()).records.save(workoutRecords, workout);
     server.respond('GET /points/ledger', {
       items: [buildLedgerEntry({ reason: 'workout', refId: workout.videoId, date: workout.date })],
@@ -64,7 +67,7 @@ describe('PointsHistoryScreen', () => {
 
     await renderScreen(PointsHistoryScreen, { phone });
 
-    expect(await screen.findByText('Core Basics')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedName)).toBeOnTheScreen();
   });
 
   it("totals a week's earned points without its purchases and deductions", async () => {

@@ -1,7 +1,7 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -65,7 +65,10 @@ export function LiveWalkScreen({ navigation }: ScreenProps<'LiveWalk'>): ReactNo
         <LiveMap walk={walk} />
         <View style={[styles.overlay, { paddingTop: top + spacing.sm }]}>
           <GuidanceCard walk={walk} onMinimise={() => navigation.goBack()} />
-          <LiveNotice walk={walk} nowMs={nowMs} />
+          {/* With large text a notice can be taller than the map. */}
+          <ScrollView alwaysBounceVertical={false} style={styles.notice}>
+            <LiveNotice walk={walk} nowMs={nowMs} />
+          </ScrollView>
         </View>
       </View>
       <MapPanel>
@@ -78,5 +81,6 @@ export function LiveWalkScreen({ navigation }: ScreenProps<'LiveWalk'>): ReactNo
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  overlay: { gap: spacing.sm, paddingHorizontal: spacing.screen, pointerEvents: 'box-none' },
+  notice: { flexGrow: 0 },
+  overlay: { flexShrink: 1, gap: spacing.sm, paddingHorizontal: spacing.screen, pointerEvents: 'box-none' },
 });

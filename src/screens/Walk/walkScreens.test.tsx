@@ -117,6 +117,14 @@ describe('LiveWalkScreen', () => {
     expect(screen.getByText('GPS signal lost')).toBeOnTheScreen();
   });
 
+  it('explains that location was revoked in mid-walk', async () => {
+    phone.tracker.access = 'denied';
+
+    await renderWalkAlong(createPath([0, 0], [0, 100]));
+
+    expect(await screen.findByText('Walking needs your location')).toBeOnTheScreen();
+  });
+
   it('offers only to discard a walk that has no track', async () => {
     await renderWalkAlong(createPath([0, 0], [0, 2]));
 

@@ -6,7 +6,7 @@ import { Badge } from '@/components/Badge';
 
 export const SESSION_TONES = {
   scheduled: 'primary',
-  live: 'destructive',
+  live: 'protein',
   ended: 'neutral',
   cancelled: 'neutral',
 } as const;

@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { formatNumber } from '@/utils/numbers';
 
 interface BalanceCardProps {
@@ -17,6 +18,7 @@ interface BalanceCardProps {
 
 export function BalanceCard({ balance, actionLabel, onAction }: BalanceCardProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.card}>
       <View style={styles.row}>
@@ -31,9 +33,11 @@ export function BalanceCard({ balance, actionLabel, onAction }: BalanceCardProps
             {t('billing.points.purpose')}
           </AppText>
         </View>
-        <View style={styles.coin}>
-          <Star size={32} color={colors.carbs} fill={colors.carbs} />
-        </View>
+        {!isTextLarge && (
+          <View style={styles.coin}>
+            <Star size={32} color={colors.carbs} fill={colors.carbs} />
+          </View>
+        )}
       </View>
       <Button label={actionLabel} variant="onPrimary" onPress={onAction} />
     </View>

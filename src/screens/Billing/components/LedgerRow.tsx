@@ -24,7 +24,7 @@ export function LedgerRow({ entry, today }: LedgerRowProps): ReactNode {
   return (
     <ListRow
       {...REASON_APPEARANCE[entry.reason]}
-      title={workoutTitle ?? t(`billing.history.reasons.${entry.reason}`)}
+      title={workoutTitle || t(`billing.history.reasons.${entry.reason}`)}
       subtitle={formatDayLabel(date, today)}
       trailing={<PointsDelta delta={entry.delta} />}
     />

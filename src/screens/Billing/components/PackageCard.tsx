@@ -10,6 +10,7 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Picture } from '@/components/Picture';
 import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 
 import type { StoreProducts } from '../hooks/useStoreProducts';
 import type { PackageAccess } from '../packageAccess';
@@ -24,13 +25,18 @@ interface PackageCardProps {
 
 export function PackageCard({ summary, access, store, onPress }: PackageCardProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const fullPrice = store.findProduct(summary.fullProductId)?.displayPrice;
   const price = store.findProduct(summary.discountProductId)?.displayPrice;
   const points = summary.pointsCost;
 
   return (
-    <Card padded={false} onPress={onPress} style={styles.card}>
-      <Picture image={summary.coverUrl} fallbackIcon={Package} style={styles.cover} />
+    <Card padded={false} onPress={onPress} style={!isTextLarge && styles.row}>
+      <Picture
+        image={summary.coverUrl}
+        fallbackIcon={Package}
+        style={isTextLarge ? styles.topCover : styles.sideCover}
+      />
       <View style={styles.text}>
         <AppText variant="section">{summary.title}</AppText>
         <AppText variant="small">
@@ -60,11 +66,12 @@ export function PackageCard({ summary, access, store, onPress }: PackageCardProp
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', minHeight: 132 },
-  cover: { width: '42%' },
-  text: { flex: 1, gap: 2, padding: spacing.md },
+  row: { flexDirection: 'row', minHeight: 132 },
+  sideCover: { width: '42%' },
+  topCover: { aspectRatio: 4 / 3 },
+  text: { flexGrow: 1, flexShrink: 1, gap: 2, padding: spacing.md },
   offer: {
-    flex: 1,
+    flexGrow: 1,
     justifyContent: 'flex-end',
     alignItems: 'flex-start',
     gap: spacing.xs,

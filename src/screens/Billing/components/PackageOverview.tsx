@@ -1,4 +1,3 @@
-import Package from 'lucide-react-native/icons/package';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,11 +8,11 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { HeroScreen } from '@/components/HeroScreen';
 import { Notice } from '@/components/Notice';
-import { Picture } from '@/components/Picture';
 import { spacing } from '@/constants/layout';
 import { useEntitlement } from '@/hooks/useEntitlement';
 import { useRecords } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { useHeroHeightRatio, WorkoutHero } from '@/screens/Workout/components/WorkoutHero';
 import { workoutRecords } from '@/sync/areas/workouts';
 
 import { useCheckout } from '../hooks/useCheckout';
@@ -32,6 +31,7 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
   const checkout = useCheckout();
   const access = getPackageAccess(useEntitlement(), detail.id);
   const workouts = useRecords(workoutRecords).records;
+  const heroHeightRatio = useHeroHeightRatio();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const fullPrice = checkout.store.findProduct(detail.fullProductId)?.displayPrice;
@@ -74,7 +74,8 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
 
   return (
     <HeroScreen
-      hero={<Picture image={detail.coverUrl} fallbackIcon={Package} position="top" style={styles.cover} />}
+      hero={detail.coverUrl ? <WorkoutHero imageUri={detail.coverUrl} /> : undefined}
+      heightRatio={heroHeightRatio}
       leading="back"
       footer={access === 'locked' ? lockedFooter : unlockedFooter}
     >
@@ -106,6 +107,5 @@ export function PackageOverview({ detail }: PackageOverviewProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cover: { flex: 1 },
   heading: { gap: spacing.xs },
 });

@@ -35,7 +35,7 @@ export function AuthorRow({ author, createdAt, avatarSize, onOpenMenu }: AuthorR
         <Avatar name={author.displayName} imageUrl={author.avatarUrl} size={avatarSize} />
         <View style={styles.text}>
           <View style={styles.nameRow}>
-            <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
+            <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
               {author.displayName}
             </AppText>
             {author.isCoach && <Badge label={t('community.coach')} tone="primary" icon={BadgeCheck} />}

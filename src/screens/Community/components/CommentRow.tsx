@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   bubble: {
     alignSelf: 'flex-start',
     gap: spacing.sm,
+    marginTop: 2,
     marginLeft: AVATAR_SIZE + spacing.sm,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

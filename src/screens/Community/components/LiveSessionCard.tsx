@@ -25,11 +25,7 @@ export function LiveSessionCard({ nextSession }: { nextSession: LiveSessionDetai
       <Picture image={coachImage} style={styles.picture} />
       {status ? (
         <View style={styles.status}>
-          {isLive ? (
-            <Badge label={status} icon={Radio} tone="destructive" />
-          ) : (
-            <Badge label={status} onPrimary />
-          )}
+          {isLive ? <Badge label={status} icon={Radio} tone="protein" /> : <Badge label={status} onPrimary />}
         </View>
       ) : null}
       <View style={styles.body}>

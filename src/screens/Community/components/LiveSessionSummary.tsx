@@ -44,7 +44,9 @@ export function LiveSessionSummary(): ReactNode {
         {!isTextLarge && <Picture image={coachPortrait} style={styles.portrait} />}
         <View style={styles.text}>
           <AppText variant="label" color="onPrimaryMuted">
-            {status ? t('community.live.eyebrow', { status }) : t('community.live.screenTitle')}
+            {session?.state === 'scheduled'
+              ? t('community.live.eyebrow', { status })
+              : t('community.live.screenTitle')}
           </AppText>
           <AppText variant="section" color="onPrimary">
             {title}

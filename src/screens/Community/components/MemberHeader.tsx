@@ -39,7 +39,7 @@ export function MemberHeader({ profile }: { profile: CommunityProfile }): ReactN
             <Badge label={t('community.coach')} tone="primary" icon={BadgeCheck} />
           </View>
         )}
-        <AppText variant="caption">
+        <AppText variant="caption" align="center">
           {t('community.member.joined', { month: format(profile.joinedAt, 'MMMM yyyy') })}
         </AppText>
       </View>

@@ -65,6 +65,11 @@ export function LiveStatistics({ walk, nowMs }: { walk: ActiveWalk; nowMs: numbe
 
 const styles = StyleSheet.create({
   progress: { gap: 6 },
-  captions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+  captions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   centredCaptions: { justifyContent: 'center' },
 });
