@@ -28,9 +28,11 @@ export class StoredValues {
   async load(): Promise<void> {
     const [names = []] = await this.storage.read<string[]>([INDEX_KEY]);
     const values = await this.storage.read(names.map((name) => `${INDEX_KEY}/${name}`));
-    this.store.dispatch(
-      storedValuesChanged(Object.fromEntries(names.map((name, index) => [name, values[index]]))),
-    );
+    // After a failed write, the index can name a value that is not on disk.
+    const entries = names
+      .map((name, index) => [name, values[index]])
+      .filter(([, value]) => value !== undefined);
+    this.store.dispatch(storedValuesChanged(Object.fromEntries(entries)));
   }
 
   get<Value>(definition: StoredValue<Value>): Value {
