@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
 
 import type { KeyValueStorage } from '../KeyValueStorage';
 
@@ -13,7 +14,10 @@ export const keyValueStorage: KeyValueStorage = {
   // AsyncStorage rejects an empty list in multiSet and multiRemove.
   async write(entries) {
     if (entries.length === 0) return;
-    await AsyncStorage.multiSet(entries.map(([key, value]) => [key, JSON.stringify(value)]));
+    const pairs = entries.map(([key, value]): [string, string] => [key, JSON.stringify(value)]);
+    // On iOS, one call stores its short values last and continues after an error, so each entry gets its own.
+    const batches = Platform.OS === 'ios' ? pairs.map((pair) => [pair]) : [pairs];
+    for (const batch of batches) await AsyncStorage.multiSet(batch);
   },
   async remove(keys) {
     if (keys.length > 0) await AsyncStorage.multiRemove(keys);
