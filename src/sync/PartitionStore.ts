@@ -15,6 +15,9 @@ const UNSYNCED_INDEX_KEY = 'outbox/partitions';
 const toStorageKey = (typeName: string, partitionName: string): string =>
   `records/${typeName}/${partitionName}`;
 
+const toStorageEntries = (typeName: string, partitions: [string, Partition][]): [string, Partition][] =>
+  partitions.map(([name, partition]) => [toStorageKey(typeName, name), partition]);
+
 /** `stored: null` removes the record from this phone. */
 export interface RecordChange {
   id: string;
@@ -46,10 +49,12 @@ export class PartitionStore {
     const values = await this.storage.read<Partition>(
       missingNames.map((name) => toStorageKey(typeName, name)),
     );
-    this.publish(
-      typeName,
-      missingNames.map((name, index) => [name, values[index] ?? {}]),
-    );
+    const partitions = missingNames.map((name, index): [string, Partition] => [name, values[index] ?? {}]);
+    const repairedPartitions = this.removeOlderCopies(typeName, partitions);
+    this.publish(typeName, [...new Map([...partitions, ...repairedPartitions])]);
+    if (repairedPartitions.length === 0) return;
+    // After a failed write, the next launch repeats the repair.
+    await this.storage.write(toStorageEntries(typeName, repairedPartitions)).catch(() => undefined);
   }
 
   async loadAll(typeName: string): Promise<void> {
@@ -95,12 +100,33 @@ export class PartitionStore {
     // The index goes first: after an interrupted write it may list too much, but never too little.
     await this.storage.write([
       [UNSYNCED_INDEX_KEY, this.buildUnsyncedIndex(type.name, partitions)],
-      ...partitions.map(([name, partition]): [string, Partition] => [
-        toStorageKey(type.name, name),
-        partition,
-      ]),
+      ...toStorageEntries(type.name, partitions),
     ]);
     this.publish(type.name, partitions);
+  }
+
+  /**
+   * A record is in two partitions when its date changed while the old one was not loaded, or when the move
+   * was interrupted. Returns each partition, loaded or in `readPartitions`, that lost its older copy.
+   */
+  private removeOlderCopies(typeName: string, readPartitions: [string, Partition][]): [string, Partition][] {
+    const partitions = { ...this.getLoaded(typeName), ...Object.fromEntries(readPartitions) };
+    const repairedNames = new Set<string>();
+    for (const [name, partition] of readPartitions) {
+      for (const [id, { record }] of Object.entries(partition)) {
+        const key = `${typeName}/${id}`;
+        const otherName = this.partitionNameByRecord.get(key) ?? name;
+        const other = otherName === name ? undefined : partitions[otherName]?.[id]?.record;
+        const isOlder = other !== undefined && Date.parse(record.updatedAt) < Date.parse(other.updatedAt);
+        if (!isOlder) this.partitionNameByRecord.set(key, name);
+        if (!other) continue;
+        const olderName = isOlder ? name : otherName;
+        partitions[olderName] = { ...partitions[olderName] };
+        delete partitions[olderName][id];
+        repairedNames.add(olderName);
+      }
+    }
+    return Object.entries(partitions).filter(([name]) => repairedNames.has(name));
   }
 
   private buildUnsyncedIndex(typeName: string, partitions: [string, Partition][]): Record<string, string[]> {

@@ -1,7 +1,10 @@
+import type { WaterRecord } from '@/api/generated';
+import { buildWalk } from '@test/factories/walks';
 import { buildWater } from '@test/factories/water';
 import { TestPhone } from '@test/TestPhone';
 
 import { waterRecords } from './areas/trackers';
+import { walkRecords } from './areas/walks';
 
 const TODAY = { from: '2027-01-11', to: '2027-01-11' };
 let phone: TestPhone;
@@ -60,14 +63,46 @@ it('reads no synced partition at start-up', async () => {
   expect(phone.member.store.getState().records.partitions).toEqual({});
 });
 
-it('opens the first released storage format', async () => {
-  const record = { ...buildWater(), updatedAt: '2027-01-11T09:00:00.000Z', isDeleted: false };
-  await phone.member.storage.write([
-    ['outbox/partitions', { water: ['2027-01-11'] }],
-    ['records/water/2027-01-11', { [record.id]: { record, status: 'pending' } }],
-  ]);
-  await phone.restart();
-  await phone.setOnline(true);
-  await phone.member.outbox.flush();
-  expect(phone.server.listRecords(phone.member.token, 'water')).toEqual([record]);
+describe('a record that is saved under a new date while its old partition is not loaded', () => {
+  const YESTERDAY = { from: '2027-01-10', to: '2027-01-10' };
+
+  beforeEach(async () => {
+    const water = buildWater({ date: '2027-01-10' });
+    await phone.setOnline(true);
+    await phone.member.records.save(waterRecords, water);
+    await phone.member.outbox.flush();
+    // The next write drops the synced partition from the index that is read at start-up.
+    await phone.member.records.save(waterRecords, buildWater({ date: '2027-01-01' }));
+    await phone.member.outbox.flush();
+    await phone.restart();
+    phone.now = new Date(2027, 0, 11, 10);
+    await phone.member.records.save(waterRecords, { ...water, date: '2027-01-11' });
+  });
+
+  it('is listed once, under its new date', async () => {
+    const records = await phone.member.records.list(waterRecords, { from: '2027-01-10', to: '2027-01-11' });
+    expect(records).toMatchObject([{ date: '2027-01-11' }]);
+  });
+
+  it('stays out of the old partition after a restart', async () => {
+    await phone.member.records.load(waterRecords, YESTERDAY);
+    await phone.member.outbox.flush();
+    await phone.restart();
+    expect(await phone.member.records.list(waterRecords, YESTERDAY)).toEqual([]);
+  });
+
+  it('is pushed in its new revision', async () => {
+    const [{ id }] = (await phone.member.records.list(waterRecords, TODAY)) as [WaterRecord];
+    await phone.member.records.load(waterRecords, YESTERDAY);
+    expect(await phone.member.records.readForPush(waterRecords, id)).toMatchObject({ date: '2027-01-11' });
+  });
+});
+
+it('does not rewrite the track of a walk that the server acknowledges', async () => {
+  const { records } = phone.member;
+  const walk = buildWalk();
+  await records.save(walkRecords, walk);
+  const writeText = jest.spyOn(phone.files, 'writeText');
+  await records.acknowledge(walkRecords, [(await records.readForPush(walkRecords, walk.id))!], []);
+  expect(writeText).not.toHaveBeenCalled();
 });

@@ -123,10 +123,15 @@ export class RecordRepository {
     return this.mutex.runExclusive(async () => {
       await this.loadDestinations(type, winners);
       const winnerById = new Map(winners.map((winner) => [winner.id, winner]));
-      const records = pushedRecords.filter((record) => this.isCurrent(type, record));
+      const ids = pushedRecords.filter((record) => this.isCurrent(type, record)).map(({ id }) => id);
+      await this.commitStatus(
+        type,
+        ids.filter((id) => !winnerById.has(id)),
+        { status: 'synced' },
+      );
       await this.commit(
         type,
-        records.map((record) => ({ record: winnerById.get(record.id) ?? record, status: 'synced' })),
+        ids.flatMap((id) => winnerById.get(id) ?? []).map((record) => ({ record, status: 'synced' })),
       );
     });
   }
@@ -134,7 +139,8 @@ export class RecordRepository {
   /** Sets the pushed revision aside, so that it no longer blocks the queue. */
   reject(type: AnyRecordType, record: SyncRecord, rejection: ApiError): Promise<void> {
     return this.mutex.runExclusive(async () => {
-      if (this.isCurrent(type, record)) await this.commit(type, [{ record, status: 'rejected', rejection }]);
+      if (this.isCurrent(type, record))
+        await this.commitStatus(type, [record.id], { status: 'rejected', rejection });
     });
   }
 
@@ -164,13 +170,8 @@ export class RecordRepository {
   markAllPending(type: AnyRecordType): Promise<void> {
     return this.mutex.runExclusive(async () => {
       await this.partitions.loadAll(type.name);
-      const storedRecords = Object.values(this.partitions.getLoaded(type.name)).flatMap((partition) =>
-        Object.values(partition),
-      );
-      await this.partitions.commit(
-        type,
-        storedRecords.map(({ record }) => ({ id: record.id, stored: { record, status: 'pending' } })),
-      );
+      const ids = Object.values(this.partitions.getLoaded(type.name)).flatMap(Object.keys);
+      await this.commitStatus(type, ids, { status: 'pending' });
     });
   }
 
@@ -216,6 +217,19 @@ export class RecordRepository {
       }),
     );
     for (const event of events) this.edited$.next(event);
+  }
+
+  /** Changes the status of loaded records, and leaves their content and their files as they are. */
+  private commitStatus(
+    type: AnyRecordType,
+    ids: string[],
+    status: Omit<StoredRecord, 'record'>,
+  ): Promise<void> {
+    const storedRecords = ids.flatMap((id) => this.partitions.find(type.name, id) ?? []);
+    return this.partitions.commit(
+      type,
+      storedRecords.map(({ record }) => ({ id: record.id, stored: { record, ...status } })),
+    );
   }
 
   /** Writes whole records: each file field to its file, then the other fields to their partitions. */
