@@ -113,3 +113,14 @@ it('never uploads a photo that is discarded while queued', async () => {
 
   expect([countRequests('/media'), hasPhotoFile(), getPhoto()]).toEqual([0, false, undefined]);
 });
+
+it('completes a job that was interrupted after it removed the uploaded photo', async () => {
+  await completeMealPhoto(phone.member, getPhoto());
+  jest.spyOn(phone.member.jobs, 'complete').mockResolvedValueOnce();
+  await phone.member.outbox.flush();
+
+  await phone.restart();
+  await phone.member.outbox.flush();
+
+  expect(phone.member.jobs.list()).toEqual([]);
+});

@@ -84,7 +84,8 @@ export const mealPhotoJob: JobType<string> = {
     const path = getMealPhotoPath(id);
     let isUploaded = false;
     try {
-      await uploadMedia(member, { id, purpose: 'meal', path });
+      // The file is removed only after its upload, so without it this is a repeat of an interrupted job.
+      if (await member.files.getUri(path)) await uploadMedia(member, { id, purpose: 'meal', path });
       isUploaded = true;
       if (isAwaitingReview(member, id)) await analysePhoto(member, id);
     } catch (error) {
