@@ -32,6 +32,7 @@ export function createMemoryFiles(): FileStorage & { textByPath: Map<string, str
       for (const key of textByPath.keys())
         if (key === path || key.startsWith(`${path}/`)) textByPath.delete(key);
     },
+    clearImageCaches: async () => undefined,
     createFormPart: async (uri) => new Blob([uri]),
   };
 }

@@ -31,5 +31,7 @@ export const browserFileStorage: FileStorage = {
   },
   remove: async (path) =>
     delMany((await keys<string>()).filter((key) => key === path || key.startsWith(`${path}/`))),
+  // The browser owns its caches.
+  clearImageCaches: async () => undefined,
   createFormPart: async (uri, fileName, type) => new File([await fetchBlob(uri)], fileName, { type }),
 };

@@ -55,3 +55,15 @@ it('disables itself when nobody is signed in', async () => {
   expect(phone.calls.map(({ name }) => name)).toContain('backgroundScheduler.disable');
   expect(phone.server.requests).toEqual([]);
 });
+
+it('reports a failure and keeps the reminders while the keychain is locked', async () => {
+  const phone = await createTrackerPhone();
+  await runTaskAfterColdStart(phone);
+  const pendingTimes = await listPendingTimes(phone, 'water');
+  jest.spyOn(phone.services.secureStorage, 'read').mockRejectedValueOnce(new Error('locked'));
+  jest.spyOn(phone.services.crashReporter, 'reportError').mockImplementation(() => undefined);
+
+  expect(await runTaskAfterColdStart(phone)).toBe(false);
+
+  expect(await listPendingTimes(phone, 'water')).toEqual(pendingTimes);
+});

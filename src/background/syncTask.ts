@@ -11,8 +11,14 @@ export function registerSyncTask(services: Services): void {
   const sessions = getSessionManager(services);
 
   backgroundScheduler.defineTask(async () => {
-    const member = await sessions.restore();
-    return member ? refreshTrackers(member) : true;
+    try {
+      const member = await sessions.restore();
+      return member ? await refreshTrackers(member) : true;
+    } catch (error) {
+      // iOS refuses keychain reads until the first unlock after a restart. The next run reads it again.
+      crashReporter.reportError(error);
+      return false;
+    }
   });
 
   // Not an effect's cleanup: Android also unmounts the screens when she swipes the app away.

@@ -18,7 +18,7 @@ export interface UploadOptions extends TransferOptions {
  */
 export interface FileStorage {
   readText(path: string): Promise<string | null>;
-  /** Replaces the file; an interrupted write never leaves partial text at `path`. */
+  /** Replaces the file; after an interrupted write, `readText` returns the whole old or new text. */
   writeText(path: string, text: string): Promise<void>;
   /** Copies a temporary file, such as a camera capture, to `path`. */
   importFile(sourceUri: string, path: string): Promise<void>;
@@ -30,6 +30,8 @@ export interface FileStorage {
   getUri(path: string): Promise<string | null>;
   /** Removes a file or a directory. A missing `path` is not an error. */
   remove(path: string): Promise<void>;
+  /** Removes the temporary copies of photos that were taken, picked or shown, for every member. */
+  clearImageCaches(): Promise<void>;
   /** Returns the value that `FormData.append` needs to upload the file at `uri`. */
   createFormPart(uri: string, fileName: string, contentType: string): Promise<Blob>;
 }

@@ -15,7 +15,7 @@ import { PartitionStore } from '@/sync/PartitionStore';
 import { RecordRepository } from '@/sync/RecordRepository';
 import { jobTypes, recordTypes } from '@/sync/registry';
 
-import { scopeFileStorage, scopeKeyValueStorage } from './memberStorage';
+import { getMemberDirectory, scopeFileStorage, scopeKeyValueStorage } from './memberStorage';
 
 const CACHE_SAVE_INTERVAL_MS = 100;
 
@@ -33,6 +33,7 @@ export class Member {
   private readonly partitions: PartitionStore;
   private readonly abortController = new AbortController();
   private readonly subscriptions = new Subscription();
+  private isErased = false;
 
   constructor(
     readonly services: Services,
@@ -40,8 +41,8 @@ export class Member {
     public token: string,
     onUnauthorized: (error: ApiError) => void,
   ) {
-    this.storage = scopeKeyValueStorage(services.storage, userId);
-    this.files = scopeFileStorage(services.files, userId);
+    this.storage = scopeKeyValueStorage(services.storage, userId, () => this.isErased);
+    this.files = scopeFileStorage(services.files, userId, () => this.isErased);
     this.http = createHttpClient(services, {
       getToken: () => this.token,
       signal: this.abortController.signal,
@@ -60,7 +61,8 @@ export class Member {
   async open(): Promise<void> {
     await Promise.all([
       this.values.load(),
-      this.queryCache.load(),
+      // The server can replace a cached response, so an unreadable one must not keep her from her records.
+      this.queryCache.load().catch(this.services.crashReporter.reportError),
       this.jobs.load(),
       this.partitions.loadUnsynced(),
     ]);
@@ -82,5 +84,13 @@ export class Member {
     this.subscriptions.unsubscribe();
     await this.outbox.stop();
     await this.queryCache.save().catch(this.services.crashReporter.reportError);
+  }
+
+  /** Removes her data from this phone. Screens that are still closing cannot write it back. */
+  async erase(): Promise<void> {
+    this.isErased = true;
+    await this.storage.remove(await this.storage.listKeys(''));
+    await this.services.files.remove(getMemberDirectory(this.userId));
+    await this.services.files.clearImageCaches().catch(this.services.crashReporter.reportError);
   }
 }

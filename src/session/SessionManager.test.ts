@@ -1,3 +1,5 @@
+import { waitFor } from '@testing-library/react-native';
+
 import { api } from '@/api/generated';
 import { selectProfile } from '@/sync/areas/profile';
 import { waterRecords } from '@/sync/areas/trackers';
@@ -5,6 +7,8 @@ import { MEMBER_ID, OTHER_MEMBER_ID } from '@test/factories/account';
 import { buildWater } from '@test/factories/water';
 import { FakeError } from '@test/FakeServer';
 import { TestPhone } from '@test/TestPhone';
+
+import { SessionManager } from './SessionManager';
 
 let phone: TestPhone;
 
@@ -75,4 +79,47 @@ it('renews a token that is more than a day old', async () => {
   await phone.sessions.renewToken();
   await phone.restart();
   expect(phone.member.token).toBe('renewed');
+});
+
+it('renews a token that was saved while the clock was ahead', async () => {
+  phone.server.respond('POST /auth/renew', { token: 'renewed' });
+  phone.now = new Date(2026, 0, 11);
+  await phone.sessions.renewToken();
+  expect(phone.member.token).toBe('renewed');
+});
+
+it('stores nothing that a screen saves after her data was erased', async () => {
+  const { files, records } = phone.member;
+  await receiveUnauthorized('account_deleted');
+  await records.save(waterRecords, buildWater());
+  await files.writeText('late.json', '[]');
+  expect([await phone.storage.listKeys('members/'), [...phone.files.textByPath]]).toEqual([[], []]);
+});
+
+it('removes cached photos when her data is erased', async () => {
+  const clearImageCaches = jest.spyOn(phone.files, 'clearImageCaches');
+  await phone.sessions.eraseMember();
+  expect(clearImageCaches).toHaveBeenCalled();
+});
+
+it('removes the token at sign-out without waiting for the outbox to stop', async () => {
+  jest.spyOn(phone.member.outbox, 'stop').mockReturnValue(new Promise(() => undefined));
+  void phone.sessions.signOut();
+  await waitFor(async () => expect(await phone.services.secureStorage.read('session')).toBeNull());
+});
+
+it('opens her session when a cached response is unreadable', async () => {
+  const reportError = jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  phone.storage.textByKey.set(`members/${MEMBER_ID}/queries`, '[["getPlan');
+  await phone.restart();
+  expect([phone.member.userId, reportError.mock.calls.length]).toEqual([MEMBER_ID, 1]);
+});
+
+it('restores the session on a later call when the keychain was locked', async () => {
+  const sessions = new SessionManager(phone.services);
+  jest.spyOn(phone.services.secureStorage, 'read').mockRejectedValueOnce(new Error('locked'));
+  await expect(sessions.restore()).rejects.toThrow('locked');
+  const member = await sessions.restore();
+  await member?.close();
+  expect(member?.userId).toBe(MEMBER_ID);
 });

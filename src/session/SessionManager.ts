@@ -6,7 +6,6 @@ import type { AuthSession } from '@/api/generated';
 import type { Services } from '@/services/Services';
 
 import { Member } from './Member';
-import { getMemberDirectory } from './memberStorage';
 
 const SESSION_KEY = 'session';
 const RENEWAL_INTERVAL_MS = 24 * 3_600_000;
@@ -72,7 +71,9 @@ export class SessionManager {
   /** Replaces a token that is more than a day old. A failure leaves the current token in use. */
   async renewToken(): Promise<void> {
     const { member } = this;
-    if (!member || this.services.clock.now().getTime() - this.issuedAtMs < RENEWAL_INTERVAL_MS) return;
+    // The age is negative when the clock has been set back.
+    const ageMs = Math.abs(this.services.clock.now().getTime() - this.issuedAtMs);
+    if (!member || ageMs < RENEWAL_INTERVAL_MS) return;
     const response = await member.http.post<AuthSession>('/auth/renew').catch(() => null);
     await this.mutex.runExclusive(async () => {
       if (!response || this.member !== member) return;
@@ -89,7 +90,8 @@ export class SessionManager {
 
   private async openMember({ userId, token, issuedAtMs }: SavedSession): Promise<void> {
     const member: Member = new Member(this.services, userId, token, ({ code }: ApiError) => {
-      void this.endSession(member, code === 'account_deleted' ? 'deleted' : 'expired');
+      const reason = code === 'account_deleted' ? 'deleted' : 'expired';
+      this.endSession(member, reason).catch(this.services.crashReporter.reportError);
     });
     await member.open();
     this.issuedAtMs = issuedAtMs;
@@ -100,13 +102,10 @@ export class SessionManager {
     return this.mutex.runExclusive(async () => {
       if (this.member !== member) return;
       this.state$.next({ status: 'signedOut', reason });
-      await member.close();
-      // The token is removed last: if the app is terminated first, the next 401 erases the data again.
-      if (reason === 'deleted') {
-        await member.storage.remove(await member.storage.listKeys(''));
-        await this.services.files.remove(getMemberDirectory(member.userId));
-      }
-      await this.services.secureStorage.remove(SESSION_KEY);
+      const closing = member.close();
+      // The token outlives the data: if the app is terminated first, the next 401 erases it again.
+      if (reason === 'deleted') await closing.then(() => member.erase());
+      await Promise.all([closing, this.services.secureStorage.remove(SESSION_KEY)]);
     });
   }
 }

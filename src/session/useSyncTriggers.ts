@@ -12,7 +12,11 @@ export function useSyncTriggers(): void {
   const sessions = useSessionManager();
 
   useEffect(() => {
-    const synchronize = (): void => void member.outbox.flush().then(() => sessions.renewToken());
+    const synchronize = (): void =>
+      void member.outbox
+        .flush()
+        .then(() => sessions.renewToken())
+        .catch(member.services.crashReporter.reportError);
     return setupListeners(member.store.dispatch, (dispatch, { onFocus, onOnline }) => {
       const networkSubscription = member.services.network.isOnline$.subscribe((isOnline) => {
         const wasOnline = member.store.getState().outbox.isOnline;

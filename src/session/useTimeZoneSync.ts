@@ -15,6 +15,6 @@ export function useTimeZoneSync(): void {
 
   useEffect(() => {
     if (selectProfile(member.store.getState())?.timeZone !== timeZone)
-      void queueProfileChange(member, { timeZone });
+      queueProfileChange(member, { timeZone }).catch(member.services.crashReporter.reportError);
   }, [member, timeZone]);
 }
