@@ -35,6 +35,11 @@ async function seedMonth(account: Account): Promise<void> {
       .map(({ index, at }) =>
         buildRecord(at, { weightKg: (678 + Math.round(index * 0.8) + (index % 4)) / 10 }),
       ),
+    steps: days
+      .slice(7)
+      .map(({ index, at }) =>
+        buildRecord(at, { steps: 4000 + ((index * 1373) % 6000), source: 'health_store' }),
+      ),
     fast: days.slice(0, 12).map(({ index, at }) => {
       const startAt = new Date(+at - 13.7 * HOUR_MS);
       const isBroken = index % 4 === 3;
@@ -106,10 +111,10 @@ test('trackers of a new account', async ({ app }) => {
 
   await app.navigate('Steps');
   await captureScreen(app, 'trackers-steps-set-up');
-  await app.pressButton('Count with this phone instead');
+  await app.pressButton(/^Count with this phone/);
   await expect(app.getText('Counted by this phone')).toBeVisible();
   await app.setDevSetting('pedometerSteps', 1200);
-  await expect(app.getText('1,200 steps')).toBeVisible();
+  await expect(app.getText(/^This count may be partial/)).toBeVisible();
   await captureScreen(app, 'trackers-steps-partial');
 
   await app.navigate('Fasting');
@@ -141,10 +146,13 @@ test('trackers with a month of data', async ({ app }) => {
   await captureScrolled(app, 'Water reminders', 'trackers-water-list');
   await app.navigate('Steps');
   await captureScreen(app, 'trackers-steps');
+  await app.page.getByRole('radio', { name: 'Last 30 days' }).click();
+  await captureScrolled(app, 'Best day', 'trackers-steps-month');
 
   await app.navigate('Progress');
   await captureScreen(app, 'trackers-progress');
-  await captureScrolled(app, 'Last 6 weeks', 'trackers-progress-activity');
+  await captureScrolled(app, /-day streak$/, 'trackers-progress-streak');
+  await captureScrolled(app, 'Weigh-ins', 'trackers-progress-workouts');
   await app.navigate('WeightHistory');
   await captureScreen(app, 'trackers-weight-history');
   await app.navigate('Settings');
@@ -154,6 +162,7 @@ test('trackers with a month of data', async ({ app }) => {
   await captureScreen(app, 'trackers-fast-history');
   await app.navigate('Fasting');
   await captureScreen(app, 'trackers-fasting');
+  await captureScrolled(app, 'History', 'trackers-fasting-week');
   await app.pressButton(/^Change start time/);
   await captureScreen(app, 'trackers-fasting-start-time');
   await app.pressButton('Close');
@@ -161,7 +170,7 @@ test('trackers with a month of data', async ({ app }) => {
   await captureScreen(app, 'trackers-fasting-end');
   await app.pressButton('Keep fasting');
   await app.setDevSetting('clockOffsetMs', 3 * HOUR_MS);
-  await expect(app.getText(/^Your eating window is open/)).toBeVisible();
+  await expect(app.getText('Eating window')).toBeVisible();
   await captureScreen(app, 'trackers-fasting-complete');
 });
 
@@ -172,8 +181,12 @@ test('trackers that are denied or not offered', async ({ app }) => {
   await app.pressButton('Add 8 fl oz');
   await captureScrolled(app, 'Open settings', 'trackers-today-denied');
   await openCard(app, 'steps');
-  await app.pressButton('Connect Apple Health');
+  await app.pressButton(/^Connect Apple Health/);
   await captureScreen(app, 'trackers-steps-denied');
+  await app.navigate('Water');
+  await captureScreen(app, 'trackers-water-imperial');
+  await app.navigate('Progress');
+  await captureScreen(app, 'trackers-progress-target-paused');
   await app.navigate('Fasting');
   await captureScreen(app, 'trackers-fasting-not-offered');
 });

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { stepsRecords } from '@/sync/areas/trackers';
-import { getDaySteps } from '@/utils/trackers/totals';
+import { getDaySteps } from '@/utils/trackers/steps';
 import { MEMBER_ID } from '@test/factories/account';
 import { TestPhone } from '@test/TestPhone';
 import { createTrackerPhone } from '@test/trackerPhone';

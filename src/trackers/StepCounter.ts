@@ -14,6 +14,7 @@ import {
 import type { StepSource, StepsRecord } from '@/api/generated';
 import type { PedometerAccess } from '@/services/Pedometer';
 import type { Member } from '@/session/Member';
+import { memoizeByMember } from '@/session/memoizeByMember';
 import type { StoredValue } from '@/store/StoredValues';
 import { stepsRecords } from '@/sync/areas/trackers';
 import {
@@ -126,10 +127,4 @@ export class StepCounter {
   }
 }
 
-const counterByMember = new WeakMap<Member, StepCounter>();
-
-export function getStepCounter(member: Member): StepCounter {
-  const counter = counterByMember.get(member) ?? new StepCounter(member);
-  counterByMember.set(member, counter);
-  return counter;
-}
+export const getStepCounter = memoizeByMember((member) => new StepCounter(member));

@@ -5,7 +5,7 @@ import { workoutProgress } from '@/store/workoutProgress';
 import { queueProfileChange } from '@/sync/areas/profile';
 import { waterRecords, weightRecords } from '@/sync/areas/trackers';
 import { workoutRecords } from '@/sync/areas/workouts';
-import { sumWaterMl } from '@/utils/trackers/totals';
+import { sumWaterMl } from '@/utils/trackers/water';
 import { MEMBER_ID } from '@test/factories/account';
 import { buildWorkout } from '@test/factories/plan';
 import { buildWater } from '@test/factories/water';

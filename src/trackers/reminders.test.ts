@@ -29,6 +29,15 @@ it('stops for the day when the target is reached, and resumes at 08:00 without t
   );
 });
 
+it('stops for the day after four drinks of 16 fl oz against a target of 64 fl oz', async () => {
+  const phone = await createTrackerPhone({ unitSystem: 'imperial', waterTargetMl: 1893 });
+  await phone.member.records.save(waterRecords, ...Array.from({ length: 4 }, () => buildWater({ ml: 473 })));
+
+  await refreshReminders(phone.services);
+
+  expect((await listPendingTimes(phone, 'water'))[0]).toEqual(new Date(2027, 0, 12, 8));
+});
+
 it('resumes today when the drink that reached the target is undone', async () => {
   const phone = await createTrackerPhone();
   const water = buildWater({ ml: 2000 });

@@ -10,7 +10,7 @@ import { waterRecords } from '@/sync/areas/trackers';
 import { toLocalDate } from '@/utils/dates';
 import { listFasts } from '@/utils/trackers/fasting';
 import { buildReminderSchedule, isReminderId, type Reminder } from '@/utils/trackers/reminderSchedule';
-import { sumWaterMl } from '@/utils/trackers/totals';
+import { isWaterTargetReached, sumWaterMl } from '@/utils/trackers/water';
 
 import { listRecentFastRecords } from './fasts';
 
@@ -27,7 +27,11 @@ async function listReminders(member: Member): Promise<Reminder[]> {
   return buildReminderSchedule({
     now,
     intervalMin: profile.waterRemindersEnabled ? profile.reminderIntervalMin : null,
-    isWaterTargetReached: sumWaterMl(waterLogs, today) >= profile.waterTargetMl,
+    isWaterTargetReached: isWaterTargetReached(
+      sumWaterMl(waterLogs, today),
+      profile.waterTargetMl,
+      profile.unitSystem,
+    ),
     latestFast: listFasts(await listRecentFastRecords(member), now)[0],
   });
 }

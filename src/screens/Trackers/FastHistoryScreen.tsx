@@ -4,16 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/hooks/useClock';
 import { RecordListScreen } from '@/screens/Walk/components/RecordListScreen';
 
-import { FastRow, NoFasts } from './components/FastRow';
-import { useFastHistory } from './hooks/useFasts';
+import { FastRow } from './components/FastRow';
+import { NoFasts } from './components/NoFasts';
+import { useFasts } from './hooks/useFasts';
 
 export function FastHistoryScreen(): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { records, isLoading } = useFasts();
   return (
     <RecordListScreen
       title={t('trackers.fasting.historyTitle')}
-      list={useFastHistory()}
+      list={{ records: records.filter(({ state }) => state !== 'active'), isLoading }}
       renderRow={(fast) => <FastRow fast={fast} today={today} />}
       emptyState={<NoFasts />}
     />

@@ -1,12 +1,12 @@
 import { i18next } from '@/locales';
 import { addLocalDays, formatLocalDate, type LocalDate, toLocalDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/numbers';
-import { formatVolume, formatWeight, getUnitLabels, toDisplayVolume, type UnitSystem } from '@/utils/units';
+import { formatVolume, getUnitLabels, toDisplayVolume, type UnitSystem } from '@/utils/units';
 
 const { t } = i18next;
 
 /** Returns litres or whole fluid ounces, without the unit. */
-function formatWaterNumber(ml: number, units: UnitSystem): string {
+export function formatWaterNumber(ml: number, units: UnitSystem): string {
   return units === 'metric' ? formatNumber(ml / 1000, 2) : formatNumber(toDisplayVolume(ml, units));
 }
 
@@ -51,8 +51,13 @@ export function formatRelativeDay(instant: Date, today: LocalDate): string {
   return formatLocalDate(date, 'EEEE');
 }
 
-export function formatWeightChange(changeKg: number, units: UnitSystem): string {
-  const amount = formatWeight(Math.abs(changeKg), units);
-  if (amount === formatWeight(0, units)) return amount;
-  return `${changeKg < 0 ? '−' : '+'}${amount}`;
+/** Formats a weight that is already in display units, as "2.5 kg". */
+export function formatDisplayWeight(weight: number, units: UnitSystem): string {
+  return `${formatNumber(weight, 2)} ${getUnitLabels(units).weight}`;
+}
+
+/** Formats a change in display units as "−2.5 kg", "+0.4 lb" or "No change". */
+export function formatWeightChange(change: number, units: UnitSystem): string {
+  if (change === 0) return t('trackers.weight.noChange');
+  return `${change < 0 ? '−' : '+'}${formatDisplayWeight(Math.abs(change), units)}`;
 }

@@ -5,7 +5,7 @@ import type { FastRecord, FastState } from '@/api/generated';
 import { addLocalDays, type DateRange, type LocalDate } from '../dates';
 
 export const FAST_TARGET_HOURS = 16;
-const EATING_WINDOW_HOURS = 8;
+export const EATING_WINDOW_HOURS = 8;
 export const MAX_BACKDATE_HOURS = 48;
 
 /** A fast as of one instant, derived from its record's timestamps. */

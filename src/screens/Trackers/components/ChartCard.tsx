@@ -7,7 +7,7 @@ import { Card } from '@/components/Card';
 interface ChartCardProps {
   title: string;
   subtitle?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function ChartCard({ title, subtitle, children }: ChartCardProps): ReactNode {

@@ -1,11 +1,9 @@
-import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { EmptyState } from '@/components/EmptyState';
 import { ListRow } from '@/components/ListRow';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useUndoableRemove } from '@/hooks/useUndoableRemove';
 import { fastRecords } from '@/sync/areas/trackers';
 import { formatDayLabel, formatTime, type LocalDate } from '@/utils/dates';
@@ -17,18 +15,16 @@ import { formatDuration } from '../format';
 export function FastRow({ fast, today }: { fast: Fast; today: LocalDate }): ReactNode {
   const { t } = useTranslation();
   const removeFast = useUndoableRemove(fastRecords);
+  const isTextLarge = useIsTextLarge();
+  const stateLabel = t(`trackers.fasting.states.${fast.state}`);
   const day = `${formatDayLabel(fast.record.date, today)}, ${formatTime(fast.startAt)}`;
   return (
     <ListRow
       title={formatDuration(fast.elapsedSec)}
       subtitle={day}
+      eyebrow={isTextLarge ? stateLabel : undefined}
       trailing={
-        <View>
-          <Badge
-            tone={fast.state === 'completed' ? 'success' : 'neutral'}
-            label={t(`trackers.fasting.states.${fast.state}`)}
-          />
-        </View>
+        !isTextLarge && <Badge tone={fast.state === 'completed' ? 'success' : 'neutral'} label={stateLabel} />
       }
       action={
         <DeleteButton
@@ -36,18 +32,6 @@ export function FastRow({ fast, today }: { fast: Fast; today: LocalDate }): Reac
           onPress={() => removeFast(fast.record, t('trackers.fasting.removed'))}
         />
       }
-    />
-  );
-}
-
-export function NoFasts(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <EmptyState
-      icon={Timer}
-      tone="fasting"
-      title={t('trackers.fasting.emptyTitle')}
-      message={t('trackers.fasting.emptyMessage')}
     />
   );
 }

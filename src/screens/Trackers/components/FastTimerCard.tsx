@@ -1,15 +1,20 @@
+import { addHours } from 'date-fns/addHours';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { useServices } from '@/services/ServicesContext';
+import { formatTime, toLocalDate } from '@/utils/dates';
+import { FAST_TARGET_HOURS } from '@/utils/trackers/fasting';
 
 import { ActiveFastControls } from './ActiveFastControls';
 import { FastRing } from './FastRing';
 import { PermissionNotice } from './PermissionNotice';
 import { StartFastButton } from './StartFastButton';
+import { formatRelativeDay } from '../format';
 import { useCurrentFast } from '../hooks/useFasts';
 import { usePushPermission } from '../hooks/usePermissions';
 
@@ -20,7 +25,8 @@ export function FastTimerCard(): ReactNode {
   const { push } = useServices();
   const permission = usePushPermission();
   const fast = useCurrentFast(TICK_INTERVAL_MS);
-  const { active, previous, isOffered } = fast;
+  const { active, previous, eatingWindowEnd, isOffered, now } = fast;
+  const previewEndAt = addHours(now, FAST_TARGET_HOURS);
 
   if (!isOffered && !active) {
     return (
@@ -39,7 +45,17 @@ export function FastTimerCard(): ReactNode {
         {active ? (
           <ActiveFastControls active={active} previous={previous} />
         ) : (
-          <StartFastButton onStarted={permission.request} />
+          <>
+            <AppText variant="small" align="center">
+              {eatingWindowEnd
+                ? t('trackers.fasting.completeMessage')
+                : t('trackers.fasting.endPreview', {
+                    day: formatRelativeDay(previewEndAt, toLocalDate(now)),
+                    time: formatTime(previewEndAt),
+                  })}
+            </AppText>
+            <StartFastButton onStarted={permission.request} />
+          </>
         )}
       </Card>
       {active && (

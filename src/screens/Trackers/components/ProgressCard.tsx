@@ -7,13 +7,16 @@ import { StyleSheet, View } from 'react-native';
 import { StatCard } from '@/components/StatCard';
 import { TrendChart } from '@/components/TrendChart';
 import { colors } from '@/constants/colors';
+import { useToday } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
+import { useRecords } from '@/hooks/useRecords';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
+import { workoutRecords } from '@/sync/areas/workouts';
 import { parseLocalDate } from '@/utils/dates';
-import { listDailyWeights } from '@/utils/trackers/totals';
+import { listDailyWeights } from '@/utils/trackers/weight';
+import { getCalendarWeek, sumWorkouts } from '@/utils/trackers/workoutWeeks';
 import { formatWeight } from '@/utils/units';
 
-import { useActivityWeeks } from '../hooks/useActivityWeeks';
 import { useCurrentWeightKg, useRecentWeights } from '../hooks/useWeights';
 
 export function ProgressCard(): ReactNode {
@@ -22,7 +25,8 @@ export function ProgressCard(): ReactNode {
   const { unitSystem } = useProfile();
   const weightKg = useCurrentWeightKg();
   const dailyWeights = listDailyWeights(useRecentWeights().records);
-  const { thisWeek } = useActivityWeeks(1);
+  const week = getCalendarWeek(useToday());
+  const { workouts } = sumWorkouts(useRecords(workoutRecords, week).records, week);
 
   return (
     <StatCard
@@ -30,7 +34,7 @@ export function ProgressCard(): ReactNode {
       label={t('trackers.progress.title')}
       icon={ChartLine}
       value={formatWeight(weightKg, unitSystem)}
-      caption={t('trackers.progress.weekWorkouts', { count: thisWeek.workouts })}
+      caption={t('trackers.progress.weekWorkouts', { count: workouts })}
       trailing={
         dailyWeights.length > 1 ? (
           <View style={styles.chart}>

@@ -8,13 +8,13 @@ import { WeekBarChart } from '@/components/WeekBarChart';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { formatNumber } from '@/utils/numbers';
 
-import { useStepStatus, useWeekSteps } from '../hooks/useSteps';
+import { useRecentSteps, useStepStatus } from '../hooks/useSteps';
 
 export function StepsCard({ style }: { style?: StyleProp<ViewStyle> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const status = useStepStatus();
-  const { days, today } = useWeekSteps();
+  const { days, today } = useRecentSteps(7);
   const hasCount = today.steps > 0 || status === 'healthStore' || status === 'granted';
 
   function getCaption(): string | undefined {

@@ -11,17 +11,16 @@ import { refreshTrackers } from '@/trackers/refreshTrackers';
 interface TrackerScreenProps {
   title: string;
   isLoading: boolean;
-  footer?: ReactNode;
+  action?: ReactNode;
   children: ReactNode;
 }
 
-export function TrackerScreen({ title, isLoading, footer, children }: TrackerScreenProps): ReactNode {
+export function TrackerScreen({ title, isLoading, action, children }: TrackerScreenProps): ReactNode {
   const member = useMember();
   const { isRefreshing, refresh } = useRefresh(() => refreshTrackers(member));
   return (
     <Screen
-      header={<ScreenHeader title={title} />}
-      footer={footer}
+      header={<ScreenHeader title={title} action={action} />}
       refreshing={isRefreshing}
       onRefresh={refresh}
     >

@@ -1,11 +1,19 @@
-import { useNow, useToday } from '@/hooks/useClock';
+import { useCallback } from 'react';
+
+import { useClockValue, useNow, useToday } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
-import { useRecords } from '@/hooks/useRecords';
+import { type RecordList, useRecords } from '@/hooks/useRecords';
 import { useServices } from '@/services/ServicesContext';
 import { fastRecords } from '@/sync/areas/trackers';
-import { type Fast, getEatingWindowEnd, getRecentFastRange, listFasts } from '@/utils/trackers/fasting';
+import {
+  type Fast,
+  getEatingWindowEnd,
+  getRecentFastRange,
+  listFasts,
+  resolveFast,
+} from '@/utils/trackers/fasting';
 
-const HISTORY_INTERVAL_MS = 30_000;
+const PROGRESS_INTERVAL_MS = 60_000;
 
 export interface CurrentFast {
   now: Date;
@@ -41,9 +49,14 @@ export function useCurrentFast(intervalMs: number): CurrentFast {
   };
 }
 
-/** Returns every fast that is over, latest first. */
-export function useFastHistory(): { records: Fast[]; isLoading: boolean } {
+/** Returns every fast, latest first. Renders again within a second of the active one reaching its target. */
+export function useFasts(): RecordList<Fast> {
   const { records, isLoading } = useRecords(fastRecords);
-  const now = useNow(HISTORY_INTERVAL_MS);
-  return { records: listFasts(records, now).filter(({ state }) => state !== 'active'), isLoading };
+  const hasActiveFast = useCallback(
+    (now: Date) => records.some((record) => !record.endAt && resolveFast(record, now).state === 'active'),
+    [records],
+  );
+  useClockValue(hasActiveFast, 1000);
+  useNow(PROGRESS_INTERVAL_MS);
+  return { records: listFasts(records, useServices().clock.now()), isLoading };
 }

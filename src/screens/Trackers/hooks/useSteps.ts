@@ -5,10 +5,10 @@ import { useMember } from '@/session/hooks';
 import { stepsRecords } from '@/sync/areas/trackers';
 import { getStepCounter, type StepStatus } from '@/trackers/StepCounter';
 import { getTrailingRange, listLocalDates } from '@/utils/dates';
-import { type DaySteps, getDaySteps } from '@/utils/trackers/totals';
+import { type DaySteps, getDaySteps } from '@/utils/trackers/steps';
 
-export interface WeekSteps {
-  /** The last 7 dates, ending today. */
+export interface RecentSteps {
+  /** One per date, ending today. */
   days: DaySteps[];
   today: DaySteps;
   isLoading: boolean;
@@ -18,8 +18,8 @@ export function useStepStatus(): StepStatus {
   return useBehaviorSubject(getStepCounter(useMember()).status$);
 }
 
-export function useWeekSteps(): WeekSteps {
-  const range = getTrailingRange(useToday(), 7);
+export function useRecentSteps(dayCount: number): RecentSteps {
+  const range = getTrailingRange(useToday(), dayCount);
   const { records, isLoading } = useRecords(stepsRecords, range);
   const days = listLocalDates(range).map((date) => getDaySteps(records, date));
   return { days, today: getDaySteps(records, range.to), isLoading };

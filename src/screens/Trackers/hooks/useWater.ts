@@ -11,7 +11,7 @@ import { useMember } from '@/session/hooks';
 import { waterRecords } from '@/sync/areas/trackers';
 import { toLocalDate } from '@/utils/dates';
 import { createId } from '@/utils/ids';
-import { sumWaterMl } from '@/utils/trackers/totals';
+import { isWaterTargetReached, sumWaterMl } from '@/utils/trackers/water';
 import { formatVolume, type UnitSystem } from '@/utils/units';
 
 export interface TodayWater {
@@ -19,6 +19,7 @@ export interface TodayWater {
   isLoading: boolean;
   totalMl: number;
   targetMl: number;
+  isTargetReached: boolean;
   glassMl: number;
   units: UnitSystem;
   /** Logs a drink and offers Undo. Resolves to whether it was saved. */
@@ -34,13 +35,14 @@ export function useWater(): TodayWater {
   const { waterTargetMl: targetMl, unitSystem: units } = useProfile();
   const { records: logs, isLoading } = useRecords(waterRecords, { from: today, to: today });
   const totalMl = sumWaterMl(logs, today);
+  const isTargetReached = isWaterTargetReached(totalMl, targetMl, units);
 
   async function addWater(ml: number): Promise<boolean> {
     const now = services.clock.now();
     const id = createId();
     if (!(await save(records.save(waterRecords, { id, at: now.toISOString(), date: toLocalDate(now), ml }))))
       return false;
-    const reachesTarget = totalMl < targetMl && totalMl + ml >= targetMl;
+    const reachesTarget = !isTargetReached && isWaterTargetReached(totalMl + ml, targetMl, units);
     services.haptics.play(reachesTarget ? 'success' : 'tap');
     showToast({
       message: t(`trackers.water.${reachesTarget ? 'addedToTarget' : 'added'}`, {
@@ -51,5 +53,14 @@ export function useWater(): TodayWater {
     return true;
   }
 
-  return { logs, isLoading, totalMl, targetMl, glassMl: Math.round(GLASS_VOLUME_ML[units]), units, addWater };
+  return {
+    logs,
+    isLoading,
+    totalMl,
+    targetMl,
+    isTargetReached,
+    glassMl: Math.round(GLASS_VOLUME_ML[units]),
+    units,
+    addWater,
+  };
 }

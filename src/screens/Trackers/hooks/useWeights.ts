@@ -4,7 +4,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { type RecordList, useRecords } from '@/hooks/useRecords';
 import { weightRecords } from '@/sync/areas/trackers';
 import { addLocalDays, type DateRange } from '@/utils/dates';
-import { sortLatestFirst } from '@/utils/trackers/totals';
+import { sortLatestFirst } from '@/utils/trackers/sortLatestFirst';
 
 /** Returns the entries dated within `range`, or all of them, latest first. */
 export function useWeights(range?: DateRange): RecordList<WeightRecord> {

@@ -1,20 +1,20 @@
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useMember } from '@/session/hooks';
 import { hasRequestedHealthAccess } from '@/trackers/healthAccess';
 import { getStepCounter } from '@/trackers/StepCounter';
 
-import { StepsDeniedNotice } from './StepsDeniedNotice';
 import { useHealthPermission } from '../hooks/usePermissions';
 import { useStepStatus } from '../hooks/useSteps';
 
-/** Offers the next way to get steps: the health store, its settings, or the phone's pedometer. */
-export function StepSourceNotice(): ReactNode {
+/** Offers the sources of steps that are not in use: the health store, and the phone's pedometer. */
+export function StepSources(): ReactNode {
   const { t } = useTranslation();
   const member = useMember();
   const { healthStore, pedometer, crashReporter } = member.services;
@@ -29,33 +29,28 @@ export function StepSourceNotice(): ReactNode {
     await getStepCounter(member).refresh();
   }
 
+  const openStore = (): void => void healthStore.openSettings().catch(crashReporter.reportError);
+
   return (
-    <>
-      <StepsDeniedNotice />
-      {hasRequested ? (
-        <Notice
-          variant={status === 'granted' ? 'info' : 'warning'}
-          icon={HeartPulse}
-          message={t('trackers.steps.noStoreData', { store })}
-          actionLabel={t('trackers.health.open', { store })}
-          onAction={() => void healthStore.openSettings().catch(crashReporter.reportError)}
-        />
-      ) : (
-        <Notice
-          icon={HeartPulse}
-          title={status === 'granted' ? undefined : t('trackers.steps.setUpTitle')}
-          message={t('trackers.steps.setUpMessage', { store })}
-          actionLabel={t('trackers.health.connect', { store })}
-          onAction={healthPermission.request}
-        />
-      )}
+    <ListCard>
+      <ListRow
+        icon={HeartPulse}
+        tone="protein"
+        title={t(`trackers.health.${hasRequested ? 'open' : 'connect'}`, { store })}
+        subtitle={t(`trackers.steps.${hasRequested ? 'noStoreData' : 'storeBenefit'}`)}
+        chevron
+        onPress={hasRequested ? openStore : healthPermission.request}
+      />
       {status === 'undetermined' && (
-        <Button
-          label={t('trackers.steps.usePhone')}
-          variant="secondary"
+        <ListRow
+          icon={Smartphone}
+          tone="steps"
+          title={t('trackers.steps.usePhone')}
+          subtitle={t('trackers.steps.phoneBenefit')}
+          chevron
           onPress={() => void enablePedometer().catch(crashReporter.reportError)}
         />
       )}
-    </>
+    </ListCard>
   );
 }
