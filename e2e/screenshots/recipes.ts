@@ -66,7 +66,7 @@ test('admin recipes', async ({ app, page }) => {
   await app.pressButton('Back');
 
   await app.pressButton('New recipe');
-  await app.pressButton('Save recipe');
+  await app.pressButton('Save as draft');
   await captureScreen(app, 'recipes-admin-errors');
   await chooseRecipePhoto(app);
   await app.pressButton('Add ingredient');

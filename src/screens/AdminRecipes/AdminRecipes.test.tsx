@@ -36,7 +36,7 @@ it('names every missing detail of a new recipe', async () => {
   await renderScreen(RecipeEditorScreen, { phone: createPhone() });
 
   fireEvent.press(screen.getByRole('switch'));
-  fireEvent.press(screen.getByText('Save recipe'));
+  fireEvent.press(screen.getByText('Save and publish'));
 
   expect(await screen.findByText('Give the recipe a title.')).toBeOnTheScreen();
   expect(screen.getByText('Add at least one ingredient.')).toBeOnTheScreen();
@@ -74,7 +74,7 @@ it('keeps her edits when saving fails', async () => {
   await editPorridge(phone);
 
   fireEvent.changeText(screen.getByLabelText('Title'), 'Winter porridge');
-  fireEvent.press(screen.getByText('Save recipe'));
+  fireEvent.press(screen.getByText('Save and publish'));
 
   expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Winter porridge')).toBeOnTheScreen();

@@ -24,7 +24,10 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
   const now = useServices().clock.now();
   const slot = route.params?.slot ?? { date: toLocalDate(now), meal: getDefaultMeal(now) };
   const { isCapturing, capture } = useCapture(slot, route.params?.replacedPhotoId);
-  const [permission, , refreshPermission] = useCameraPermissions({ get: false, request: true });
+  const [permission, requestPermission, refreshPermission] = useCameraPermissions({
+    get: false,
+    request: true,
+  });
   const [hasMountFailed, setHasMountFailed] = useState(false);
 
   // She may come back from the system settings with the camera allowed.
@@ -46,6 +49,14 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
     );
   }
 
+  function getRemedy(): { actionLabel: string; onAction: () => void } {
+    if (hasMountFailed) return { actionLabel: t('common.retry'), onAction: () => setHasMountFailed(false) };
+    // Android shows its prompt again after one refusal.
+    if (permission?.canAskAgain)
+      return { actionLabel: t('food.camera.allow'), onAction: () => void requestPermission() };
+    return { actionLabel: t('common.openSettings'), onAction: () => void Linking.openSettings() };
+  }
+
   const problem = hasMountFailed ? 'unavailable' : 'denied';
   return (
     <Screen header={<ScreenHeader title={t('food.diary.snapMeal')} leading="close" />}>
@@ -55,8 +66,7 @@ export function CameraScreen({ route, navigation }: ScreenProps<'Camera'>): Reac
             icon={CameraOff}
             title={t(`food.camera.${problem}Title`)}
             message={t(`food.camera.${problem}Message`)}
-            actionLabel={t(hasMountFailed ? 'common.retry' : 'common.openSettings')}
-            onAction={hasMountFailed ? () => setHasMountFailed(false) : () => void Linking.openSettings()}
+            {...getRemedy()}
           />
           <Button
             label={t('food.camera.library')}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { FoodRecord } from '@/api/generated';
-import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
@@ -14,6 +13,7 @@ import { ScreenTitle } from '@/components/ScreenTitle';
 import { SkeletonList } from '@/components/SkeletonList';
 import { spacing } from '@/constants/layout';
 import { useToday } from '@/hooks/useClock';
+import { useProfile } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
 import { useRefresh } from '@/hooks/useRefresh';
 import { useStoredValue } from '@/hooks/useStoredValue';
@@ -23,7 +23,7 @@ import { useServices } from '@/services/ServicesContext';
 import { foodRecords } from '@/sync/areas/food';
 import { mealPhotos } from '@/sync/mealPhotos';
 import { addLocalDays, formatDayLabel, listLocalDates } from '@/utils/dates';
-import { type DiarySlot, getDefaultMeal, getWeekRange, MEALS } from '@/utils/food/diary';
+import { type DiarySlot, getDayKcal, getDefaultMeal, getWeekRange, MEALS } from '@/utils/food/diary';
 
 import { DaySummaryCard } from './components/DaySummaryCard';
 import { MealCard } from './components/MealCard';
@@ -38,20 +38,21 @@ export function FoodScreen(): ReactNode {
   const navigation = useRootNavigation();
   const { clock } = useServices();
   const { isRefreshing, refresh } = useRefresh();
+  const profile = useProfile();
   const today = useToday();
   const [date, selectDate] = useSelectedDate(today);
   const [editedEntry, setEditedEntry] = useState<FoodRecord | null>(null);
   const [photos] = useStoredValue(mealPhotos);
 
   const week = getWeekRange(date, today);
-  const weekDates = listLocalDates(week);
   // The day before the week is loaded too, so that its meals can be repeated.
   const { records: entries, isLoading } = useRecords(foodRecords, {
     ...week,
     from: addLocalDays(week.from, -1),
   });
-  const loggedDates = new Set(entries.map((entry) => entry.date));
+  const days = listLocalDates(week).map((weekDate) => getDayKcal(entries, profile, weekDate));
   const dayPhotos = photos.filter((photo) => photo.date === date);
+  const isDayEmpty = !isLoading && dayPhotos.length === 0 && !entries.some((entry) => entry.date === date);
   const otherDayPhoto = photos.find((photo) => photo.date !== date);
   const getCurrentSlot = (): DiarySlot => ({ date, meal: getDefaultMeal(clock.now()) });
 
@@ -73,7 +74,7 @@ export function FoodScreen(): ReactNode {
     >
       <SyncNotice />
       <WeekNavigator selectedDate={date} today={today} onSelect={selectDate} />
-      <WeekStrip dates={weekDates} selectedDate={date} loggedDates={loggedDates} onSelect={selectDate} />
+      <WeekStrip days={days} selectedDate={date} onSelect={selectDate} />
       {otherDayPhoto && (
         <Notice
           icon={Camera}
@@ -82,7 +83,7 @@ export function FoodScreen(): ReactNode {
           onAction={() => navigation.navigate('Review', { photoId: otherDayPhoto.id })}
         />
       )}
-      <DaySummaryCard date={date} />
+      <DaySummaryCard date={date} isEmpty={isDayEmpty} />
       <View style={styles.actions}>
         <Button
           label={t('food.diary.snapMeal')}
@@ -102,11 +103,6 @@ export function FoodScreen(): ReactNode {
         <SkeletonList itemHeight={58} />
       ) : (
         <>
-          {!loggedDates.has(date) && dayPhotos.length === 0 && (
-            <AppText variant="small" align="center">
-              {t('food.diary.empty')}
-            </AppText>
-          )}
           {MEALS.map((meal) => (
             <MealCard
               key={meal}
@@ -116,7 +112,7 @@ export function FoodScreen(): ReactNode {
               onEdit={setEditedEntry}
             />
           ))}
-          <WeekChartCard dates={weekDates} selectedDate={date} entries={entries} />
+          <WeekChartCard days={days} selectedDate={date} today={today} />
         </>
       )}
       {editedEntry && <EntrySheet entry={editedEntry} onClose={() => setEditedEntry(null)} />}

@@ -1,7 +1,9 @@
-import { parseDecimal, roundTo } from '../numbers';
+import { roundTo } from '../numbers';
+import { parseWithUnit } from '../parseWithUnit';
 import { type FoodItem, scaleItem } from './foodItem';
 
 export const MAX_GRAMS = 5000;
+export const GRAM_NAMES = ['g', 'grams'];
 
 /** An item whose weight is being edited. `item` keeps the last valid weight while `gramsText` is invalid. */
 export interface Amount {
@@ -11,7 +13,7 @@ export interface Amount {
 
 /** Returns null unless `text` is a weight above 0 and at most MAX_GRAMS. */
 export function parseGrams(text: string): number | null {
-  const grams = parseDecimal(text);
+  const grams = parseWithUnit(text, GRAM_NAMES);
   return grams && grams <= MAX_GRAMS ? grams : null;
 }
 

@@ -1,9 +1,11 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
-import type { FoodRecord, Meal } from '@/api/generated';
+import type { FoodRecord, Meal, MemberProfile } from '@/api/generated';
 
 import { addLocalDays, type DateRange, getTrailingRange, type LocalDate, parseLocalDate } from '../dates';
-import { type FoodItem, normaliseItem } from './foodItem';
+import type { DailyValue } from '../statistics';
+import { getTargetsOn } from '../targets';
+import { type FoodItem, normaliseItem, sumNutrients } from './foodItem';
 
 export const MEALS: Meal[] = ['breakfast', 'lunch', 'dinner', 'snack'];
 
@@ -14,6 +16,16 @@ const SAME_MEAL_WEIGHT = 3;
 export interface DiarySlot {
   date: LocalDate;
   meal: Meal;
+}
+
+/** The kcal that she logged on a date, with that date's target. */
+export interface DayKcal extends DailyValue {
+  target: number;
+}
+
+export function getDayKcal(entries: FoodRecord[], profile: MemberProfile, date: LocalDate): DayKcal {
+  const { kcal } = sumNutrients(entries.filter((entry) => entry.date === date));
+  return { date, value: kcal, target: getTargetsOn(profile, date).kcalTarget };
 }
 
 /** Returns the meal that is most likely eaten at `now`, in the phone's time zone. */

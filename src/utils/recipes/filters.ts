@@ -11,7 +11,6 @@ export const RECIPE_CATEGORIES: RecipeCategory[] = [
   'drink',
   'dessert',
 ];
-/** The server refuses a longer query. */
 
 export interface RecipeFilters extends Pick<
   ListRecipesApiArg,

@@ -3,7 +3,9 @@ import { z } from 'zod';
 
 import type { MeasureUnit, RecipeDetail, RecipeIngredient } from '@/api/generated';
 import { i18next } from '@/locales';
-import { formatNumber, parseDecimal, parseWholeNumber } from '@/utils/numbers';
+import { GRAM_NAMES } from '@/utils/food/amount';
+import { formatNumber, parseWholeNumber } from '@/utils/numbers';
+import { parseWithUnit } from '@/utils/parseWithUnit';
 import { createTextSchema } from '@/utils/textSchema';
 
 import { RECIPE_CATEGORIES } from './filters';
@@ -71,7 +73,7 @@ export const ingredientSchema = z.object({
   name: createRecipeText(RECIPE_LIMITS.nameLength).min(1, t('recipes.admin.errors.name')),
   quantity: createNumberSchema(parseQuantity, RECIPE_LIMITS.quantity, 'quantity'),
   unit: z.enum(MEASURE_UNITS),
-  grams: createNumberSchema(parseDecimal, RECIPE_LIMITS.grams, 'grams'),
+  grams: createNumberSchema((text) => parseWithUnit(text, GRAM_NAMES), RECIPE_LIMITS.grams, 'grams'),
   note: createRecipeText(RECIPE_LIMITS.noteLength),
 });
 

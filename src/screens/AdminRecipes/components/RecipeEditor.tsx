@@ -1,5 +1,3 @@
-import ChefHat from 'lucide-react-native/icons/chef-hat';
-import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,23 +7,22 @@ import type { RecipeDetail } from '@/api/generated';
 import { Button } from '@/components/Button';
 import { ChipGroup } from '@/components/ChipGroup';
 import { DiscardDialog } from '@/components/DiscardDialog';
-import { FieldError } from '@/components/FieldError';
 import { FormTextField } from '@/components/FormTextField';
 import { Notice } from '@/components/Notice';
-import { Picture } from '@/components/Picture';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SettingGroup } from '@/components/SettingGroup';
 import { SettingRow } from '@/components/SettingRow';
 import { useToast } from '@/components/ToastProvider';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { RECIPE_CATEGORIES } from '@/utils/recipes/filters';
 import { RECIPE_LIMITS } from '@/utils/recipes/recipeForm';
 
 import { IngredientsField } from './IngredientsField';
 import { NutritionPreview } from './NutritionPreview';
+import { RecipePhotoField } from './RecipePhotoField';
 import { useRecipeEditor } from '../hooks/useRecipeEditor';
 
 interface RecipeEditorProps {
@@ -60,12 +57,22 @@ export function RecipeEditor({ recipe, onSaved }: RecipeEditorProps): ReactNode 
     if (isSubmitted) void form.trigger('imageUri');
   }
 
-  const hasFieldErrors = isSubmitted && Object.keys(errors).length > 0;
-  const footerError = hasFieldErrors ? t('recipes.admin.errors.checkFields') : saveError;
+  function getFooterError(): string | null | undefined {
+    const fieldErrors = isSubmitted ? Object.values(errors) : [];
+    if (fieldErrors.length > 1) return t('recipes.admin.errors.checkFields');
+    // A single error is repeated here, because its field can be scrolled out of view.
+    return fieldErrors[0]?.message ?? saveError;
+  }
+
+  const footerError = getFooterError();
   const footer = (
     <>
       {footerError ? <Notice variant="error" message={footerError} /> : null}
-      <Button label={t('recipes.admin.save')} loading={isSubmitting} onPress={() => void submit()} />
+      <Button
+        label={t(isPublished ? 'recipes.admin.saveAndPublish' : 'recipes.admin.saveDraft')}
+        loading={isSubmitting}
+        onPress={() => void submit()}
+      />
     </>
   );
 
@@ -74,17 +81,11 @@ export function RecipeEditor({ recipe, onSaved }: RecipeEditorProps): ReactNode 
       header={<ScreenHeader title={t(recipe ? 'recipes.detail.edit' : 'recipes.admin.newRecipe')} />}
       footer={footer}
     >
-      <View style={styles.photoRow}>
-        <Picture image={imageUri} fallbackIcon={ChefHat} style={styles.photo} />
-        <Button
-          label={t(imageUri ? 'recipes.admin.changePhoto' : 'recipes.admin.addPhoto')}
-          icon={ImagePlus}
-          variant="tonal"
-          size="small"
-          onPress={() => void choosePhoto()}
-        />
-      </View>
-      <FieldError message={errors.imageUri?.message} />
+      <RecipePhotoField
+        imageUri={imageUri}
+        error={errors.imageUri?.message}
+        onPress={() => void choosePhoto()}
+      />
       <FormTextField
         control={control}
         name="title"
@@ -97,6 +98,7 @@ export function RecipeEditor({ recipe, onSaved }: RecipeEditorProps): ReactNode 
         label={t('recipes.admin.summary')}
         multiline
         maxCharacters={RECIPE_LIMITS.summaryLength}
+        style={styles.summary}
       />
       <ChipGroup
         label={t('recipes.filters.meal')}
@@ -150,9 +152,8 @@ export function RecipeEditor({ recipe, onSaved }: RecipeEditorProps): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  photoRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.lg },
-  photo: { width: 148, height: 111, borderRadius: radii.card },
   numberRow: { flexDirection: 'row', gap: spacing.md },
   numberField: { flex: 1 },
+  summary: { minHeight: 72 },
   steps: { minHeight: 200 },
 });

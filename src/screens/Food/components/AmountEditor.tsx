@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { Divider } from '@/components/Divider';
@@ -28,13 +29,15 @@ export function AmountEditor({ amount, portions, onChange }: AmountEditorProps):
   const { t } = useTranslation();
   const { item } = amount;
   const count = item.portionCount ?? 1;
+  // A single portion is a choice only when a typed weight has replaced it.
+  const hasPortionChoice = portions.some(({ portionLabel }) => portionLabel !== item.portionLabel);
   const changeCount = (nextCount: number): void => onChange(changePortionCount(amount, nextCount));
 
   return (
     <>
       <NutrientRow nutrients={item} />
       <Divider />
-      {portions.length > 0 && (
+      {hasPortionChoice && (
         <ChipRow wrap>
           {portions.map((portion) => (
             <Chip
@@ -46,6 +49,9 @@ export function AmountEditor({ amount, portions, onChange }: AmountEditorProps):
           ))}
         </ChipRow>
       )}
+      {!hasPortionChoice && item.portionLabel ? (
+        <AppText variant="small">{t('food.amount.portion', { portion: item.portionLabel })}</AppText>
+      ) : null}
       {item.portionLabel || !item.grams ? (
         <Stepper
           label={t('food.amount.count')}

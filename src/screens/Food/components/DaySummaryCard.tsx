@@ -7,17 +7,24 @@ import { Card } from '@/components/Card';
 import { ProgressBar } from '@/components/ProgressBar';
 import { spacing } from '@/constants/layout';
 import { useIsTextLarge } from '@/hooks/useIsTextLarge';
+import { useRecords } from '@/hooks/useRecords';
+import { workoutRecords } from '@/sync/areas/workouts';
 import type { LocalDate } from '@/utils/dates';
+import { formatKcal } from '@/utils/food/foodItem';
 import { formatNumber } from '@/utils/numbers';
+import { sumValues } from '@/utils/statistics';
 
+import { EmptyDayHint } from './EmptyDayHint';
 import { MacroBars } from './MacroBars';
 import { useDayTotals } from '../hooks/useDayTotals';
 
-export function DaySummaryCard({ date }: { date: LocalDate }): ReactNode {
+export function DaySummaryCard({ date, isEmpty }: { date: LocalDate; isEmpty: boolean }): ReactNode {
   const { t } = useTranslation();
   const isTextLarge = useIsTextLarge();
   const totals = useDayTotals(date);
   const { eaten, targets, remainingKcal } = totals;
+  const workouts = useRecords(workoutRecords, { from: date, to: date }).records;
+  const burnedKcal = sumValues(workouts.map(({ kcalBurned }) => kcalBurned));
   const isOverTarget = remainingKcal < 0;
 
   return (
@@ -34,7 +41,10 @@ export function DaySummaryCard({ date }: { date: LocalDate }): ReactNode {
         </AppText>
       </View>
       <ProgressBar progress={eaten.kcal / targets.kcalTarget} label={t('food.nutrients.calories')} />
-      <MacroBars totals={totals} direction={isTextLarge ? 'column' : 'row'} />
+      {isEmpty ? <EmptyDayHint /> : <MacroBars totals={totals} direction={isTextLarge ? 'column' : 'row'} />}
+      {burnedKcal > 0 && (
+        <AppText variant="caption">{t('food.summary.burned', { kcal: formatKcal(burnedKcal) })}</AppText>
+      )}
     </Card>
   );
 }

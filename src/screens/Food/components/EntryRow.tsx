@@ -11,7 +11,7 @@ import { formatNumber } from '@/utils/numbers';
 
 import { getFoodIcon } from './foodIcons';
 import { useMealPhotoSource } from '../hooks/useMealPhoto';
-import { useRemoveWithUndo } from '../hooks/useRemoveWithUndo';
+import { useRemoveFood } from '../hooks/useRemoveFood';
 
 interface EntryRowProps {
   entry: FoodRecord;
@@ -21,7 +21,7 @@ interface EntryRowProps {
 export const EntryRow = memo(function EntryRow({ entry, onEdit }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const { apiUrl } = useServices();
-  const removeEntry = useRemoveWithUndo(foodRecords);
+  const removeEntry = useRemoveFood(foodRecords);
   const photo = useMealPhotoSource(entry.mediaId);
   const recipeCover = entry.recipeId ? { uri: `${apiUrl}/recipes/${entry.recipeId}/image` } : undefined;
   const prefix = entry.source === 'photo' ? t('food.diary.fromPhoto') : '';

@@ -11,7 +11,7 @@ import { spacing } from '@/constants/layout';
 import { describeAmount, formatKcal } from '@/utils/food/foodItem';
 
 import { getFoodIcon } from './foodIcons';
-import type { FoodOption } from '../hooks/useFoodOptions';
+import type { FoodOption } from '../hooks/useOwnFoods';
 
 /** A food, or the heading of the foods that follow. */
 export type FoodListRow = FoodOption | string;

@@ -18,8 +18,11 @@ import type { FoodItem } from '@/utils/food/foodItem';
 
 import { type FoodListRow, FoodOptionList } from './FoodOptionList';
 import { SearchStatus } from './SearchStatus';
-import { type FoodOption, useFoodSearch, useOwnFoods } from '../hooks/useFoodOptions';
-import { MyFoodSheet, OptionSheet, QuickEntrySheet } from '../modals/PickerSheets';
+import { useFoodSearch } from '../hooks/useFoodSearch';
+import { type FoodOption, useOwnFoods } from '../hooks/useOwnFoods';
+import { FoodOptionSheet } from '../modals/FoodOptionSheet';
+import { MyFoodSheet } from '../modals/MyFoodSheet';
+import { QuickEntrySheet } from '../modals/QuickEntrySheet';
 
 interface FoodPickerProps {
   slot: DiarySlot;
@@ -118,7 +121,7 @@ export function FoodPicker({ slot, submitLabel, focusSearch, onPick }: FoodPicke
       />
       {sheet === 'quickEntry' && <QuickEntrySheet name={query} {...sheetProps} />}
       {sheet === 'newFood' && <MyFoodSheet onClose={sheetProps.onClose} />}
-      {sheet && typeof sheet === 'object' && <OptionSheet option={sheet} {...sheetProps} />}
+      {sheet && typeof sheet === 'object' && <FoodOptionSheet option={sheet} {...sheetProps} />}
     </>
   );
 }

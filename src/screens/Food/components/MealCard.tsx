@@ -1,5 +1,9 @@
+import Cookie from 'lucide-react-native/icons/cookie';
+import Moon from 'lucide-react-native/icons/moon';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
+import Sun from 'lucide-react-native/icons/sun';
+import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +13,7 @@ import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
+import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useToday } from '@/hooks/useClock';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -20,6 +25,13 @@ import { formatKcal, normaliseItem, sumNutrients } from '@/utils/food/foodItem';
 import { EntryRow } from './EntryRow';
 import { MealPhotoRow } from './MealPhotoRow';
 import { useLogFood } from '../hooks/useLogFood';
+
+const MEAL_ICONS = {
+  breakfast: { Icon: Sunrise, color: colors.protein },
+  lunch: { Icon: Sun, color: colors.carbs },
+  dinner: { Icon: Moon, color: colors.fasting },
+  snack: { Icon: Cookie, color: colors.fat },
+};
 
 interface MealCardProps {
   slot: DiarySlot;
@@ -35,6 +47,7 @@ export function MealCard({ slot, nearbyEntries, photos, onEdit }: MealCardProps)
   const isToday = slot.date === useToday();
   const logFood = useLogFood();
 
+  const { Icon, color } = MEAL_ICONS[slot.meal];
   const entries = listSlotEntries(nearbyEntries, slot);
   const previousEntries = listSlotEntries(nearbyEntries, { ...slot, date: addLocalDays(slot.date, -1) });
   const canRepeat = entries.length === 0 && previousEntries.length > 0;
@@ -43,6 +56,7 @@ export function MealCard({ slot, nearbyEntries, photos, onEdit }: MealCardProps)
   return (
     <ListCard testID={`meal-${slot.meal}`}>
       <View style={styles.header}>
+        <Icon size={20} color={color} />
         <View style={styles.title}>
           <AppText variant="section" role="heading">
             {t(`food.meals.${slot.meal}`)}
@@ -79,6 +93,12 @@ export function MealCard({ slot, nearbyEntries, photos, onEdit }: MealCardProps)
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: 6, marginRight: -5 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: 6,
+    marginRight: -5,
+  },
   title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
 });

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { NumberField } from '@/components/NumberField';
 import { TextField } from '@/components/TextField';
 import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import type { NutritionText } from '@/utils/food/nutritionSchema';
 
 import { MACRONUTRIENTS } from './macronutrients';
@@ -20,6 +21,8 @@ interface NutritionFieldsProps {
 
 export function NutritionFields({ form, weightLabel, onChange }: NutritionFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  const rowStyle = [styles.group, !isTextLarge && styles.row];
   const rules = { onChange: () => onChange?.({ ...form.getValues() }) };
 
   function renderNumberField(name: keyof NutritionText, label: string, unit: string): ReactNode {
@@ -38,7 +41,7 @@ export function NutritionFields({ form, weightLabel, onChange }: NutritionFields
             value={field.value}
             onChangeText={field.onChange}
             error={fieldState.error?.message}
-            containerStyle={styles.numberField}
+            containerStyle={!isTextLarge && styles.numberField}
           />
         )}
       />
@@ -65,11 +68,11 @@ export function NutritionFields({ form, weightLabel, onChange }: NutritionFields
           />
         )}
       />
-      <View style={styles.row}>
+      <View style={rowStyle}>
         {renderNumberField('kcal', t('food.nutrients.calories'), t('food.kcal'))}
         {weightLabel && renderNumberField('grams', weightLabel, t('food.gramUnit'))}
       </View>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         {MACRONUTRIENTS.map(({ name, field }) =>
           renderNumberField(field, t(`food.nutrients.${name}`), t('food.gramUnit')),
         )}
@@ -79,6 +82,7 @@ export function NutritionFields({ form, weightLabel, onChange }: NutritionFields
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  group: { gap: spacing.sm },
+  row: { flexDirection: 'row' },
   numberField: { flex: 1 },
 });

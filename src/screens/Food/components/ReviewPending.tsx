@@ -6,6 +6,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconTile } from '@/components/IconTile';
+import { Skeleton } from '@/components/Skeleton';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -35,27 +36,35 @@ export function ReviewPending({ photo }: { photo: MealPhoto }): ReactNode {
     <ReviewLayout photo={photo} heightRatio={0.46} footer={footer}>
       <View aria-live="polite" style={styles.status}>
         {isDelayed ? (
-          <IconTile icon={CloudOff} tone="warning" size={56} round />
+          <IconTile icon={CloudOff} tone="warning" size={48} round />
         ) : (
           <ActivityIndicator aria-label={t('common.loading')} size="large" color={colors.primary} />
         )}
-        <AppText variant="cardTitle" role="heading" align="center">
-          {t(isDelayed ? 'food.photo.queuedTitle' : 'food.photo.analysing')}
-        </AppText>
-        <AppText variant="small" align="center">
-          {t(isDelayed ? 'food.photo.queuedMessage' : 'food.photo.analysingMessage')}
-        </AppText>
+        <View style={styles.text}>
+          <AppText variant="cardTitle" role="heading">
+            {t(isDelayed ? 'food.photo.queuedTitle' : 'food.photo.analysing')}
+          </AppText>
+          <AppText variant="small">
+            {t(isDelayed ? 'food.photo.queuedMessage' : 'food.photo.analysingMessage')}
+          </AppText>
+        </View>
       </View>
+      {!isDelayed && (
+        <>
+          <View style={styles.nutrients}>
+            {Array.from({ length: 4 }, (_, index) => (
+              <Skeleton key={index} height={52} style={styles.text} />
+            ))}
+          </View>
+          <Skeleton height={112} />
+        </>
+      )}
     </ReviewLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  status: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-  },
+  status: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
+  text: { flex: 1 },
+  nutrients: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.xs },
 });

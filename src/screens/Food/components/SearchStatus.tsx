@@ -10,7 +10,7 @@ import { ErrorState } from '@/components/ErrorState';
 import { Notice } from '@/components/Notice';
 import { SkeletonList } from '@/components/SkeletonList';
 
-import type { FoodSearch } from '../hooks/useFoodOptions';
+import type { FoodSearch } from '../hooks/useFoodSearch';
 
 interface SearchStatusProps {
   search: FoodSearch;

@@ -14,6 +14,7 @@ import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { pickImage } from '@/utils/images';
 
 import type { Capture } from '../hooks/useCapture';
@@ -35,7 +36,13 @@ export function Viewfinder({ isCapturing, capture, onClose, onMountError }: View
       <StatusBar style="light" />
       <View style={styles.header}>
         <IconButton icon={X} label={t('common.close')} color="onPrimary" onPress={onClose} />
-        <AppText variant="bodyStrong" color="onPrimary" align="center" style={styles.hint}>
+        <AppText
+          variant="bodyStrong"
+          color="onPrimary"
+          align="center"
+          maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+          style={styles.hint}
+        >
           {t('food.camera.hint')}
         </AppText>
       </View>

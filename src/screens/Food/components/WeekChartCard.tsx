@@ -1,48 +1,36 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
-import type { FoodRecord } from '@/api/generated';
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { ChartCard } from '@/components/ChartCard';
 import { WeekBarChart } from '@/components/WeekBarChart';
 import { formatLocalDate, type LocalDate } from '@/utils/dates';
-import { formatKcal, sumNutrients } from '@/utils/food/foodItem';
+import type { DayKcal } from '@/utils/food/diary';
+import { formatKcal } from '@/utils/food/foodItem';
+import { calculateDailyAverage } from '@/utils/statistics';
 
 interface WeekChartCardProps {
-  dates: LocalDate[];
+  days: DayKcal[];
   selectedDate: LocalDate;
-  entries: FoodRecord[];
+  today: LocalDate;
 }
 
-export function WeekChartCard({ dates, selectedDate, entries }: WeekChartCardProps): ReactNode {
+export function WeekChartCard({ days, selectedDate, today }: WeekChartCardProps): ReactNode {
   const { t } = useTranslation();
-  const days = dates.map((date) => ({
-    date,
-    kcal: sumNutrients(entries.filter((entry) => entry.date === date)).kcal,
-  }));
-  // A day with nothing logged is unknown, not zero, so it stays out of the average.
-  const loggedDays = days.filter(({ kcal }) => kcal > 0);
-  if (loggedDays.length === 0) return null;
-  const averageKcal = loggedDays.reduce((total, { kcal }) => total + kcal, 0) / loggedDays.length;
+  const averageKcal = calculateDailyAverage(days, today);
+  if (averageKcal === null) return null;
 
   return (
-    <Card>
-      <View>
-        <AppText variant="section" role="heading">
-          {t('food.chart.title')}
-        </AppText>
-        <AppText variant="small">
-          {t('food.chart.average', { count: loggedDays.length, kcal: formatKcal(averageKcal) })}
-        </AppText>
-      </View>
+    <ChartCard
+      title={t('food.chart.title')}
+      subtitle={t('food.chart.average', { kcal: formatKcal(averageKcal) })}
+    >
       <WeekBarChart
-        data={days.map(({ date, kcal }) => ({ label: formatLocalDate(date, 'EEEEE'), value: kcal }))}
+        data={days.map((day) => ({ ...day, label: formatLocalDate(day.date, 'EEEEE') }))}
         label={days
-          .map(({ date, kcal }) => `${formatLocalDate(date, 'EEEE')} ${formatKcal(kcal)}`)
+          .map(({ date, value }) => `${formatLocalDate(date, 'EEEE')} ${formatKcal(value)}`)
           .join(', ')}
-        highlightIndex={dates.indexOf(selectedDate)}
+        highlightIndex={days.findIndex(({ date }) => date === selectedDate)}
       />
-    </Card>
+    </ChartCard>
   );
 }

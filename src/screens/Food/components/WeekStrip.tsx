@@ -3,25 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ProgressRing } from '@/components/ProgressRing';
 import { Touchable } from '@/components/Touchable';
 import { colors } from '@/constants/colors';
-import { radii, spacing } from '@/constants/layout';
+import { radii } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { formatLocalDate, type LocalDate } from '@/utils/dates';
+import type { DayKcal } from '@/utils/food/diary';
 
 interface WeekStripProps {
-  dates: LocalDate[];
+  days: DayKcal[];
   selectedDate: LocalDate;
-  loggedDates: Set<LocalDate>;
   onSelect: (date: LocalDate) => void;
 }
 
-export function WeekStrip({ dates, selectedDate, loggedDates, onSelect }: WeekStripProps): ReactNode {
+/** Seven dates, each in a ring that its calories fill. The week's chart has the same figures. */
+export function WeekStrip({ days, selectedDate, onSelect }: WeekStripProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View role="radiogroup" aria-label={t('food.diary.day')} style={styles.strip}>
-      {dates.map((date) => {
+      {days.map(({ date, value, target }) => {
         const isSelected = date === selectedDate;
-        const dotColor = isSelected ? colors.onPrimary : colors.primary;
         return (
           <Touchable
             key={date}
@@ -29,19 +31,33 @@ export function WeekStrip({ dates, selectedDate, loggedDates, onSelect }: WeekSt
             aria-checked={isSelected}
             aria-label={formatLocalDate(date, 'EEEE d MMMM')}
             onPress={() => onSelect(date)}
-            style={[styles.day, isSelected && styles.selectedDay]}
+            style={styles.day}
           >
             <AppText
               variant="caption"
-              color={isSelected ? 'onPrimary' : 'secondary'}
-              maxFontSizeMultiplier={1.5}
+              color={isSelected ? 'primary' : 'secondary'}
+              maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             >
-              {formatLocalDate(date, 'EEEEE')}
+              {formatLocalDate(date, 'EEE')}
             </AppText>
-            <AppText variant="button" color={isSelected ? 'onPrimary' : 'body'} maxFontSizeMultiplier={1.5}>
-              {formatLocalDate(date, 'd')}
-            </AppText>
-            <View style={[styles.dot, loggedDates.has(date) && { backgroundColor: dotColor }]} />
+            <View aria-hidden>
+              <ProgressRing
+                size={40}
+                strokeWidth={3}
+                progress={value / target}
+                label={t('food.nutrients.calories')}
+              >
+                <View style={[styles.date, isSelected && styles.selectedDate]}>
+                  <AppText
+                    variant="bodyStrong"
+                    color={isSelected ? 'onPrimary' : 'body'}
+                    maxFontSizeMultiplier={1.2}
+                  >
+                    {formatLocalDate(date, 'd')}
+                  </AppText>
+                </View>
+              </ProgressRing>
+            </View>
           </Touchable>
         );
       })}
@@ -50,8 +66,8 @@ export function WeekStrip({ dates, selectedDate, loggedDates, onSelect }: WeekSt
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 2 },
-  day: { flex: 1, alignItems: 'center', paddingTop: 6, paddingBottom: spacing.xs, borderRadius: radii.card },
-  selectedDay: { backgroundColor: colors.primary },
-  dot: { width: 4, height: 4, marginTop: 1, borderRadius: radii.full },
+  strip: { flexDirection: 'row' },
+  day: { flex: 1, alignItems: 'center', gap: 2 },
+  date: { width: 30, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.full },
+  selectedDate: { backgroundColor: colors.primary },
 });

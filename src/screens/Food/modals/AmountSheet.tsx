@@ -13,6 +13,8 @@ interface AmountSheetProps {
   item: FoodItem;
   portions?: FoodItem[];
   submitLabel: string;
+  /** Whether a control of `renderControls` holds an unsaved change. */
+  hasOtherChanges?: boolean;
   /** Resolves to whether the item was saved. The sheet stays open if it was not. */
   onSubmit: (item: FoodItem) => Promise<boolean>;
   onClose: () => void;
@@ -20,8 +22,15 @@ interface AmountSheetProps {
   renderControls?: (item: FoodItem) => ReactNode;
 }
 
-export function AmountSheet(props: AmountSheetProps): ReactNode {
-  const { item, portions = listUnitPortions(item), submitLabel, onSubmit, onClose, renderControls } = props;
+export function AmountSheet({
+  item,
+  portions = listUnitPortions(item),
+  submitLabel,
+  hasOtherChanges = false,
+  onSubmit,
+  onClose,
+  renderControls,
+}: AmountSheetProps): ReactNode {
   const { t } = useTranslation();
   const [initialAmount] = useState(() => createAmount(item));
   const [amount, setAmount] = useState(initialAmount);
@@ -47,7 +56,7 @@ export function AmountSheet(props: AmountSheetProps): ReactNode {
       visible
       title={item.name}
       onClose={onClose}
-      isDirty={amount.gramsText !== initialAmount.gramsText}
+      isDirty={hasOtherChanges || amount !== initialAmount}
       footer={submitButton}
     >
       {status === 'failed' && <Notice variant="error" message={t('sync.saveFailed')} />}

@@ -1,21 +1,24 @@
+import ChefHat from 'lucide-react-native/icons/chef-hat';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FoodRecord } from '@/api/generated';
-import { SegmentedControl } from '@/components/SegmentedControl';
+import { Button } from '@/components/Button';
 import { Stepper } from '@/components/Stepper';
+import { useToast } from '@/components/ToastProvider';
 import { useToday } from '@/hooks/useClock';
 import { useSave } from '@/hooks/useSave';
+import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useMember } from '@/session/hooks';
 import { foodRecords } from '@/sync/areas/food';
-import { addLocalDays, formatDayLabel } from '@/utils/dates';
-import { MEALS } from '@/utils/food/diary';
+import { addLocalDays, formatDayLabel, formatLocalDate } from '@/utils/dates';
 import { type FoodItem, normaliseItem } from '@/utils/food/foodItem';
 
 import { AmountSheet } from './AmountSheet';
 import { NutritionSheet } from './NutritionSheet';
 import { EditDeleteButtons } from '../components/EditDeleteButtons';
-import { useRemoveWithUndo } from '../hooks/useRemoveWithUndo';
+import { MealControl } from '../components/MealControl';
+import { useRemoveFood } from '../hooks/useRemoveFood';
 
 interface EntrySheetProps {
   entry: FoodRecord;
@@ -26,15 +29,32 @@ interface EntrySheetProps {
 export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactNode {
   const { t } = useTranslation();
   const { records } = useMember();
+  const navigation = useRootNavigation();
+  const { showToast } = useToast();
   const today = useToday();
   const save = useSave();
-  const removeEntry = useRemoveWithUndo(foodRecords);
+  const removeEntry = useRemoveFood(foodRecords);
   const [meal, setMeal] = useState(entry.meal);
   const [date, setDate] = useState(entry.date);
   const [detailsItem, setDetailsItem] = useState<FoodItem | null>(null);
 
-  const saveItem = (item: FoodItem): Promise<boolean> =>
-    save(records.update(foodRecords, entry.id, { ...normaliseItem(item), meal, date }));
+  const { recipeId } = entry;
+
+  async function saveItem(item: FoodItem): Promise<boolean> {
+    const isSaved = await save(records.update(foodRecords, entry.id, { ...normaliseItem(item), meal, date }));
+    // The entry leaves the day that is showing, which would otherwise look like a deletion.
+    if (isSaved && date !== entry.date) {
+      showToast({
+        message: t('food.diary.moved', { name: item.name, day: formatLocalDate(date, 'EEEE d MMMM') }),
+      });
+    }
+    return isSaved;
+  }
+
+  function openRecipe(id: string): void {
+    onClose();
+    navigation.navigate('Recipe', { recipeId: id });
+  }
 
   function deleteEntry(): void {
     onClose();
@@ -59,6 +79,7 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactNode {
     <AmountSheet
       item={entry}
       submitLabel={t('common.save')}
+      hasOtherChanges={meal !== entry.meal || date !== entry.date}
       onSubmit={saveItem}
       onClose={onClose}
       renderControls={(item) => (
@@ -70,12 +91,16 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactNode {
             onDecrement={() => setDate(addLocalDays(date, -1))}
             onIncrement={() => setDate(addLocalDays(date, 1))}
           />
-          <SegmentedControl
-            label={t('food.whichMeal')}
-            options={MEALS.map((value) => ({ value, label: t(`food.meals.${value}`) }))}
-            value={meal}
-            onChange={setMeal}
-          />
+          <MealControl meal={meal} onChange={setMeal} />
+          {recipeId && (
+            <Button
+              label={t('food.diary.viewRecipe')}
+              icon={ChefHat}
+              variant="tonal"
+              size="small"
+              onPress={() => openRecipe(recipeId)}
+            />
+          )}
           <EditDeleteButtons onEdit={() => setDetailsItem(normaliseItem(item))} onDelete={deleteEntry} />
         </>
       )}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { RecipeDetail } from '@/api/generated';
 import { Notice } from '@/components/Notice';
-import { SegmentedControl } from '@/components/SegmentedControl';
 import { useToday } from '@/hooks/useClock';
+import { MealControl } from '@/screens/Food/components/MealControl';
 import { useLogFood } from '@/screens/Food/hooks/useLogFood';
 import { AmountSheet } from '@/screens/Food/modals/AmountSheet';
 import { useServices } from '@/services/ServicesContext';
 import { formatDayLabel } from '@/utils/dates';
-import { type DiarySlot, getDefaultMeal, MEALS } from '@/utils/food/diary';
+import { type DiarySlot, getDefaultMeal } from '@/utils/food/diary';
 import type { FoodItem } from '@/utils/food/foodItem';
 
 interface LogRecipeSheetProps {
@@ -42,7 +42,6 @@ export function LogRecipeSheet({ recipe, slot, onClose }: LogRecipeSheetProps): 
   return (
     <AmountSheet
       item={serving}
-      portions={[serving]}
       submitLabel={t('food.addTo', { meal: t(`food.mealNames.${meal}`) })}
       onSubmit={(item) => logFood([item], { date, meal })}
       onClose={onClose}
@@ -55,12 +54,7 @@ export function LogRecipeSheet({ recipe, slot, onClose }: LogRecipeSheetProps): 
               onAction={() => setDate(today)}
             />
           )}
-          <SegmentedControl
-            label={t('food.whichMeal')}
-            options={MEALS.map((value) => ({ value, label: t(`food.meals.${value}`) }))}
-            value={meal}
-            onChange={setMeal}
-          />
+          <MealControl meal={meal} onChange={setMeal} />
         </>
       )}
     />

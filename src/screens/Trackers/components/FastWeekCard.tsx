@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { ChartCard } from '@/components/ChartCard';
 import { ProgressRing } from '@/components/ProgressRing';
 import { colors } from '@/constants/colors';
 import { spacing } from '@/constants/layout';
 import { formatLocalDate, getTrailingRange, listLocalDates, type LocalDate } from '@/utils/dates';
 import type { Fast } from '@/utils/trackers/fasting';
 
-import { ChartCard } from './ChartCard';
 
 /** One ring for each of the last 7 dates, filled by the longest fast that started on it. */
 export function FastWeekCard({ fasts, today }: { fasts: Fast[]; today: LocalDate }): ReactNode {

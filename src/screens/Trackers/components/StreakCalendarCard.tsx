@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeError } from '@/api/apiError';
 import { useGetPointsQuery, useListActiveDaysQuery } from '@/api/generated';
 import { AppText } from '@/components/AppText';
+import { ChartCard } from '@/components/ChartCard';
 import { Notice } from '@/components/Notice';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/constants/layout';
@@ -12,7 +13,6 @@ import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { type DateRange, formatLocalDate, listLocalDates, type LocalDate } from '@/utils/dates';
 import { getCalendarWeek } from '@/utils/trackers/workoutWeeks';
 
-import { ChartCard } from './ChartCard';
 import { STREAK_COLUMN_WIDTH, StreakWeekRow } from './StreakWeekRow';
 
 /** The active days of `weeks`, as the server counts them for points. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChartCard } from '@/components/ChartCard';
 import { WeekBarChart } from '@/components/WeekBarChart';
 import { useToday } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
@@ -11,7 +12,6 @@ import { calculateDailyAverage } from '@/utils/statistics';
 import { getTargetsOn } from '@/utils/targets';
 import { isWaterTargetReached, sumWaterMl } from '@/utils/trackers/water';
 
-import { ChartCard } from './ChartCard';
 import { formatWaterNumber, formatWaterTotal } from '../format';
 
 export function WaterWeekCard(): ReactNode {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { WeightRecord } from '@/api/generated';
+import { ChartCard } from '@/components/ChartCard';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TrendChart } from '@/components/TrendChart';
 import { useProfile } from '@/hooks/useProfile';
@@ -10,7 +11,6 @@ import { formatLocalDate, type LocalDate, parseLocalDate, toLocalDate } from '@/
 import { getDisplayWeightChange, listDailyWeights } from '@/utils/trackers/weight';
 import { formatWeight, toDisplayWeight } from '@/utils/units';
 
-import { ChartCard } from './ChartCard';
 import { formatWeightChange } from '../format';
 
 const PERIODS_IN_MONTHS = [1, 3, 12];

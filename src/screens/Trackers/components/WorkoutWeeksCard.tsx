@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ChartCard } from '@/components/ChartCard';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { WeekBarChart } from '@/components/WeekBarChart';
 import { useRecords } from '@/hooks/useRecords';
@@ -8,7 +9,6 @@ import { workoutRecords } from '@/sync/areas/workouts';
 import { type DateRange, formatLocalDate, type LocalDate } from '@/utils/dates';
 import { getCalendarWeek, sumWorkouts } from '@/utils/trackers/workoutWeeks';
 
-import { ChartCard } from './ChartCard';
 
 const METRICS = ['workouts', 'minutes'] as const;
 

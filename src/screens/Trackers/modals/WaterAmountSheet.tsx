@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { NumberField } from '@/components/NumberField';
-import { parseDecimal } from '@/utils/numbers';
+import { parseWithUnit } from '@/utils/parseWithUnit';
 import { formatVolume, fromDisplayVolume, getUnitLabels, type UnitSystem } from '@/utils/units';
 
 // The minimum catches litres typed as millilitres. The maximum is the server's.
@@ -22,9 +22,10 @@ export function WaterAmountSheet({ units, onAdd, onClose }: WaterAmountSheetProp
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
   const [isSaving, setIsSaving] = useState(false);
+  const unit = getUnitLabels(units).volume;
 
   async function submitAmount(): Promise<void> {
-    const ml = fromDisplayVolume(parseDecimal(text) ?? 0, units);
+    const ml = fromDisplayVolume(parseWithUnit(text, [unit]) ?? 0, units);
     if (ml < MIN_ML || ml > MAX_ML) {
       setError(
         t('trackers.water.outOfRange', {
@@ -52,7 +53,7 @@ export function WaterAmountSheet({ units, onAdd, onClose }: WaterAmountSheetProp
         autoFocus
         decimal={units === 'imperial'}
         label={t('trackers.water.amount')}
-        unit={getUnitLabels(units).volume}
+        unit={unit}
         value={text}
         error={error}
         onChangeText={(nextText) => {

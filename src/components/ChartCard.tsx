@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Card } from '@/components/Card';
+import { AppText } from './AppText';
+import { Card } from './Card';
 
 interface ChartCardProps {
   title: string;

@@ -5,7 +5,7 @@ import { useUndoableRemove } from '@/hooks/useUndoableRemove';
 import type { RecordType } from '@/sync/RecordType';
 
 /** Returns a function that removes a diary entry or one of her own foods, and offers Undo. */
-export function useRemoveWithUndo<Content extends MyFoodRecord>(
+export function useRemoveFood<Content extends MyFoodRecord>(
   type: RecordType<Content>,
 ): (record: Content) => Promise<void> {
   const { t } = useTranslation();

@@ -1,59 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import Fuse from 'fuse.js';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { type MyFoodRecord, useSearchFoodsQuery } from '@/api/generated';
-import { useToday } from '@/hooks/useClock';
+import { useSearchFoodsQuery } from '@/api/generated';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useRecords } from '@/hooks/useRecords';
-import { foodRecords, myFoodRecords } from '@/sync/areas/food';
-import { getTrailingRange } from '@/utils/dates';
-import { type DiarySlot, rankRecentFoods } from '@/utils/food/diary';
-import { type FoodItem, getServingItem, listPortionItems } from '@/utils/food/foodItem';
+import { listPortionItems } from '@/utils/food/foodItem';
 
-const RECENT_DAY_COUNT = 60;
+import type { FoodOption, OwnFoods } from './useOwnFoods';
+
 const MAX_OWN_MATCHES = 5;
 const MAX_TABLE_MATCHES = 50;
 const PLURAL_SUFFIX = /(.{3})s$/i;
-
-/** A row of the food picker. */
-export interface FoodOption {
-  key: string;
-  item: FoodItem;
-  /** The household portions of a food from the table. */
-  portions?: FoodItem[];
-  myFood?: MyFoodRecord;
-}
-
-export interface OwnFoods {
-  recentFoods: FoodOption[];
-  myFoods: FoodOption[];
-  isLoading: boolean;
-}
-
-/** Returns her recent foods and "My foods", from this phone. */
-export function useOwnFoods(slot: DiarySlot): OwnFoods {
-  const entries = useRecords(foodRecords, getTrailingRange(useToday(), RECENT_DAY_COUNT));
-  const { records, isLoading } = useRecords(myFoodRecords);
-
-  // Ranked once, so that rows do not move under her finger while she adds several foods.
-  const [recentFoods, setRecentFoods] = useState<FoodOption[] | null>(null);
-  if (!recentFoods && !entries.isLoading) {
-    setRecentFoods(
-      rankRecentFoods(entries.records, slot).map((item) => ({ key: `recent/${item.name}`, item })),
-    );
-  }
-
-  const myFoods = useMemo(
-    () =>
-      records
-        .map((myFood) => ({ key: myFood.id, item: getServingItem(myFood), myFood }))
-        .sort((a, b) => a.item.name.localeCompare(b.item.name)),
-    [records],
-  );
-  return { recentFoods: recentFoods ?? [], myFoods, isLoading: isLoading || !recentFoods };
-}
 
 export interface FoodSearch {
   ownMatches: FoodOption[];

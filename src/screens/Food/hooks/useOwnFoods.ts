@@ -1,0 +1,49 @@
+import { useMemo, useState } from 'react';
+
+import type { MyFoodRecord } from '@/api/generated';
+import { useToday } from '@/hooks/useClock';
+import { useRecords } from '@/hooks/useRecords';
+import { foodRecords, myFoodRecords } from '@/sync/areas/food';
+import { getTrailingRange } from '@/utils/dates';
+import { type DiarySlot, rankRecentFoods } from '@/utils/food/diary';
+import { type FoodItem, getServingItem } from '@/utils/food/foodItem';
+
+const RECENT_DAY_COUNT = 60;
+
+/** A row of the food picker. */
+export interface FoodOption {
+  key: string;
+  item: FoodItem;
+  /** The household portions of a food from the table. */
+  portions?: FoodItem[];
+  myFood?: MyFoodRecord;
+}
+
+export interface OwnFoods {
+  recentFoods: FoodOption[];
+  myFoods: FoodOption[];
+  isLoading: boolean;
+}
+
+/** Returns her recent foods and "My foods", from this phone. */
+export function useOwnFoods(slot: DiarySlot): OwnFoods {
+  const entries = useRecords(foodRecords, getTrailingRange(useToday(), RECENT_DAY_COUNT));
+  const { records, isLoading } = useRecords(myFoodRecords);
+
+  // Ranked once, so that rows do not move under her finger while she adds several foods.
+  const [recentFoods, setRecentFoods] = useState<FoodOption[] | null>(null);
+  if (!recentFoods && !entries.isLoading) {
+    setRecentFoods(
+      rankRecentFoods(entries.records, slot).map((item) => ({ key: `recent/${item.name}`, item })),
+    );
+  }
+
+  const myFoods = useMemo(
+    () =>
+      records
+        .map((myFood) => ({ key: myFood.id, item: getServingItem(myFood), myFood }))
+        .sort((a, b) => a.item.name.localeCompare(b.item.name)),
+    [records],
+  );
+  return { recentFoods: recentFoods ?? [], myFoods, isLoading: isLoading || !recentFoods };
+}
