@@ -76,6 +76,7 @@ const RESPONSES = {
   'GET /packages/abs': buildPackageDetail(),
   'GET /plan': buildPlan(5),
   'GET /points': buildPointsSummary(),
+  'GET /points/active-days': { items: [{ date: '2027-01-10', streakDays: 1 }] },
   'GET /points/ledger': buildPage(buildLedgerEntry()),
   'GET /posts': buildPage(buildPost()),
   'GET /posts/post': buildPost(),

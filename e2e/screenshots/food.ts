@@ -91,6 +91,7 @@ test('diary and adding food', async ({ app }) => {
   await captureScreen(app, 'food-today-card');
   await app.openTab('Food');
   await captureScreen(app, 'food-diary');
+  await app.page.setViewportSize({ width: 360, height: 640 });
   await app.getText('Your week').evaluate((heading) => heading.scrollIntoView());
   await captureScreen(app, 'food-diary-week');
   await app.pressButton(/^Blueberries,/);

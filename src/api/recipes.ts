@@ -1,7 +1,7 @@
 import { api, type ListAdminRecipesApiArg, type ListRecipesApiArg, type RecipePage } from './generated';
 import { createPageRequest, cursorPaging } from './paging';
 
-export const { useRecipePagesInfiniteQuery, useAdminRecipePagesInfiniteQuery } = api
+export const recipesApi = api
   // A preview changes nothing on the server.
   .enhanceEndpoints({ endpoints: { calculateRecipeNutrition: { invalidatesTags: [] } } })
   .injectEndpoints({
@@ -9,8 +9,7 @@ export const { useRecipePagesInfiniteQuery, useAdminRecipePagesInfiniteQuery } =
       recipePages: build.infiniteQuery<RecipePage, ListRecipesApiArg, string | null>({
         infiniteQueryOptions: cursorPaging,
         query: createPageRequest('/recipes'),
-        providesTags: (_pages, _error, { favourites }) =>
-          favourites ? ['recipes', 'recipeFavourites'] : ['recipes'],
+        providesTags: ['recipes'],
       }),
       adminRecipePages: build.infiniteQuery<RecipePage, ListAdminRecipesApiArg, string | null>({
         infiniteQueryOptions: cursorPaging,
@@ -19,3 +18,5 @@ export const { useRecipePagesInfiniteQuery, useAdminRecipePagesInfiniteQuery } =
       }),
     }),
   });
+
+export const { useRecipePagesInfiniteQuery, useAdminRecipePagesInfiniteQuery } = recipesApi;

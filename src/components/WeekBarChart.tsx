@@ -80,6 +80,7 @@ export function WeekBarChart({
           yTickCount={3}
           showYAxisLabels={!showsValues}
           showHorizontalGridLines={!showsValues}
+          labelStrategy={showsValues ? 'show' : 'auto'}
           formatXLabel={(index) => data[Number(index)]?.label ?? ''}
           // The library reserves the width of the axis labels even when it hides them.
           formatYLabel={(value) => (showsValues ? '' : formatValue(value))}
@@ -92,7 +93,9 @@ export function WeekBarChart({
             };
             return (
               <>
-                <Rect {...getShape(target)} rx={BAR_RADIUS} fill={colors.track} />
+                {(target > 0 || value === 0) && (
+                  <Rect {...getShape(target)} rx={BAR_RADIUS} fill={colors.track} />
+                )}
                 {value > 0 && (
                   <Rect
                     {...getShape(value)}

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import type { FastRecord, WeightRecord } from '@/api/generated';
-import { toLocalDate } from '@/utils/dates';
+import type { FastRecord, StepsRecord, WeightRecord } from '@/api/generated';
+import type { RecordInput } from '@/sync/RecordType';
+import { type LocalDate, toLocalDate } from '@/utils/dates';
 
 export function buildFast(startAt: Date, overrides: Partial<FastRecord> = {}): FastRecord {
   return {
@@ -15,6 +16,14 @@ export function buildFast(startAt: Date, overrides: Partial<FastRecord> = {}): F
     state: 'active',
     ...overrides,
   };
+}
+
+export function buildSteps(
+  date: LocalDate,
+  steps: number,
+  overrides: Partial<StepsRecord> = {},
+): RecordInput<StepsRecord> {
+  return { id: randomUUID(), date, steps, source: 'health_store', isPartial: false, ...overrides };
 }
 
 export function buildWeight(at: Date, weightKg: number): WeightRecord {

@@ -44,6 +44,16 @@ it('names every missing detail of a new recipe', async () => {
   expect(screen.getByText('Add a photo before you publish.')).toBeOnTheScreen();
 });
 
+it('repeats a single error beside the save button', async () => {
+  const phone = createPhone();
+  phone.server.respond('GET /recipes/porridge', buildRecipe({ imageUrl: null }));
+  await editPorridge(phone);
+
+  fireEvent.press(screen.getByText('Save and publish'));
+
+  expect(await screen.findAllByText('Add a photo before you publish.')).toHaveLength(2);
+});
+
 it('weighs a new ingredient from its measure', async () => {
   await editPorridge();
   fireEvent.press(screen.getByText('Add ingredient'));

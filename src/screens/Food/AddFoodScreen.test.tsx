@@ -113,6 +113,15 @@ describe('quick entry', () => {
     ]);
   });
 
+  it('accepts figures pasted with their units', async () => {
+    fireEvent.changeText(screen.getByLabelText('Calories'), '1 240 kcal');
+    fireEvent.changeText(screen.getByLabelText('Protein'), '12,5g');
+    fireEvent.press(screen.getByText('Add to lunch'));
+
+    await screen.findByText('Flapjack added to lunch');
+    expect(await listTodayEntries()).toMatchObject([{ kcal: 1240, proteinG: 12.5 }]);
+  });
+
   it('keeps her text and says so when the phone cannot save', async () => {
     jest.spyOn(phone.services.crashReporter, 'reportError').mockReturnValue();
     jest.spyOn(phone.storage, 'write').mockRejectedValueOnce(new Error('disk full'));

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
@@ -31,18 +32,22 @@ export function AddFoodScreen({ route, navigation }: ScreenProps<'AddFood'>): Re
 
   const header = (
     <ScreenHeader action={<MealMenu meal={meal} onChange={setMeal} />}>
-      <AppText variant="section" role="heading">
+      <AppText variant="section" role="heading" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
         {t('food.picker.title')}
       </AppText>
-      <AppText variant="caption">{formatDayLabel(date, today)}</AppText>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+        {formatDayLabel(date, today)}
+      </AppText>
     </ScreenHeader>
   );
 
   const footer = entries.length > 0 && (
     <View style={styles.footer}>
       <View accessible style={styles.mealTotal}>
-        <AppText variant="bodyStrong">{formatKcal(sumNutrients(entries).kcal)}</AppText>
-        <AppText variant="caption">
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+          {formatKcal(sumNutrients(entries).kcal)}
+        </AppText>
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {t('food.picker.inMeal', { count: entries.length, meal: t(`food.mealNames.${meal}`) })}
         </AppText>
       </View>

@@ -2,8 +2,10 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 
 import type { FoodRecord } from '@/api/generated';
 import { foodRecords } from '@/sync/areas/food';
+import { workoutRecords } from '@/sync/areas/workouts';
 import { buildProfile } from '@test/factories/account';
 import { buildEntry } from '@test/factories/food';
+import { buildWorkout } from '@test/factories/plan';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
 
@@ -80,6 +82,58 @@ it('saves a new weight, meal and day of an entry', async () => {
   expect(await phone.member.records.list(foodRecords)).toMatchObject([
     { grams: 300, kcal: 225, proteinG: 7.5, meal: 'dinner', date: '2027-01-10' },
   ]);
+});
+
+it('says to which day an entry has moved', async () => {
+  await renderScreen(FoodScreen, { phone: await createPhone(buildEntry()) });
+
+  fireEvent.press(screen.getByText('Porridge'));
+  fireEvent.press(screen.getByLabelText('Decrease Day'));
+  fireEvent.press(screen.getByText('Save'));
+
+  expect(await screen.findByText('Porridge moved to Sunday 10 January')).toBeOnTheScreen();
+});
+
+it.each(['Decrease Day', 'Increase How many'])(
+  'asks before discarding a change made with %s',
+  async (label) => {
+    await renderScreen(FoodScreen, { phone: await createPhone(buildEntry({ grams: null })) });
+    fireEvent.press(screen.getByText('Porridge'));
+    fireEvent.press(screen.getByLabelText(label));
+
+    fireEvent.press(screen.getByLabelText('Close'));
+
+    expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+  },
+);
+
+it('opens the recipe of an entry', async () => {
+  const phone = await createPhone(buildEntry({ source: 'recipe', recipeId: 'porridge' }));
+  const { navigationActions } = await renderScreen(FoodScreen, { phone });
+
+  fireEvent.press(screen.getByText('Porridge'));
+  fireEvent.press(screen.getByText('View recipe'));
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'Recipe', params: { recipeId: 'porridge' } } },
+  ]);
+});
+
+it('shows exercise calories without adding them to the target', async () => {
+  const phone = await createPhone();
+  await phone.member.records.save(workoutRecords, buildWorkout({ kcalBurned: 80 }));
+
+  await renderScreen(FoodScreen, { phone });
+
+  expect(getSummary()).toHaveTextContent(/of 1,953 kcal1,953 left.*Workouts burned about 80 kcal/);
+});
+
+it("leaves today's unfinished total out of the weekly average", async () => {
+  const phone = await createPhone(buildEntry({ date: '2027-01-10', kcal: 1800 }), buildEntry({ kcal: 200 }));
+
+  await renderScreen(FoodScreen, { phone });
+
+  expect(screen.getByText('1,800 kcal a day on average')).toBeOnTheScreen();
 });
 
 it('corrects the calories of an entry and keeps its weight', async () => {

@@ -18,16 +18,17 @@ import { QueryError } from '@/components/QueryError';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { SkeletonList } from '@/components/SkeletonList';
+import { useSetFavourite } from '@/hooks/useFavourites';
 import { useUser } from '@/hooks/useUser';
 import type { ScreenProps } from '@/navigation/types';
+import { recipeFavouriteJob } from '@/sync/areas/recipeFavourites';
 import { formatRecipeTime } from '@/utils/recipes/recipeText';
 
 import { IngredientChecklist } from './components/IngredientChecklist';
 import { MethodSteps } from './components/MethodSteps';
 import { RecipeBadges } from './components/RecipeBadges';
 import { RecipeNutritionCard } from './components/RecipeNutritionCard';
-import { useFavouriteRecipeIds } from './hooks/useFavouriteRecipeIds';
-import { useSetFavouriteRecipe } from './hooks/useSetFavouriteRecipe';
+import { useIsFavouriteRecipe } from './hooks/useIsFavouriteRecipe';
 import { LogRecipeSheet } from './modals/LogRecipeSheet';
 
 export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): ReactNode {
@@ -35,8 +36,8 @@ export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): Reac
   const { t } = useTranslation();
   const isAdmin = useUser()?.role === 'admin';
   const { currentData: recipe, error, isFetching, refetch } = useGetRecipeQuery({ recipeId });
-  const isFavourite = useFavouriteRecipeIds().includes(recipeId);
-  const setFavourite = useSetFavouriteRecipe();
+  const isFavouriteRecipe = useIsFavouriteRecipe();
+  const setFavourite = useSetFavourite(recipeFavouriteJob);
   const [isLogging, setIsLogging] = useState(false);
 
   if (toApiError(error).status === 404) {
@@ -67,6 +68,7 @@ export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): Reac
     );
   }
 
+  const isFavourite = isFavouriteRecipe(recipeId);
   const actions = (
     <>
       {isAdmin && (
@@ -83,7 +85,7 @@ export function RecipeScreen({ navigation, route }: ScreenProps<'Recipe'>): Reac
         label={t(isFavourite ? 'recipes.detail.removeFavourite' : 'recipes.detail.addFavourite')}
         filled={isFavourite}
         color={isFavourite ? 'proteinText' : undefined}
-        onPress={() => setFavourite(recipeId, !isFavourite)}
+        onPress={() => setFavourite(recipe, !isFavourite)}
       />
     </>
   );

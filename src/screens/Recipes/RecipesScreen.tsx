@@ -98,8 +98,7 @@ export function RecipesScreen({ navigation, route }: ScreenProps<'Recipes'>): Re
       />
       <RecipeGrid
         query={pagedQuery}
-        searchKey={JSON.stringify(listArguments)}
-        showsFavouritesOnly={showsFavourites}
+        listArguments={listArguments}
         header={renderListHeader()}
         empty={renderEmptyState()}
         onOpen={openRecipe}

@@ -1,6 +1,10 @@
+import Route from 'lucide-react-native/icons/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import type { ScreenProps } from '@/navigation/types';
 import { calculateDailyAverage } from '@/utils/statistics';
 
 import { StepsChartCard } from './components/StepsChartCard';
@@ -12,7 +16,7 @@ import { useRecentSteps } from './hooks/useSteps';
 
 const DAY_COUNT = 30;
 
-export function StepsScreen(): ReactNode {
+export function StepsScreen({ navigation }: ScreenProps<'Steps'>): ReactNode {
   const { t } = useTranslation();
   const { days, today, isLoading } = useRecentSteps(DAY_COUNT);
   const usualSteps = calculateDailyAverage(
@@ -25,7 +29,21 @@ export function StepsScreen(): ReactNode {
       <StepsTodayCard today={today} usualSteps={usualSteps} />
       <StepsDeniedNotice />
       <StepSources />
-      {days.some(({ steps }) => steps > 0) && <StepsChartCard days={days} today={today.date} />}
+      {days.some(({ steps }) => steps > 0) && (
+        <>
+          <StepsChartCard days={days} today={today.date} />
+          <ListCard>
+            <ListRow
+              icon={Route}
+              tone="steps"
+              title={t('trackers.steps.walkTitle')}
+              subtitle={t('trackers.steps.walkMessage')}
+              chevron
+              onPress={() => navigation.popTo('Main', { screen: 'Walk' })}
+            />
+          </ListCard>
+        </>
+      )}
     </TrackerScreen>
   );
 }

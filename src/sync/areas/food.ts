@@ -1,5 +1,6 @@
 import type { FoodRecord, MyFoodRecord } from '@/api/generated';
 
+import { recipeFavouriteJob } from './recipeFavourites';
 import { mealPhotoJob } from '../mealPhotos';
 import type { RecordType } from '../RecordType';
 import type { SyncArea } from '../SyncArea';
@@ -16,4 +17,7 @@ export const myFoodRecords: RecordType<MyFoodRecord> = {
   describe: (myFood) => myFood.name,
 };
 
-export const foodArea: SyncArea = { recordTypes: [foodRecords, myFoodRecords], jobTypes: [mealPhotoJob] };
+export const foodArea: SyncArea = {
+  recordTypes: [foodRecords, myFoodRecords],
+  jobTypes: [mealPhotoJob, recipeFavouriteJob],
+};

@@ -67,3 +67,10 @@ export function toListArguments(
 ): ListRecipesApiArg {
   return { ...filters, maxKcal: fitsToday ? Math.max(0, Math.floor(remainingKcal)) : undefined };
 }
+
+/** Returns whether `listArguments` ask for her favourites with no search text and no other filter. */
+export function isWholeFavouritesList({ favourites, ...otherArguments }: ListRecipesApiArg): boolean {
+  return (
+    Boolean(favourites) && Object.values(otherArguments).every((value) => value === undefined || value === '')
+  );
+}

@@ -10,6 +10,7 @@ import { ProgressRing } from '@/components/ProgressRing';
 import { Skeleton } from '@/components/Skeleton';
 import { spacing } from '@/constants/layout';
 import { useToday } from '@/hooks/useClock';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { mealPhotos } from '@/sync/mealPhotos';
@@ -24,6 +25,7 @@ const RING_SIZE = 120;
 export function CalorieCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const isTextLarge = useIsTextLarge();
   const totals = useDayTotals(useToday());
   const [photos] = useStoredValue(mealPhotos);
   if (totals.isLoading) return <Skeleton height={RING_SIZE + 2 * spacing.lg} />;
@@ -32,7 +34,7 @@ export function CalorieCard(): ReactNode {
   const target = formatNumber(totals.targets.kcalTarget);
   return (
     <Card testID="calorie-card" onPress={() => navigation.navigate('Main', { screen: 'Food' })}>
-      <View style={styles.row}>
+      <View style={[styles.summary, !isTextLarge && styles.row]}>
         <ProgressRing
           size={RING_SIZE}
           progress={totals.eaten.kcal / totals.targets.kcalTarget}
@@ -45,7 +47,7 @@ export function CalorieCard(): ReactNode {
             {t('food.summary.ofTarget', { target })}
           </AppText>
         </ProgressRing>
-        <View style={styles.macros}>
+        <View style={isTextLarge ? styles.stackedMacros : styles.macros}>
           <MacroBars totals={totals} direction="column" />
         </View>
       </View>
@@ -57,6 +59,8 @@ export function CalorieCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  summary: { alignItems: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  stackedMacros: { alignSelf: 'stretch' },
   macros: { flex: 1 },
 });

@@ -9,6 +9,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { addLocalDays, formatDayLabel, type LocalDate } from '@/utils/dates';
 
 import { DateSheet } from '../modals/DateSheet';
@@ -25,7 +26,12 @@ export function WeekNavigator({ selectedDate, today, onSelect }: WeekNavigatorPr
 
   return (
     <View style={styles.row}>
-      <AppText variant="section" role="heading" style={styles.label}>
+      <AppText
+        variant="section"
+        role="heading"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        style={styles.label}
+      >
         {formatDayLabel(selectedDate, today)}
       </AppText>
       {selectedDate !== today && (

@@ -33,10 +33,10 @@ export function IngredientChecklist({ recipe }: { recipe: RecipeDetail }): React
           {note ? <AppText variant="caption">{note}</AppText> : null}
         </View>
         <View style={styles.amount}>
-          <AppText variant="bodyStrong" color={color} align="right" maxFontSizeMultiplier={1.3}>
+          <AppText variant="bodyStrong" color={color} align="right" maxFontSizeMultiplier={1.5}>
             {formatMeasure(measure)}
           </AppText>
-          <AppText variant="caption" align="right">
+          <AppText variant="caption" align="right" maxFontSizeMultiplier={1.5}>
             {formatIngredientWeight(grams, unitSystem)}
           </AppText>
         </View>

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import type { RecipeSummary } from '@/api/generated';
 import { MediaCard } from '@/components/MediaCard';
+import { useSetFavourite } from '@/hooks/useFavourites';
+import { recipeFavouriteJob } from '@/sync/areas/recipeFavourites';
 import { describeRecipe } from '@/utils/recipes/recipeText';
-
-import { useSetFavouriteRecipe } from '../hooks/useSetFavouriteRecipe';
 
 interface RecipeCardProps {
   recipe: RecipeSummary;
@@ -18,14 +18,14 @@ export const RecipeCard = memo(function RecipeCard({
   isFavourite,
   onOpen,
 }: RecipeCardProps): ReactNode {
-  const setFavourite = useSetFavouriteRecipe();
+  const setFavourite = useSetFavourite(recipeFavouriteJob);
   return (
     <MediaCard
       image={recipe.imageUrl}
       title={recipe.title}
       caption={describeRecipe(recipe)}
       favourite={isFavourite}
-      onToggleFavourite={() => setFavourite(recipe.id, !isFavourite)}
+      onToggleFavourite={() => setFavourite(recipe, !isFavourite)}
       onPress={() => onOpen(recipe.id)}
       style={styles.card}
       testID="recipe-card"

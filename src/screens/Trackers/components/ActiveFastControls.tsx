@@ -79,6 +79,6 @@ export function ActiveFastControls({ active, previous }: { active: Fast; previou
 
 const styles = StyleSheet.create({
   times: { flexDirection: 'row' },
-  time: { flex: 1, minHeight: MIN_TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
+  time: { flex: 1, minHeight: MIN_TOUCH_TARGET, alignItems: 'center' },
   editable: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

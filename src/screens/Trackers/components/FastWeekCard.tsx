@@ -11,7 +11,6 @@ import { spacing } from '@/constants/layout';
 import { formatLocalDate, getTrailingRange, listLocalDates, type LocalDate } from '@/utils/dates';
 import type { Fast } from '@/utils/trackers/fasting';
 
-
 /** One ring for each of the last 7 dates, filled by the longest fast that started on it. */
 export function FastWeekCard({ fasts, today }: { fasts: Fast[]; today: LocalDate }): ReactNode {
   const { t } = useTranslation();

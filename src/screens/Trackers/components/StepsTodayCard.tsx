@@ -55,7 +55,7 @@ export function StepsTodayCard({ today: { steps, isPartial }, usualSteps }: Step
           <AppText variant="small">{t('trackers.steps.setUpMessage')}</AppText>
         </View>
       )}
-      <StepsTrail progress={usualSteps ? steps / usualSteps : Math.sign(steps)} />
+      <StepsTrail progress={usualSteps ? steps / usualSteps : 0} />
     </Card>
   );
 }

@@ -25,7 +25,7 @@ export function StepsTrail({ progress }: { progress: number }): ReactNode {
   return (
     <View aria-hidden style={styles.frame}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        <Circle cx={140} cy={34} r={22} fill={colors.pointsTint} />
+        <Circle cx={160} cy={22} r={14} fill={colors.carbs} opacity={0.45} />
         <Path d="M0 44 Q50 16 120 42 T250 36 T328 34 V112 H0 Z" fill={colors.steps} opacity={0.28} />
         {TREES.map(({ x, y, radius }) => (
           <G key={x}>

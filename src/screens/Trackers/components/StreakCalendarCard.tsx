@@ -21,12 +21,15 @@ export function StreakCalendarCard({ weeks, today }: { weeks: DateRange[]; today
   const streakDays = useGetPointsQuery().data?.streakDays;
   const { data, error, refetch } = useListActiveDaysQuery({ since: weeks[0]?.from ?? today });
   const streakDaysByDate = new Map(data?.items.map((day) => [day.date, day.streakDays]));
+  // Weeks before her first active day are left out, so that a new member does not face an empty grid.
+  const firstActiveDate = data?.items[0]?.date ?? today;
+  const shownWeeks = weeks.filter(({ to }) => to >= firstActiveDate || to >= today);
   const headerProps = { variant: 'caption', maxFontSizeMultiplier: MAX_FIXED_FONT_SCALE } as const;
 
   return (
     <ChartCard
       title={streakDays ? t('trackers.streak.current', { count: streakDays }) : t('trackers.streak.title')}
-      subtitle={t('trackers.streak.rule')}
+      subtitle={t('trackers.streak.since', { date: formatLocalDate(shownWeeks[0]?.from ?? today, 'd MMMM') })}
     >
       {data && (
         <View style={styles.calendar}>
@@ -40,11 +43,12 @@ export function StreakCalendarCard({ weeks, today }: { weeks: DateRange[]; today
               {t('trackers.streak.column')}
             </AppText>
           </View>
-          {weeks.map((week) => (
+          {shownWeeks.map((week) => (
             <StreakWeekRow key={week.from} week={week} today={today} streakDaysByDate={streakDaysByDate} />
           ))}
         </View>
       )}
+      {data && <AppText variant="caption">{t('trackers.streak.rule')}</AppText>}
       {!data && !error && <Skeleton height={220} />}
       {!data && error && (
         <Notice

@@ -9,7 +9,6 @@ import { workoutRecords } from '@/sync/areas/workouts';
 import { type DateRange, formatLocalDate, type LocalDate } from '@/utils/dates';
 import { getCalendarWeek, sumWorkouts } from '@/utils/trackers/workoutWeeks';
 
-
 const METRICS = ['workouts', 'minutes'] as const;
 
 export function WorkoutWeeksCard({ weeks, today }: { weeks: DateRange[]; today: LocalDate }): ReactNode {

@@ -52,11 +52,12 @@ export function useCurrentFast(intervalMs: number): CurrentFast {
 /** Returns every fast, latest first. Renders again within a second of the active one reaching its target. */
 export function useFasts(): RecordList<Fast> {
   const { records, isLoading } = useRecords(fastRecords);
-  const hasActiveFast = useCallback(
-    (now: Date) => records.some((record) => !record.endAt && resolveFast(record, now).state === 'active'),
+  const countElapsedFasts = useCallback(
+    (now: Date) =>
+      records.filter((record) => !record.endAt && resolveFast(record, now).state === 'completed').length,
     [records],
   );
-  useClockValue(hasActiveFast, 1000);
+  useClockValue(countElapsedFasts, 1000);
   useNow(PROGRESS_INTERVAL_MS);
   return { records: listFasts(records, useServices().clock.now()), isLoading };
 }
