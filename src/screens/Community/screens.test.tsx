@@ -154,9 +154,9 @@ describe('Live Q&A', () => {
       useCommunityEffects();
       return <LiveSessionScreen />;
     }
-    await renderScreen(ScreenWithEffects, { phone });
+    const { unmount } = await renderScreen(ScreenWithEffects, { phone });
     await act(async () => fireEvent.press(screen.getByRole('switch')));
-    return { phone, push };
+    return { phone, push, unmount };
   }
 
   it('schedules the reminder 15 minutes ahead', async () => {
@@ -165,6 +165,22 @@ describe('Live Q&A', () => {
     expect(push.schedule).toHaveBeenCalledWith(
       expect.objectContaining({ at: new Date(2027, 0, 13, 18, 45) }),
     );
+  });
+
+  it('keeps the reminder when Android destroys the activity', async () => {
+    const { push, unmount } = await turnOnReminder();
+
+    unmount();
+
+    expect(push.cancel).not.toHaveBeenCalled();
+  });
+
+  it('cancels the reminder when she turns it off', async () => {
+    const { push } = await turnOnReminder();
+
+    await act(async () => fireEvent.press(screen.getByRole('switch')));
+
+    expect(push.cancel).toHaveBeenCalledWith(['live-session']);
   });
 
   it('cancels the reminder with the session', async () => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useGetNextLiveSessionQuery } from '@/api/generated';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useServices } from '@/services/ServicesContext';
+import { useMember, useSessionManager } from '@/session/hooks';
 import type { StoredValue } from '@/store/StoredValues';
 import { formatTime } from '@/utils/dates';
 
@@ -17,13 +18,19 @@ export const liveReminderValue: StoredValue<boolean> = { name: 'liveSessionRemin
 export function useCommunityEffects(): void {
   const { t } = useTranslation();
   const { clock, crashReporter, push } = useServices();
+  const member = useMember();
+  const sessions = useSessionManager();
   const [isReminderOn] = useStoredValue(liveReminderValue);
   const session = useGetNextLiveSessionQuery(undefined, { skip: !isReminderOn }).currentData?.session;
 
   useEffect(() => {
     if (!isReminderOn) return;
-    return () => void push.cancel([REMINDER_ID]).catch(crashReporter.reportError);
-  }, [crashReporter, isReminderOn, push]);
+    return () => {
+      // Android also unmounts the screens when she leaves the app, and the reminder must outlive that.
+      const isStillOn = sessions.member === member && member.values.get(liveReminderValue);
+      if (!isStillOn) push.cancel([REMINDER_ID]).catch(crashReporter.reportError);
+    };
+  }, [crashReporter, isReminderOn, member, push, sessions]);
 
   useEffect(() => {
     if (session === undefined) return;
