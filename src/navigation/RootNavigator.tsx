@@ -15,18 +15,28 @@ const theme = {
   colors: { ...DefaultTheme.colors, background: colors.screen, primary: colors.primary },
 };
 
-const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['bluebell://'],
-  config: {
-    initialRouteName: 'Main',
-    screens: {
-      Main: { screens: { Today: 'today', Plan: 'plan', Food: 'food', Walk: 'walk', Community: 'community' } },
-      Water: 'water',
-      Fasting: 'fasting',
-      Recipes: 'recipes',
+/** `initialRouteName` is placed under the screen of a link that launches the app, so that Back leads to it. */
+function createLinking(initialRouteName: 'Main' | 'Welcome'): LinkingOptions<RootStackParamList> {
+  return {
+    prefixes: ['bluebell://'],
+    config: {
+      initialRouteName,
+      screens: {
+        Main: {
+          screens: { Today: 'today', Plan: 'plan', Food: 'food', Walk: 'walk', Community: 'community' },
+        },
+        Water: 'water',
+        Fasting: 'fasting',
+        Recipes: 'recipes',
+        // Health Connect opens this one; see plugins/withHealthPrivacyLink.js.
+        Privacy: 'privacy',
+      },
     },
-  },
-};
+  };
+}
+
+const memberLinking = createLinking('Main');
+const signedOutLinking = createLinking('Welcome');
 
 export function RootNavigator(): ReactNode {
   const isSignedIn = use(MemberContext) !== null;
@@ -34,7 +44,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer
       ref={navigationRef}
       theme={theme}
-      linking={linking}
+      linking={isSignedIn ? memberLinking : signedOutLinking}
       documentTitle={{ enabled: false }}
     >
       {isSignedIn ? (
