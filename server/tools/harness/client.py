@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from http.client import HTTPConnection
 from time import perf_counter
 from typing import Any
+from urllib.parse import urlsplit
 from uuid import UUID, uuid4
 
 from pydantic_core import to_json
@@ -21,6 +22,11 @@ class Request:
     # An iterable is sent with chunked transfer encoding.
     body: bytes | Iterable[bytes] | None = None
     headers: Mapping[str, str] = field(default_factory=dict)
+
+
+def build_download_request(url: str, headers: Mapping[str, str] | None = None) -> Request:
+    """Request a URL that the API returned. It needs no session."""
+    return Request("GET", urlsplit(url)._replace(scheme="", netloc="").geturl(), headers=headers or {})
 
 
 @dataclass(frozen=True)

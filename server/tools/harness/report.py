@@ -12,17 +12,17 @@ class Report:
     start_load_average: float = field(default_factory=lambda: os.getloadavg()[0])
 
     def add_result(
-        self, name: str, value: float, target: float, *, is_minimum: bool = False, **details: float
+        self, name: str, value: float, target: float | None, *, is_minimum: bool = False, **details: float
     ) -> None:
         """Record `value`, which must be at most `target`, or at least `target` when `is_minimum`."""
-        is_met = value >= target if is_minimum else value <= target
+        is_met = target is None or (value >= target if is_minimum else value <= target)
         details = {key: round(detail, 2) for key, detail in details.items()}
         self.results.append(
             {"name": name, "value": round(value, 2), "target": target, "is_met": is_met, **details}
         )
-        bound = f"{'>=' if is_minimum else '<='} {target:g}"
+        bound = "none" if target is None else f"{'>=' if is_minimum else '<='} {target:g}"
         notes = " ".join(f"{key}={detail:g}" for key, detail in details.items())
-        print(f"{name:<62}{value:8.2f}  {bound:<8}{'ok' if is_met else 'MISS':<6}{notes}", flush=True)
+        print(f"{name:<72}{value:8.2f}  {bound:<8}{'ok' if is_met else 'MISS':<6}{notes}", flush=True)
 
     def print_summary(self) -> None:
         summary = {
