@@ -9,7 +9,7 @@ from typing import Annotated, Any, Generic, TypeVar, TypeVarTuple, cast
 
 from fastapi import Depends, Query
 from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Executable, Select, bindparam, tuple_
+from sqlalchemy import ColumnElement, Executable, Integer, Select, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import QueryableAttribute
 
@@ -19,6 +19,8 @@ from bluebell.schemas import Schema
 
 DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
+# Written into the SQL. With a parameter in LIMIT, PostgreSQL plans the statement again at every execution.
+_ROW_COUNT = bindparam("row_count", type_=Integer, literal_execute=True)
 
 Item = TypeVar("Item")
 Columns = TypeVarTuple("Columns")
@@ -74,34 +76,42 @@ class PagedQuery:
         *,
         descending: bool = False,
     ) -> None:
+        self._statement = statement.add_columns(
+            *(column.label(f"sort_{index}") for index, column in enumerate(sort_columns))
+        )
         self._sort_columns = sort_columns
         self._is_descending = descending
         column_types: list[Any] = [column.type.python_type for column in sort_columns]
         self._key_adapter = _get_key_adapter(*column_types)
-        self._first_page_statement = (
-            statement.add_columns(
-                *(column.label(f"sort_{index}") for index, column in enumerate(sort_columns))
+
+    def _limit_to_page(
+        self, statement: Select[*Columns], sort_columns: Sequence[SortColumn], *, has_cursor: bool
+    ) -> Select[*Columns]:
+        if has_cursor:
+            key = tuple_(*sort_columns)
+            last_key = tuple_(
+                *(bindparam(f"last_{index}", type_=column.type) for index, column in enumerate(sort_columns))
             )
-            .order_by(*(column.desc() if descending else column.asc() for column in sort_columns))
-            .limit(bindparam("row_count"))
-        )
+            statement = statement.where(key < last_key if self._is_descending else key > last_key)
+        order = (column.desc() if self._is_descending else column.asc() for column in sort_columns)
+        return statement.order_by(*order).limit(_ROW_COUNT)
+
+    def _build_statement(self, *, has_cursor: bool) -> Select[*tuple[Any, ...]]:
+        return self._limit_to_page(self._statement, self._sort_columns, has_cursor=has_cursor)
+
+    @cached_property
+    def _first_page_statement(self) -> Executable:
+        return self._build_statement(has_cursor=False)
 
     @cached_property
     def _next_page_statement(self) -> Executable:
-        key = tuple_(*self._sort_columns)
-        last_key = tuple_(
-            *(
-                bindparam(f"last_{index}", type_=column.type)
-                for index, column in enumerate(self._sort_columns)
-            )
-        )
-        return self._first_page_statement.where(key < last_key if self._is_descending else key > last_key)
+        return self._build_statement(has_cursor=True)
 
     async def fetch_rows(
         self, session: AsyncSession, page: PageRequest, **parameters: object
     ) -> tuple[Sequence[AnyRow], str | None]:
         """Return one page of rows, each ending with its sort key, and the next cursor."""
-        statement: Executable = self._first_page_statement
+        statement = self._first_page_statement
         if page.cursor:
             statement = self._next_page_statement
             last_key = _decode_cursor(page.cursor, self._key_adapter)

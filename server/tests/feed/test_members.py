@@ -11,6 +11,39 @@ async def test_following_feed_has_only_followed_members(author, member, other_au
     assert await list_ids(member, scope="following") == [post_id]
 
 
+async def test_following_feed_merges_members_across_pages(author, member, other_author):
+    post_ids = [await create_post(poster) for poster in (author, author, author, other_author, author)]
+    for followed in (author, other_author):
+        await member.put(f"/me/follows/{followed.id}")
+
+    first_page = (await member.get("/posts", params={"scope": "following", "limit": 3})).json()
+    second_page_ids = await list_ids(member, scope="following", limit=3, cursor=first_page["nextCursor"])
+
+    assert [post["id"] for post in first_page["items"]] + second_page_ids == post_ids[::-1]
+
+
+async def test_following_feed_fills_its_page_past_a_suspended_member(
+    admin, author, member, other_author, post_id
+):
+    for followed in (author, other_author):
+        await member.put(f"/me/follows/{followed.id}")
+    for _ in range(3):
+        await create_post(other_author)
+
+    await admin.put(f"/admin/members/{other_author.id}/suspension", json={"isSuspended": True})
+
+    assert await list_ids(member, scope="following", limit=1) == [post_id]
+
+
+async def test_following_feed_fills_its_page_past_deleted_posts(author, member, post_id):
+    await member.put(f"/me/follows/{author.id}")
+
+    for _ in range(3):
+        await author.delete(f"/posts/{await create_post(author)}")
+
+    assert await list_ids(member, scope="following", limit=1) == [post_id]
+
+
 async def test_unfollow_empties_the_following_feed(author, member, post_id):
     await member.put(f"/me/follows/{author.id}")
 

@@ -18,8 +18,8 @@ async def save_profile(
     body: ProfileInput, user: CurrentUser, session: SessionDependency, now: Now, urls: UrlBuilderDependency
 ) -> MemberProfile:
     """Create or update the profile. The first call generates the plan."""
-    await save_profile_and_plan(session, user.id, body, now)
-    return await profiles.read_member_profile(session, user.id, now, urls)
+    change = await save_profile_and_plan(session, user.id, body, now)
+    return await profiles.build_member_profile(session, change.user, change.profile, now, urls)
 
 
 @router.patch("")
@@ -28,5 +28,5 @@ async def update_profile(
 ) -> MemberProfile:
     """Change only the fields that the body contains."""
     change = await profiles.update_profile(session, user.id, body.model_dump(exclude_unset=True), now)
-    await apply_profile(session, change.profile, change.previous_preferences, now)
-    return await profiles.read_member_profile(session, user.id, now, urls)
+    await apply_profile(session, change.profile, change.previous_preferences)
+    return await profiles.build_member_profile(session, change.user, change.profile, now, urls)

@@ -52,6 +52,7 @@ class Comment(Content):
 
 
 Index("ix_posts_user_id_sequence_number", Post.user_id, Post.sequence_number)
+Index("ix_posts_user_id_state_sequence_number", Post.user_id, Post.state, Post.sequence_number)
 Index("ix_posts_flagged_at", Post.flagged_at, postgresql_where=Post.flagged_at.is_not(None))
 Index("ix_comments_user_id", Comment.user_id)
 Index("ix_comments_post_id_sequence_number", Comment.post_id, Comment.sequence_number)

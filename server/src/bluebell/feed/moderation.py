@@ -14,8 +14,9 @@ from bluebell.auth.models import Role, User
 from bluebell.auth.service import get_user, set_suspension
 from bluebell.errors import InvalidInputError
 from bluebell.feed.content import erase_content, get_report_column, lock_content, publish_change
-from bluebell.feed.members import build_member, get_member
+from bluebell.feed.members import AUTHOR, build_member, get_member
 from bluebell.feed.models import Comment, Content, ContentState, Post, Report
+from bluebell.feed.posts import PHOTO_ASPECT_RATIO
 from bluebell.feed.schemas import ModerationAction, ModerationItem, ModerationItemPage, ReasonCount
 from bluebell.feed.visibility import is_user_visible
 from bluebell.media.models import Media
@@ -103,7 +104,10 @@ def _get_queue_query() -> PagedQuery:
     ).subquery()
     columns = queue.c
     statement = (
-        select(User, Media, *columns["id", "type", "text", "state", "created_at"])
+        select(
+            *columns["id", "type", "text", "state", "created_at", "photo_media_id"],
+            *(AUTHOR, User.suspended_at, PHOTO_ASPECT_RATIO),
+        )
         .join_from(queue, User, User.id == columns.user_id)
         .outerjoin(Media, Media.id == columns.photo_media_id)
         .where(User.deleted_at.is_(None))
@@ -114,21 +118,21 @@ def _get_queue_query() -> PagedQuery:
 async def list_queue(session: AsyncSession, urls: UrlBuilder, page: PageRequest) -> ModerationItemPage:
     """Return the reported and the hidden posts and comments, the longest waiting first."""
     rows, next_cursor = await _get_queue_query().fetch_rows(session, page)
-    reasons = await _count_open_reasons(session, [content_id for _, _, content_id, *_ in rows])
+    reasons = await _count_open_reasons(session, [row.id for row in rows])
     items = [
         ModerationItem(
-            type=type_name,
-            id=content_id,
-            author=build_member(author, urls),
-            is_author_suspended=author.suspended_at is not None,
-            text=text,
-            photo_url=urls.build_media_url(photo.id) if photo else None,
-            photo_aspect_ratio=photo.width / photo.height if photo else None,
-            hidden=state is ContentState.HIDDEN,
-            reasons=reasons[content_id],
-            created_at=created_at,
+            type=row.type,
+            id=row.id,
+            author=build_member(row.author, urls),
+            is_author_suspended=row.suspended_at is not None,
+            text=row.text,
+            photo_url=urls.build_media_url(row.photo_media_id) if row.photo_media_id else None,
+            photo_aspect_ratio=row.photo_aspect_ratio,
+            hidden=row.state is ContentState.HIDDEN,
+            reasons=reasons[row.id],
+            created_at=row.created_at,
         )
-        for author, photo, content_id, type_name, text, state, created_at, *_ in rows
+        for row in rows
     ]
     return ModerationItemPage(items=items, next_cursor=next_cursor)
 

@@ -3,7 +3,7 @@ from functools import cache
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Double, any_, bindparam, cast, delete, exists, func, select
+from sqlalchemy import Double, bindparam, cast, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +14,7 @@ from bluebell.events import publish_after_commit
 from bluebell.feed.achievements import build_achievement, create_snapshot
 from bluebell.feed.content import create_not_found_error, insert_content, lock_content
 from bluebell.feed.events import LikeEvent
+from bluebell.feed.following import FollowingQuery
 from bluebell.feed.members import AUTHOR, build_member
 from bluebell.feed.models import Comment, ContentState, Follow, Like, Post
 from bluebell.feed.schemas import FeedPost, FeedPostPage, FeedScope, LikeState, PostInput
@@ -27,10 +28,11 @@ from bluebell.signing import UrlBuilder
 
 MAX_POSTS_PER_DAY = 10
 
+PHOTO_ASPECT_RATIO = (Media.width / cast(Media.height, Double)).label("photo_aspect_ratio")
 _SELECT_VISIBLE_POSTS = (
     select(
         *(Post.id, AUTHOR, Post.text, Post.attachment, Post.state, Post.created_at, Post.photo_media_id),
-        (Media.width / cast(Media.height, Double)).label("photo_aspect_ratio"),
+        PHOTO_ASPECT_RATIO,
         select(func.count()).where(Like.post_id == Post.id).label("like_count"),
         select(func.count())
         .join_from(Comment, User)
@@ -55,15 +57,15 @@ _SELECT_VISIBLE_POST = _SELECT_VISIBLE_POSTS.where(Post.id == bindparam("post_id
 @cache
 def _get_feed_query(scope: FeedScope, *, has_author: bool) -> PagedQuery:
     """A hidden post is left out of every feed, and stays in its author's view of her own profile."""
+    if scope is FeedScope.FOLLOWING and not has_author:
+        return FollowingQuery(_SELECT_VISIBLE_POSTS)
     statement = _SELECT_VISIBLE_POSTS.where(
         Post.user_id == bindparam("author_id") if has_author else Post.state == ContentState.VISIBLE
     )
     if scope is FeedScope.FOLLOWING:
-        # With an array on both sides of the join, PostgreSQL scans neither all posts nor all users.
-        followed_ids = func.array(
-            select(Follow.followed_id).where(Follow.user_id == VIEWER_ID).scalar_subquery()
+        statement = statement.where(
+            exists().where(Follow.user_id == VIEWER_ID, Follow.followed_id == Post.user_id)
         )
-        statement = statement.where(Post.user_id == any_(followed_ids), User.id == any_(followed_ids))
     return PagedQuery(statement, [Post.sequence_number], descending=True)
 
 

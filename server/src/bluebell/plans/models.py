@@ -23,7 +23,7 @@ class PlanDay(Base):
     cycle: Mapped[int]
     day_index: Mapped[int]
     # Null on a rest day.
-    video_id: Mapped[UUID | None] = mapped_column(ForeignKey(Video.id))
+    video_id: Mapped[UUID | None] = mapped_column(ForeignKey(Video.id), index=True)
     # The day's videos before each regeneration. A phone that was offline may still play one of them.
     replaced_video_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     outcome: Mapped[DayOutcome | None]

@@ -3,7 +3,8 @@ from datetime import datetime
 from random import Random
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, insert, select
+from sqlalchemy import ARRAY, Integer, Uuid, any_, bindparam, func, select
+from sqlalchemy.dialects.postgresql import array, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.database import AnyRow, acquire_lock
@@ -16,7 +17,6 @@ from bluebell.profiles.service import (
     PlanPreferences,
     create_profile_not_found_error,
     get_plan_preferences,
-    get_profile,
 )
 from bluebell.videos.models import Video, VideoStatus
 from bluebell.videos.schemas import VideoSummary
@@ -25,7 +25,6 @@ from bluebell.videos.service import Viewer, get_summaries
 _days, _profiles, _videos = PlanDay.__table__.c, Profile.__table__.c, Video.__table__.c
 _IS_OWNED = _days.user_id == bindparam("user_id")
 _IS_CURRENT = _IS_OWNED & (_days.cycle == select(func.max(_days.cycle)).where(_IS_OWNED).scalar_subquery())
-_SELECT_CURRENT_DAYS = select(PlanDay).where(_IS_CURRENT).order_by(_days.day_index)
 # Reading the plan needs no ORM objects, and they would be most of its cost.
 _SELECT_CURRENT_DAY_ROWS = (
     select(
@@ -41,6 +40,32 @@ _SELECT_CANDIDATES = (
     .where(_videos.status == VideoStatus.PUBLISHED)
     .order_by(_videos.sequence_number)
 )
+_scheduled = (
+    func.unnest(bindparam("day_indexes", type_=ARRAY(Integer)), bindparam("video_ids", type_=ARRAY(Uuid)))
+    .table_valued("day_index", "video_id")
+    .render_derived()
+)
+_INSERT_DAYS = insert(PlanDay).from_select(
+    ["id", "user_id", "cycle", "day_index", "video_id", "replaced_video_ids"],
+    select(
+        func.gen_random_uuid(),
+        bindparam("user_id", type_=Uuid),
+        bindparam("cycle", type_=Integer),
+        *_scheduled.c,
+        array([], type_=Uuid),
+    ),
+)
+# An existing day keeps its id, and lists each video that it had before once.
+_SAVE_DAYS = _INSERT_DAYS.on_conflict_do_update(
+    index_elements=_days["user_id", "cycle", "day_index"],
+    set_={
+        "video_id": _INSERT_DAYS.excluded.video_id,
+        "replaced_video_ids": func.array_append(
+            func.array_remove(_days.replaced_video_ids, _days.video_id), _days.video_id
+        ),
+    },
+    where=_days.video_id != _INSERT_DAYS.excluded.video_id,
+).execution_options(dml_strategy="raw")
 
 
 async def _lock_plan(session: AsyncSession, user_id: UUID) -> None:
@@ -55,55 +80,53 @@ async def _list_day_rows(session: AsyncSession, user_id: UUID) -> Sequence[AnyRo
     return days
 
 
-async def _schedule_videos(
-    session: AsyncSession, profile: Profile, cycle: int, kept_video_ids: dict[int, UUID]
-) -> dict[int, UUID]:
-    candidates = [Candidate(*row) for row in (await session.execute(_SELECT_CANDIDATES)).all()]
-    random = Random(f"{profile.user_id}:{cycle}")
-    return rules.schedule_videos(get_plan_preferences(profile), candidates, kept_video_ids, random)
+def _get_preferences(day: AnyRow) -> PlanPreferences:
+    return PlanPreferences(day.goal, day.level, day.low_impact)
 
 
-async def _create_cycle(session: AsyncSession, profile: Profile, cycle: int) -> None:
-    video_ids = await _schedule_videos(session, profile, cycle, kept_video_ids={})
-    days = [
-        {"user_id": profile.user_id, "cycle": cycle, "day_index": index, "video_id": video_ids.get(index)}
-        for index in rules.DAY_INDEXES
-    ]
-    await session.execute(insert(PlanDay).execution_options(render_nulls=True), days)
-
-
-async def _regenerate_days(session: AsyncSession, profile: Profile) -> None:
-    """Choose another video for each unfinished day of the current cycle."""
-    await _lock_plan(session, profile.user_id)
-    days = (await session.scalars(_SELECT_CURRENT_DAYS, {"user_id": profile.user_id})).all()
-    kept_video_ids = {day.day_index: day.video_id for day in days if day.outcome and day.video_id}
-    video_ids = await _schedule_videos(session, profile, days[0].cycle, kept_video_ids)
-    for day in days:
-        video_id = video_ids.get(day.day_index)
-        if day.video_id and day.video_id != video_id:
-            day.replaced_video_ids = list({*day.replaced_video_ids, day.video_id})
-            day.video_id = video_id
-
-
-async def apply_profile(
-    session: AsyncSession, profile: Profile, previous: PlanPreferences | None, now: datetime
+async def _schedule_cycle(
+    session: AsyncSession,
+    user_id: UUID,
+    preferences: PlanPreferences,
+    cycle: int,
+    kept_video_ids: dict[int, UUID],
 ) -> None:
+    candidates = list(map(Candidate._make, (await session.execute(_SELECT_CANDIDATES)).all()))
+    video_ids = rules.schedule_videos(preferences, candidates, kept_video_ids, Random(f"{user_id}:{cycle}"))
+    await session.execute(
+        _SAVE_DAYS,
+        {
+            "user_id": user_id,
+            "cycle": cycle,
+            "day_indexes": list(rules.DAY_INDEXES),
+            "video_ids": [video_ids.get(index) for index in rules.DAY_INDEXES],
+        },
+    )
+
+
+async def _regenerate_days(session: AsyncSession, user_id: UUID) -> None:
+    """Choose another video for each unfinished day of the current cycle."""
+    await _lock_plan(session, user_id)
+    days = await _list_day_rows(session, user_id)
+    kept_video_ids = {day.day_index: day.video_id for day in days if day.outcome and day.video_id}
+    await _schedule_cycle(session, user_id, _get_preferences(days[0]), days[0].cycle, kept_video_ids)
+
+
+async def apply_profile(session: AsyncSession, profile: Profile, previous: PlanPreferences | None) -> None:
     """Generate the plan when `previous` is None, or its remaining days when the preferences changed."""
-    if previous == get_plan_preferences(profile):
-        return
+    preferences = get_plan_preferences(profile)
     if previous is None:
-        await _create_cycle(session, profile, cycle=1)
-    else:
-        await _regenerate_days(session, profile)
+        await _schedule_cycle(session, profile.user_id, preferences, cycle=1, kept_video_ids={})
+    elif previous != preferences:
+        await _regenerate_days(session, profile.user_id)
 
 
 async def start_next_cycle(session: AsyncSession, user_id: UUID) -> None:
     await _lock_plan(session, user_id)
-    profile = await get_profile(session, user_id)
     last_day = (await _list_day_rows(session, user_id))[-1]
     if last_day.outcome is None:
         raise ConflictError("plan_not_finished", f"Day 30 of cycle={last_day.cycle} is not done or skipped")
-    await _create_cycle(session, profile, last_day.cycle + 1)
+    await _schedule_cycle(session, user_id, _get_preferences(last_day), last_day.cycle + 1, kept_video_ids={})
 
 
 async def _load_days(
@@ -115,12 +138,11 @@ async def _load_days(
 
 async def read_plan(session: AsyncSession, viewer: Viewer) -> schemas.Plan:
     days, videos = await _load_days(session, viewer)
-    preferences = PlanPreferences(days[0].goal, days[0].level, days[0].low_impact)
+    preferences = _get_preferences(days[0])
     # An admin may have made a scheduled video premium or high impact since the plan was generated.
     open_videos = {day.day_index: videos[day.video_id] for day in days if day.video_id and not day.outcome}
     if not all(rules.is_allowed(video, index, preferences) for index, video in open_videos.items()):
-        await _regenerate_days(session, await get_profile(session, viewer.user.id))
-        await session.flush()
+        await _regenerate_days(session, viewer.user.id)
         days, videos = await _load_days(session, viewer)
 
     states = rules.derive_day_states([day.outcome for day in days])

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from bluebell.auth.dependencies import CurrentUser
-from bluebell.dependencies import Now, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
 from bluebell.profiles import service
 from bluebell.profiles.schemas import MemberProfile
 from bluebell.signing import UrlBuilderDependency
@@ -9,7 +9,7 @@ from bluebell.signing import UrlBuilderDependency
 router = APIRouter(tags=["profile"])
 
 
-@router.get("/me/profile")
+@router.get("/me/profile", dependencies=[AUTOCOMMIT])
 async def get_profile(
     user: CurrentUser, session: SessionDependency, now: Now, urls: UrlBuilderDependency
 ) -> MemberProfile:

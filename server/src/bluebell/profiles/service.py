@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.models import User
 from bluebell.auth.service import build_avatar_url
-from bluebell.database import acquire_lock
+from bluebell.database import AnyRow, acquire_lock
 from bluebell.errors import NotFoundError, create_field_error
 from bluebell.media.models import MediaPurpose
 from bluebell.media.service import delete_media, get_owned_media
@@ -23,12 +23,14 @@ USER_FIELD_NAMES = {"display_name", "avatar_media_id"}
 PROFILE_FIELD_NAMES = ProfileInput.model_fields.keys() - USER_FIELD_NAMES
 
 _SELECT_PROFILE = select(Profile).where(Profile.user_id == bindparam("user_id"))
-_RELOAD_PROFILE = _SELECT_PROFILE.execution_options(populate_existing=True)
-_SELECT_PROFILE_WITH_USER_FIELDS = _SELECT_PROFILE.add_columns(User.display_name, User.avatar_media_id).join(
-    User
+_SELECT_USER_AND_PROFILE = (
+    select(User, Profile)
+    .outerjoin(Profile)
+    .where(User.id == bindparam("user_id"))
+    .execution_options(populate_existing=True)
 )
 _SELECT_PERIODS = (
-    select(TargetPeriod)
+    select(*TargetPeriod.__table__.c["effective_date", "kcal_target", "water_target_ml"])
     .where(TargetPeriod.user_id == bindparam("user_id"))
     .order_by(TargetPeriod.effective_date)
 )
@@ -46,6 +48,7 @@ class PlanPreferences:
 
 @dataclass(frozen=True)
 class ProfileChange:
+    user: User
     profile: Profile
     # None when the profile has just been created.
     previous_preferences: PlanPreferences | None
@@ -77,10 +80,15 @@ async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
     return _require_profile(await find_profile(session, user_id))
 
 
-async def _lock_and_find_profile(session: AsyncSession, user_id: UUID) -> Profile | None:
+async def _load_user_and_profile(session: AsyncSession, user_id: UUID) -> tuple[User, Profile | None]:
+    user, profile = (await session.execute(_SELECT_USER_AND_PROFILE, {"user_id": user_id})).one()
+    return user, profile
+
+
+async def _lock_user_and_profile(session: AsyncSession, user_id: UUID) -> tuple[User, Profile | None]:
     # An advisory lock, because there is no row to lock before the first save.
     await acquire_lock(session, f"profile:{user_id}")
-    return await session.scalar(_RELOAD_PROFILE, {"user_id": user_id})
+    return await _load_user_and_profile(session, user_id)
 
 
 def _check_safety_rules(profile: Profile, current_year: int) -> None:
@@ -101,7 +109,7 @@ async def _store_targets(session: AsyncSession, profile: Profile, now: datetime)
     profile.kcal_target = rules.calculate_kcal_target(profile, today.year)
     session.add(profile)
 
-    latest = await session.scalar(_SELECT_LATEST_PERIOD, {"user_id": profile.user_id})
+    latest = (await session.execute(_SELECT_LATEST_PERIOD, {"user_id": profile.user_id})).first()
     if latest and (latest.kcal_target, latest.water_target_ml) == (
         profile.kcal_target,
         profile.water_target_ml,
@@ -135,14 +143,13 @@ async def _replace_avatar(session: AsyncSession, user: User, media_id: UUID | No
 
 
 async def _apply_values(
-    session: AsyncSession, profile: Profile, values: dict[str, Any], now: datetime
+    session: AsyncSession, user: User, profile: Profile, values: dict[str, Any], now: datetime
 ) -> None:
     for name in values.keys() & PROFILE_FIELD_NAMES:
         setattr(profile, name, values[name])
     _check_safety_rules(profile, get_local_date(profile, now).year)
     await _store_targets(session, profile, now)
 
-    user = await session.get_one(User, profile.user_id)
     user.has_profile = True
     user.display_name = values.get("display_name", user.display_name)
     await _replace_avatar(session, user, values.get("avatar_media_id", user.avatar_media_id))
@@ -152,34 +159,35 @@ async def save_profile(
     session: AsyncSession, user_id: UUID, profile_input: ProfileInput, now: datetime
 ) -> ProfileChange:
     """Create or update the profile. An omitted field takes its default on creation and is kept afterwards."""
-    stored_profile = await _lock_and_find_profile(session, user_id)
+    user, stored_profile = await _lock_user_and_profile(session, user_id)
     previous_preferences = get_plan_preferences(stored_profile) if stored_profile else None
     profile = stored_profile or Profile(user_id=user_id)
     await _apply_values(
-        session, profile, profile_input.model_dump(exclude_unset=stored_profile is not None), now
+        session, user, profile, profile_input.model_dump(exclude_unset=stored_profile is not None), now
     )
-    return ProfileChange(profile, previous_preferences)
+    return ProfileChange(user, profile, previous_preferences)
 
 
 async def update_profile(
     session: AsyncSession, user_id: UUID, values: dict[str, Any], now: datetime
 ) -> ProfileChange:
     """Change the fields of `ProfileInput` that `values` names. The values must already be validated."""
-    profile = _require_profile(await _lock_and_find_profile(session, user_id))
+    user, stored_profile = await _lock_user_and_profile(session, user_id)
+    profile = _require_profile(stored_profile)
     previous_preferences = get_plan_preferences(profile)
-    await _apply_values(session, profile, values, now)
-    return ProfileChange(profile, previous_preferences)
+    await _apply_values(session, user, profile, values, now)
+    return ProfileChange(user, profile, previous_preferences)
 
 
 async def apply_weight(session: AsyncSession, user_id: UUID, weight_kg: float, now: datetime) -> None:
     """Make `weight_kg` the current weight and recalculate the targets. It does nothing without a profile."""
-    profile = await _lock_and_find_profile(session, user_id)
+    _, profile = await _lock_user_and_profile(session, user_id)
     if profile is not None:
         profile.weight_kg = weight_kg
         await _store_targets(session, profile, now)
 
 
-def _build_targets(source: Profile | TargetPeriod) -> Targets:
+def _build_targets(source: Profile | AnyRow) -> Targets:
     macros = rules.calculate_macro_targets(source.kcal_target)
     return Targets(
         kcal_target=source.kcal_target,
@@ -193,17 +201,21 @@ def _build_targets(source: Profile | TargetPeriod) -> Targets:
 async def read_member_profile(
     session: AsyncSession, user_id: UUID, now: datetime, urls: UrlBuilder
 ) -> MemberProfile:
-    result = await session.execute(_SELECT_PROFILE_WITH_USER_FIELDS, {"user_id": user_id})
-    stored_profile, display_name, avatar_media_id = result.first() or (None, "", None)
-    profile = _require_profile(stored_profile)
-    periods = await session.scalars(_SELECT_PERIODS, {"user_id": user_id})
+    user, profile = await _load_user_and_profile(session, user_id)
+    return await build_member_profile(session, user, _require_profile(profile), now, urls)
+
+
+async def build_member_profile(
+    session: AsyncSession, user: User, profile: Profile, now: datetime, urls: UrlBuilder
+) -> MemberProfile:
+    periods = await session.execute(_SELECT_PERIODS, {"user_id": user.id})
     current_year = get_local_date(profile, now).year
     stored_values = {name: getattr(profile, name) for name in PROFILE_FIELD_NAMES}
     return MemberProfile(
         **(stored_values | _build_targets(profile).model_dump()),
-        display_name=display_name,
-        avatar_media_id=avatar_media_id,
-        avatar_url=build_avatar_url(urls, avatar_media_id),
+        display_name=user.display_name,
+        avatar_media_id=user.avatar_media_id,
+        avatar_url=build_avatar_url(urls, user.avatar_media_id),
         recommended_kcal_target=rules.calculate_recommended_kcal(profile, current_year),
         min_kcal_target=rules.calculate_min_kcal_target(profile, current_year),
         is_fasting_offered=rules.is_restriction_safe(profile),

@@ -95,4 +95,6 @@ class Favourite(Base):
     __tablename__ = "favourite_videos"
 
     user_id: Mapped[UserId] = mapped_column(primary_key=True)
-    video_id: Mapped[UUID] = mapped_column(ForeignKey(Video.id, ondelete="CASCADE"), primary_key=True)
+    video_id: Mapped[UUID] = mapped_column(
+        ForeignKey(Video.id, ondelete="CASCADE"), primary_key=True, index=True
+    )
