@@ -101,6 +101,15 @@ def test_an_interval_must_be_a_whole_number_of_loops(tmp_path):
     assert [path for path in tmp_path.iterdir() if path.suffix != ".lock"] == []
 
 
+def test_assembly_deletes_the_partial_file_of_a_killed_process(tmp_path):
+    abandoned_path = tmp_path / f"{calculate_content_hash(create_rest(5))}.abandoned.partial"
+    abandoned_path.touch()
+
+    AssemblyCache(tmp_path, max_bytes=10**9).get_or_assemble(create_rest(5))
+
+    assert not abandoned_path.exists()
+
+
 def test_ten_concurrent_requests_assemble_once(tmp_path, monkeypatch):
     output_paths = []
 

@@ -37,13 +37,21 @@ def _decode_upright(file: BinaryIO, max_side_px: int) -> Image.Image:
         # Pillow resizes these modes by nearest neighbour only.
         image = image.convert("RGBA")
     image.thumbnail((max_side_px, max_side_px))
-    return ImageOps.exif_transpose(image).convert("RGBA")
+    ImageOps.exif_transpose(image, in_place=True)
+    return image
+
+
+def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    """Return a copy in which transparent areas are white."""
+    if image.has_transparency_data:
+        image = Image.alpha_composite(Image.new("RGBA", image.size, "white"), image.convert("RGBA"))
+    return image.convert("RGB")
 
 
 def normalise_image(file: BinaryIO, max_side_px: int) -> EncodedImage:
     """Re-encode `file` as an upright JPEG without metadata. Its bytes alone determine its format."""
     try:
-        image = _decode_upright(file, max_side_px)
+        image = _convert_to_rgb(_decode_upright(file, max_side_px))
     except Image.DecompressionBombError as error:
         raise _create_pixel_limit_error() from error
     except (OSError, ValueError, SyntaxError, EOFError, RuntimeError) as error:
@@ -51,9 +59,8 @@ def normalise_image(file: BinaryIO, max_side_px: int) -> EncodedImage:
             "image_invalid", "file", "must be a JPEG, PNG, WebP or HEIC image"
         ) from error
 
-    # A new image inherits no metadata, and gives transparent areas a white background.
-    canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image)
+    # Pillow copies parts of `info`, such as the comment, into the output.
+    image.info.clear()
     output = BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
-    return EncodedImage(output.getvalue(), canvas.width, canvas.height)
+    image.save(output, "JPEG", quality=JPEG_QUALITY)
+    return EncodedImage(output.getvalue(), image.width, image.height)

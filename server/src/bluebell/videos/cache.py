@@ -5,6 +5,7 @@ import time
 from collections.abc import Sequence
 from dataclasses import dataclass
 from pathlib import Path
+from uuid import uuid4
 
 from filelock import FileLock
 
@@ -39,7 +40,10 @@ class AssemblyCache:
         with FileLock(path.with_suffix(".lock")):
             if self.find_file(content_hash):
                 return path
-            partial_path = path.with_suffix(".partial")
+            # A killed API process leaves its partial file, and its child process may still be writing it.
+            for abandoned_path in self.directory.glob(f"{content_hash}*.partial"):
+                abandoned_path.unlink()
+            partial_path = path.with_suffix(f".{uuid4().hex}.partial")
             try:
                 assemble_workout(intervals, partial_path)
                 partial_path.replace(path)
