@@ -21,6 +21,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engin
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 CONNECT_TIMEOUT_SEC = 5
+# The API has more distinct statements than the default of 100.
+PREPARED_STATEMENT_CACHE_SIZE = 300
 
 NAMING_CONVENTION = {
     "pk": "pk_%(table_name)s",
@@ -62,7 +64,10 @@ def parse_database_url(database_url: str) -> URL:
 def create_engine(database_url: str, **engine_options: Any) -> AsyncEngine:
     return create_async_engine(
         parse_database_url(database_url),
-        connect_args={"timeout": CONNECT_TIMEOUT_SEC},
+        connect_args={
+            "timeout": CONNECT_TIMEOUT_SEC,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+        },
         # Bound parameters are personal data, and exception messages reach the log.
         hide_parameters=True,
         **engine_options,

@@ -80,6 +80,8 @@ def create_app(
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SEC,
+        # The most recently used connection has the most statements prepared and planned.
+        pool_use_lifo=True,
     )
     context = Context(
         settings,

@@ -22,6 +22,15 @@ MAX_FAILED_ATTEMPT_COUNT = 5
 _COUNT_HITS = select(func.count()).where(
     RateLimitHit.key_hash == bindparam("key_hash"), RateLimitHit.expires_at > bindparam("now")
 )
+_SELECT_CODES = select(EmailCode.code_hash, EmailCode.expires_at).where(
+    EmailCode.subject_hash == bindparam("subject_hash")
+)
+_DELETE_CODES_AND_FAILURES = (
+    delete(EmailCode)
+    .where(EmailCode.subject_hash == bindparam("subject_hash"))
+    .add_cte(delete(RateLimitHit).where(RateLimitHit.key_hash == bindparam("subject_hash")).cte())
+    .execution_options(synchronize_session=False)
+)
 
 
 @dataclass(frozen=True)
@@ -81,7 +90,7 @@ async def consume_code(
         )
 
     code_hash = _hash_code(context, subject_hash, code)
-    stored_codes = await session.scalars(select(EmailCode).where(EmailCode.subject_hash == subject_hash))
+    stored_codes = await session.execute(_SELECT_CODES, {"subject_hash": subject_hash})
     matches = [stored for stored in stored_codes if hmac.compare_digest(stored.code_hash, code_hash)]
     if not matches:
         # A failure counts for a full code lifetime, so it outlasts every code that it was aimed at.
@@ -90,6 +99,5 @@ async def consume_code(
     if all(match.expires_at <= now for match in matches):
         return ApiError("code_expired", "code has expired")
 
-    await session.execute(delete(EmailCode).where(EmailCode.subject_hash == subject_hash))
-    await session.execute(delete(RateLimitHit).where(RateLimitHit.key_hash == subject_hash))
+    await session.execute(_DELETE_CODES_AND_FAILURES, {"subject_hash": subject_hash})
     return None

@@ -30,7 +30,7 @@ async def get_optional_user(
 
 async def get_user_without_transaction(request: Request, credentials: Credentials) -> AuthenticatedUser:
     context = await get_context(request)
-    async with context.begin() as session:
+    async with context.autocommit_session_factory() as session:
         return await get_current_user(request, credentials, session)
 
 

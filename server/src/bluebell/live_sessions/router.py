@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from bluebell.auth.dependencies import CurrentUser, UnsuspendedUser
-from bluebell.dependencies import Now, SessionDependency
+from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
 from bluebell.live_sessions import questions, service
 from bluebell.live_sessions.models import Question
 from bluebell.live_sessions.schemas import NextLiveSession, QuestionInput, QuestionPage
@@ -12,7 +12,7 @@ from bluebell.pagination import PageRequestDependency
 router = APIRouter(tags=["liveSessions"])
 
 
-@router.get("/live-sessions/next")
+@router.get("/live-sessions/next", dependencies=[AUTOCOMMIT])
 async def get_next_live_session(_user: CurrentUser, session: SessionDependency, now: Now) -> NextLiveSession:
     """Return the live session, or else the earliest scheduled one."""
     return NextLiveSession(session=await service.find_next_session(session, now))
@@ -25,7 +25,7 @@ async def ask_question(
     await questions.ask_question(session, user.id, session_id, body, now)
 
 
-@router.get("/me/questions")
+@router.get("/me/questions", dependencies=[AUTOCOMMIT])
 async def list_my_questions(
     user: CurrentUser, session: SessionDependency, page: PageRequestDependency, now: Now
 ) -> QuestionPage:

@@ -1,32 +1,38 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, select, update
+from sqlalchemy import bindparam, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bluebell.database import acquire_lock
+from bluebell.database import AnyRow, acquire_lock
 from bluebell.errors import ConflictError, NotFoundError, create_field_error
 from bluebell.events import publish_after_commit
 from bluebell.live_sessions.events import SessionEvent
 from bluebell.live_sessions.models import OPEN_STATES, LiveSession, LiveSessionState, Question, QuestionState
 from bluebell.live_sessions.schemas import LiveSessionDetails, LiveSessionInput, LiveSessionPage
-from bluebell.pagination import PageRequest, fetch_row_page
+from bluebell.pagination import PagedQuery, PageRequest
 
 MAX_DURATION = timedelta(hours=3)
 
+_IS_OPEN = LiveSession.state.in_(OPEN_STATES) & (LiveSession.expires_at > bindparam("now"))
+_SELECT_WITH_QUESTION_COUNT = select(
+    LiveSession,
+    select(func.count())
+    .where(Question.session_id == LiveSession.id, Question.state != QuestionState.DISMISSED)
+    .label("question_count"),
+)
+_SELECT_NEXT_SESSION = (
+    _SELECT_WITH_QUESTION_COUNT.where(_IS_OPEN)
+    .order_by(LiveSession.state != LiveSessionState.LIVE, LiveSession.starts_at)
+    .limit(1)
+)
+_START_ORDER = (LiveSession.starts_at, LiveSession.id)
+_OPEN_SESSIONS = PagedQuery(_SELECT_WITH_QUESTION_COUNT.where(_IS_OPEN), _START_ORDER)
+_PAST_SESSIONS = PagedQuery(_SELECT_WITH_QUESTION_COUNT.where(~_IS_OPEN), _START_ORDER, descending=True)
 
-def _is_open(now: datetime) -> ColumnElement[bool]:
-    return and_(LiveSession.state.in_(OPEN_STATES), LiveSession.expires_at > now)
 
-
-def _select_with_question_count() -> Select[LiveSession, int]:
-    question_count = select(func.count()).where(
-        Question.session_id == LiveSession.id, Question.state != QuestionState.DISMISSED
-    )
-    return select(LiveSession, question_count.scalar_subquery())
-
-
-def _build_details(live_session: LiveSession, question_count: int, now: datetime) -> LiveSessionDetails:
+def _build_details(row: AnyRow, now: datetime) -> LiveSessionDetails:
+    live_session: LiveSession = row.LiveSession
     return LiveSessionDetails(
         id=live_session.id,
         topic=live_session.topic,
@@ -34,7 +40,7 @@ def _build_details(live_session: LiveSession, question_count: int, now: datetime
         expires_at=live_session.expires_at,
         state=live_session.get_state(now),
         stream_url=live_session.stream_url,
-        question_count=question_count,
+        question_count=row.question_count,
     )
 
 
@@ -44,37 +50,29 @@ def _create_not_found_error(session_id: UUID) -> NotFoundError:
 
 async def find_next_session(session: AsyncSession, now: datetime) -> LiveSessionDetails | None:
     """Return the live session, or else the earliest scheduled one, as a member sees it."""
-    statement = (
-        _select_with_question_count()
-        .where(_is_open(now))
-        .order_by(LiveSession.state != LiveSessionState.LIVE, LiveSession.starts_at)
-        .limit(1)
-    )
-    row = (await session.execute(statement)).first()
+    row = (await session.execute(_SELECT_NEXT_SESSION, {"now": now})).first()
     if row is None:
         return None
-    details = _build_details(*row, now)
+    details = _build_details(row, now)
     if details.state is not LiveSessionState.LIVE:
         details.stream_url = None
     return details
 
 
 async def get_details(session: AsyncSession, session_id: UUID, now: datetime) -> LiveSessionDetails:
-    row = (await session.execute(_select_with_question_count().where(LiveSession.id == session_id))).first()
+    row = (await session.execute(_SELECT_WITH_QUESTION_COUNT.where(LiveSession.id == session_id))).first()
     if row is None:
         raise _create_not_found_error(session_id)
-    return _build_details(*row, now)
+    return _build_details(row, now)
 
 
 async def list_sessions(
     session: AsyncSession, page: PageRequest, now: datetime, *, is_past: bool
 ) -> LiveSessionPage:
     """Return the open sessions, earliest first, or the past ones, latest first."""
-    statement = _select_with_question_count().where(~_is_open(now) if is_past else _is_open(now))
-    rows, next_cursor = await fetch_row_page(
-        session, statement, page, [LiveSession.starts_at, LiveSession.id], descending=is_past
-    )
-    return LiveSessionPage(items=[_build_details(*row, now) for row in rows], next_cursor=next_cursor)
+    query = _PAST_SESSIONS if is_past else _OPEN_SESSIONS
+    rows, next_cursor = await query.fetch_rows(session, page, now=now)
+    return LiveSessionPage(items=[_build_details(row, now) for row in rows], next_cursor=next_cursor)
 
 
 async def lock_session(

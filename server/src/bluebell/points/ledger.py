@@ -57,6 +57,10 @@ class LockedLedger:
         return applied_delta
 
 
-async def lock_ledger(session: AsyncSession, user_id: UUID, now: dt.datetime) -> LockedLedger:
+async def acquire_ledger_lock(session: AsyncSession, user_id: UUID) -> None:
     await acquire_lock(session, f"points:{user_id}")
+
+
+async def lock_ledger(session: AsyncSession, user_id: UUID, now: dt.datetime) -> LockedLedger:
+    await acquire_ledger_lock(session, user_id)
     return LockedLedger(session, user_id, now, await get_balance(session, user_id))

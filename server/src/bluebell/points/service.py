@@ -4,36 +4,46 @@ from collections.abc import Sequence
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ARRAY, Date, Text, any_, bindparam, func, or_, select
+from sqlalchemy import ARRAY, Text, Uuid, any_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from bluebell.auth.service import get_user
+from bluebell.auth.models import User
+from bluebell.database import AnyRow
 from bluebell.points import rules
-from bluebell.points.ledger import SELECT_BALANCE, LockedLedger, lock_ledger
+from bluebell.points.ledger import SELECT_BALANCE, LockedLedger, acquire_ledger_lock
 from bluebell.points.models import ActiveDate, LedgerEntry, LedgerReason
 from bluebell.points.rules import Activity, CompletedWorkout, FinishedWalk
 from bluebell.points.schemas import ActiveDay, EarningRules, PointsSummary
 from bluebell.profiles.models import Profile
 
-_SELECT_ACTIVE_DATES = select(func.array_agg(ActiveDate.date)).where(
-    ActiveDate.user_id == bindparam("user_id")
+_USER_ID = bindparam("user_id", type_=Uuid)
+_entries = LedgerEntry.__table__.c
+_SELECT_ACTIVE_DATES = select(func.array_agg(ActiveDate.date)).where(ActiveDate.user_id == _USER_ID)
+_dated_entries = (
+    select(func.array_agg(_entries.date).label("entry_dates"), func.array_agg(_entries.delta).label("deltas"))
+    .where(
+        _entries.user_id == _USER_ID, _entries.date.between(bindparam("first_date"), bindparam("last_date"))
+    )
+    .subquery()
 )
-_SELECT_STREAK_STATE = select(
-    _SELECT_ACTIVE_DATES.scalar_subquery(),
+# Everything that an award depends on, in one round trip.
+_SELECT_AWARD_STATE = select(
+    select(User.created_at).where(User.id == _USER_ID).label("account_created_at"),
+    SELECT_BALANCE.label("balance"),
+    _SELECT_ACTIVE_DATES.label("active_dates"),
     select(func.count())
-    .where(LedgerEntry.user_id == bindparam("user_id"), LedgerEntry.reason == LedgerReason.STREAK)
-    .scalar_subquery(),
-)
-_SELECT_RELATED_ENTRIES = select(LedgerEntry.idempotency_key, LedgerEntry.date, LedgerEntry.delta).where(
-    LedgerEntry.user_id == bindparam("user_id"),
-    or_(
-        LedgerEntry.date == any_(bindparam("dates", type_=ARRAY(Date))),
-        LedgerEntry.idempotency_key == any_(bindparam("keys", type_=ARRAY(Text))),
-    ),
+    .where(_entries.user_id == _USER_ID, _entries.reason == LedgerReason.STREAK)
+    .label("paid_bonus_count"),
+    select(func.array_agg(_entries.idempotency_key))
+    .where(
+        _entries.user_id == _USER_ID, _entries.idempotency_key == any_(bindparam("keys", type_=ARRAY(Text)))
+    )
+    .label("awarded_keys"),
+    *_dated_entries.c,
 )
 _SELECT_SUMMARY = select(
     SELECT_BALANCE.scalar_subquery(),
-    select(Profile.time_zone).where(Profile.user_id == bindparam("user_id")).scalar_subquery(),
+    select(Profile.time_zone).where(Profile.user_id == _USER_ID).scalar_subquery(),
     _SELECT_ACTIVE_DATES.scalar_subquery(),
 )
 
@@ -44,24 +54,17 @@ def _get_idempotency_key(activity: CompletedWorkout | FinishedWalk) -> str:
     return f"walk:{activity.walk_id}"
 
 
-async def _award_activity_points(
-    ledger: LockedLedger, activities: Sequence[CompletedWorkout | FinishedWalk]
-) -> None:
-    related_entries = await ledger.session.execute(
-        _SELECT_RELATED_ENTRIES,
-        {
-            "user_id": ledger.user_id,
-            "dates": [activity.date for activity in activities],
-            "keys": [_get_idempotency_key(activity) for activity in activities],
-        },
-    )
-    awarded_keys = set()
-    points_by_date: Counter[dt.date | None] = Counter()
-    for key, date, delta in related_entries:
-        awarded_keys.add(key)
+def _select_rewarded(activities: Sequence[Activity]) -> list[CompletedWorkout | FinishedWalk]:
+    return [activity for activity in activities if isinstance(activity, CompletedWorkout | FinishedWalk)]
+
+
+def _award_activity_points(ledger: LockedLedger, state: AnyRow, activities: Sequence[Activity]) -> None:
+    awarded_keys = set(state.awarded_keys or ())
+    points_by_date: Counter[dt.date] = Counter()
+    for date, delta in zip(state.entry_dates or (), state.deltas or (), strict=True):
         points_by_date[date] += delta
 
-    for activity in activities:
+    for activity in _select_rewarded(activities):
         key = _get_idempotency_key(activity)
         if key in awarded_keys:
             continue
@@ -76,16 +79,14 @@ async def _award_activity_points(
         awarded_keys.add(key)
 
 
-async def _award_streak_bonuses(ledger: LockedLedger, dates: set[dt.date]) -> None:
+def _award_streak_bonuses(ledger: LockedLedger, state: AnyRow, dates: set[dt.date]) -> None:
     """Record `dates` as active, and pay the bonuses that they add, whatever order dates arrive in."""
-    session, user_id = ledger.session, ledger.user_id
-    date_array, paid_bonus_count = (await session.execute(_SELECT_STREAK_STATE, {"user_id": user_id})).one()
-    stored_dates = set(date_array or ())
+    stored_dates = set(state.active_dates or ())
     if dates <= stored_dates:
         return
-    session.add_all(ActiveDate(user_id=user_id, date=date) for date in dates - stored_dates)
+    ledger.session.add_all(ActiveDate(user_id=ledger.user_id, date=date) for date in dates - stored_dates)
 
-    for bonus_index in range(paid_bonus_count, rules.count_streak_bonuses(stored_dates | dates)):
+    for bonus_index in range(state.paid_bonus_count, rules.count_streak_bonuses(stored_dates | dates)):
         ledger.add_entry(rules.STREAK_POINTS, LedgerReason.STREAK, f"streak:{bonus_index}")
 
 
@@ -95,16 +96,21 @@ async def award_activities(
     """Award the points and streak bonuses of `activities`. Ineligible or repeated ones earn nothing."""
     if not activities:
         return
-    user = await get_user(session, user_id)
-    eligible = [activity for activity in activities if rules.is_eligible(activity, user.created_at, now)]
-    if not eligible:
-        return
+    await acquire_ledger_lock(session, user_id)
+    parameters = {
+        "user_id": user_id,
+        "first_date": min(activity.date for activity in activities),
+        "last_date": max(activity.date for activity in activities),
+        "keys": [_get_idempotency_key(activity) for activity in _select_rewarded(activities)],
+    }
+    state = (await session.execute(_SELECT_AWARD_STATE, parameters)).one()
 
-    ledger = await lock_ledger(session, user_id, now)
-    await _award_activity_points(
-        ledger, [activity for activity in eligible if isinstance(activity, CompletedWorkout | FinishedWalk)]
-    )
-    await _award_streak_bonuses(ledger, {activity.date for activity in eligible})
+    ledger = LockedLedger(session, user_id, now, state.balance or 0)
+    eligible = [
+        activity for activity in activities if rules.is_eligible(activity, state.account_created_at, now)
+    ]
+    _award_activity_points(ledger, state, eligible)
+    _award_streak_bonuses(ledger, state, {activity.date for activity in eligible})
 
 
 async def get_summary(session: AsyncSession, user_id: UUID, now: dt.datetime) -> PointsSummary:

@@ -53,7 +53,8 @@ async def push_records(
         return []
 
     statements = get_record_statements(record_type)
-    records_json = get_record_schemas(record_type).list_adapter.dump_json(list(pushed_records.values()))
+    list_adapter = get_record_schemas(record_type).list_adapter
+    records_json = list_adapter.dump_json(list(pushed_records.values()), exclude_none=True)
     parameters = {
         "user_id": user_id,
         "record_type": record_type.name,

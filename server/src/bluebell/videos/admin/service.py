@@ -1,6 +1,7 @@
 import asyncio
 import os
 from collections.abc import AsyncIterable
+from functools import lru_cache
 from pathlib import Path
 from uuid import UUID, uuid4
 
@@ -11,7 +12,7 @@ from bluebell.context import Context
 from bluebell.database import acquire_lock
 from bluebell.errors import ConflictError, create_field_error
 from bluebell.jobs import enqueue_after_commit
-from bluebell.pagination import PageRequest
+from bluebell.pagination import PagedQuery, PageRequest
 from bluebell.profiles.models import Level
 from bluebell.signing import UrlBuilder
 from bluebell.videos.admin.schemas import AdminVideo, AdminVideoPage, TimedCue, VideoInput
@@ -51,15 +52,17 @@ def build_admin_video(video: Video, urls: UrlBuilder) -> AdminVideo:
     )
 
 
+@lru_cache(maxsize=64)
+def _get_list_query(statuses: frozenset[VideoStatus], *, is_search: bool) -> PagedQuery:
+    return build_list_query(select(Video).where(Video.status.in_(statuses)), is_search=is_search)
+
+
 async def list_videos(
     session: AsyncSession, query: str, statuses: list[VideoStatus], page: PageRequest, urls: UrlBuilder
 ) -> AdminVideoPage:
-    statement = select(Video).where(Video.status.in_(statuses or VideoStatus))
-    rows, next_cursor = await fetch_list_rows(
-        session, build_list_query(statement, is_search=bool(query)), query, page
-    )
-    videos = [row.Video for row in rows]
-    return AdminVideoPage(items=[build_admin_video(video, urls) for video in videos], next_cursor=next_cursor)
+    list_query = _get_list_query(frozenset(statuses or VideoStatus), is_search=bool(query))
+    rows, next_cursor = await fetch_list_rows(session, list_query, query, page)
+    return AdminVideoPage(items=[build_admin_video(row.Video, urls) for row in rows], next_cursor=next_cursor)
 
 
 async def get_video(session: AsyncSession, video_id: UUID, *, lock: bool = False) -> Video:
