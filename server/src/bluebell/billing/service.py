@@ -1,7 +1,9 @@
 """What a member may access. `now` may be a past instant, to judge a record that synced late."""
 
+from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import datetime
+from functools import partial
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
@@ -21,6 +23,14 @@ _SELECT_ENTITLEMENT = select(_entitlements.c.premium_expires_at, _entitlements.c
 SELECT_SESSION_ENTITLEMENT = SELECT_SESSION_USER.add_columns(
     _entitlements.c.premium_expires_at, _entitlements.c.owned_package_ids
 ).outerjoin(_entitlements, _entitlements.c.user_id == User.__table__.c.id)
+_SELECT_USER_ENTITLEMENT = (
+    select(User, _entitlements.c.premium_expires_at, _entitlements.c.owned_package_ids)
+    .outerjoin(_entitlements, _entitlements.c.user_id == User.id)
+    .where(User.id == bindparam("user_id"))
+)
+
+# Returns what one member could access at an instant.
+EntitlementHistory = Callable[[datetime], Entitlement]
 
 
 @dataclass(frozen=True)
@@ -42,21 +52,14 @@ def build_entitlement(user: AuthenticatedUser | User, row: AnyRow | None, now: d
     )
 
 
-async def get_entitlement(
-    session: AsyncSession, user: AuthenticatedUser | User, now: datetime
-) -> Entitlement:
+async def get_entitlement(session: AsyncSession, user: AuthenticatedUser, now: datetime) -> Entitlement:
     result = await session.execute(_SELECT_ENTITLEMENT, {"user_id": user.id})
     return build_entitlement(user, result.first(), now)
 
 
-async def has_premium(session: AsyncSession, user: AuthenticatedUser | User, now: datetime) -> bool:
-    return (await get_entitlement(session, user, now)).premium_active
-
-
-async def get_video_access(
-    session: AsyncSession, user: AuthenticatedUser | User, now: datetime
-) -> VideoAccess:
-    return await resolve_video_access(session, await get_entitlement(session, user, now))
+async def load_entitlement_history(session: AsyncSession, user_id: UUID) -> EntitlementHistory:
+    row = (await session.execute(_SELECT_USER_ENTITLEMENT, {"user_id": user_id})).one()
+    return partial(build_entitlement, row.User, row)
 
 
 async def resolve_video_access(session: AsyncSession, entitlement: Entitlement) -> VideoAccess:

@@ -1,7 +1,9 @@
 """The rules of the 30-day plan. Nothing here reads the database or the clock."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from enum import StrEnum
+from functools import cache
 from random import Random
 from typing import NamedTuple
 from uuid import UUID
@@ -113,7 +115,10 @@ def schedule_videos(
 ) -> dict[int, UUID]:
     """Return the video id by day index for every day but the rest days, including `kept_video_ids`."""
     video_ids = dict(kept_video_ids)
-    level_matches = [item for item in candidates if item.level is preferences.level]
+    level_matches = defaultdict(list)
+    for candidate in candidates:
+        if candidate.level is preferences.level:
+            level_matches[candidate.category].append(candidate)
     # The scarcest videos are chosen first: the free ones, then the longest.
     for day_index in (*DAY_INDEXES[:FREE_DAY_COUNT], *reversed(DAY_INDEXES[FREE_DAY_COUNT:])):
         if day_index not in video_ids and get_day_kind(day_index) is not DayKind.REST:
@@ -126,7 +131,7 @@ def schedule_videos(
 def _choose_video(
     day_index: int,
     preferences: PlanPreferences,
-    level_matches: Sequence[Candidate],
+    level_matches: Mapping[Category, Sequence[Candidate]],
     candidates: Sequence[Candidate],
     scheduled_video_ids: Mapping[int, UUID],
     random: Random,
@@ -140,25 +145,31 @@ def _choose_video(
         for other_index, video_id in scheduled_video_ids.items()
         if abs(other_index - day_index) <= REPEAT_WINDOW_DAYS
     }
-    levels_by_preference = _rank_levels(preferences.level)
+
+    def calculate_cost(candidate: Candidate) -> float:
+        return (
+            abs(candidate.duration_sec / 60 - target_minutes)
+            + OTHER_CATEGORY_PENALTY * (candidate.category is not categories[0])
+            + REUSE_PENALTY * (candidate.id in used_ids)
+            + MAX_RANDOM_PENALTY * random.random()
+        )
 
     def rank_candidate(candidate: Candidate) -> tuple[bool, bool, int, float]:
-        cost = (
-            abs(candidate.duration_sec / 60 - target_minutes)
-            + OTHER_CATEGORY_PENALTY * (candidate.category != categories[0])
-            + REUSE_PENALTY * (candidate.id in used_ids)
-            + random.uniform(0, MAX_RANDOM_PENALTY)
+        return (
+            candidate.id in nearby_ids,
+            candidate.category not in categories,
+            _rank_levels(preferences.level).index(candidate.level),
+            calculate_cost(candidate),
         )
-        level_rank = levels_by_preference.index(candidate.level)
-        return (candidate.id in nearby_ids, candidate.category not in categories, level_rank, cost)
 
     # Ranking is the slow part, so the whole catalogue is ranked only when no exact match is allowed.
     exact_matches = [
-        item for item in level_matches if item.category in categories and item.id not in nearby_ids
+        item for category in categories for item in level_matches[category] if item.id not in nearby_ids
     ]
-    for pool in (exact_matches, candidates):
-        if allowed_candidates := [item for item in pool if is_allowed(item, day_index, preferences)]:
-            return min(allowed_candidates, key=rank_candidate)
+    for pool, key in ((exact_matches, calculate_cost), (candidates, rank_candidate)):
+        for candidate in sorted(pool, key=key):
+            if is_allowed(candidate, day_index, preferences):
+                return candidate
     raise ConflictError("no_suitable_video", f"No video fits day_index={day_index} with {preferences}")
 
 
@@ -171,6 +182,7 @@ def _rank_categories(day_index: int, goal: Goal) -> tuple[Category, ...]:
     return (main_category, secondary_category)
 
 
+@cache
 def _rank_levels(level: Level) -> list[Level]:
     """Return `level`, then the easier levels, then the harder ones, each nearest first."""
     levels = list(Level)

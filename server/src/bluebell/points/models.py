@@ -22,6 +22,7 @@ class LedgerEntry(Base):
     __table_args__ = (
         UniqueConstraint("user_id", "idempotency_key"),
         Index(None, "user_id", "sequence_number"),
+        Index(None, "user_id", "reason", "date"),
         CheckConstraint("balance_after >= 0", name="balance_not_negative"),
     )
 

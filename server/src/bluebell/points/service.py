@@ -22,7 +22,9 @@ _SELECT_ACTIVE_DATES = select(func.array_agg(ActiveDate.date)).where(ActiveDate.
 _dated_entries = (
     select(func.array_agg(_entries.date).label("entry_dates"), func.array_agg(_entries.delta).label("deltas"))
     .where(
-        _entries.user_id == _USER_ID, _entries.date.between(bindparam("first_date"), bindparam("last_date"))
+        _entries.user_id == _USER_ID,
+        _entries.reason.in_([LedgerReason.WORKOUT, LedgerReason.WALK]),
+        _entries.date.between(bindparam("first_date"), bindparam("last_date")),
     )
     .subquery()
 )
