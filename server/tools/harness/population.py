@@ -11,6 +11,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import (
     BigInteger,
     ColumnElement,
+    Insert,
     Table,
     Text,
     Uuid,
@@ -27,6 +28,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from bluebell.auth.models import User
 from bluebell.context import Context
 from bluebell.database import Base
+from bluebell.profiles.models import TargetPeriod
 from bluebell.records import MAX_RECORDS_PER_REQUEST
 from bluebell.registry import RECORD_TYPES
 from dev.logins import LoginKind
@@ -74,6 +76,17 @@ def _push_history(client: Client, member: Member) -> None:
             )
 
 
+def _build_target_history(user_id: UUID) -> Insert:
+    """Each weekly weigh-in changed her calorie target."""
+    dates = (records.get_now().date() - timedelta(weeks=week_count) for week_count in range(1, 53))
+    return insert(TargetPeriod).values(
+        [
+            {"user_id": user_id, "effective_date": date, "kcal_target": 1900 + index, "water_target_ml": 2000}
+            for index, date in enumerate(dates)
+        ]
+    )
+
+
 async def _copy_rows(context: Context, table: Table, template_id: UUID, user_ids: list[UUID]) -> None:
     """Give each of `user_ids` the rows that `template_id` has in `table`."""
     user_id = func.unnest(literal(user_ids, ARRAY(Uuid))).column_valued("copy_id", joins_implicitly=True)
@@ -116,6 +129,8 @@ class Population:
         self._active_template = deployment.create_member(LoginKind.PREMIUM)
         backdate = update(User).values(created_at=records.get_now() - 2 * HISTORY_LENGTH)
         deployment.run_transaction(lambda session, _: session.execute(backdate))
+        target_history = _build_target_history(self._active_template.id)
+        deployment.run_transaction(lambda session, _: session.execute(target_history))
         api.wait_until_serving()
         with closing(Client(api.port)) as client:
             for member in (self._inactive_template, self._active_template):

@@ -9,13 +9,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from bluebell.auth.models import User
 from bluebell.auth.service import build_avatar_url
-from bluebell.database import AnyRow, acquire_lock
+from bluebell.database import acquire_lock
 from bluebell.errors import NotFoundError, create_field_error
 from bluebell.media.models import MediaPurpose
 from bluebell.media.service import delete_media, get_owned_media
 from bluebell.profiles import rules
 from bluebell.profiles.models import Goal, Level, Profile, TargetPeriod
-from bluebell.profiles.schemas import DatedTargets, MemberProfile, ProfileInput, Targets
+from bluebell.profiles.schemas import DatedTargets, MemberProfile, ProfileInput
 from bluebell.signing import UrlBuilder
 
 # The fields of `ProfileInput` that are stored on the user row, where the feed reads them.
@@ -187,15 +187,16 @@ async def apply_weight(session: AsyncSession, user_id: UUID, weight_kg: float, n
         await _store_targets(session, profile, now)
 
 
-def _build_targets(source: Profile | AnyRow) -> Targets:
-    macros = rules.calculate_macro_targets(source.kcal_target)
-    return Targets(
-        kcal_target=source.kcal_target,
-        protein_target_g=macros.protein_g,
-        carb_target_g=macros.carb_g,
-        fat_target_g=macros.fat_g,
-        water_target_ml=source.water_target_ml,
-    )
+def _calculate_targets(kcal_target: int, water_target_ml: int) -> dict[str, int]:
+    """Return the fields of `Targets`."""
+    macros = rules.calculate_macro_targets(kcal_target)
+    return {
+        "kcal_target": kcal_target,
+        "protein_target_g": macros.protein_g,
+        "carb_target_g": macros.carb_g,
+        "fat_target_g": macros.fat_g,
+        "water_target_ml": water_target_ml,
+    }
 
 
 async def read_member_profile(
@@ -212,7 +213,7 @@ async def build_member_profile(
     current_year = get_local_date(profile, now).year
     stored_values = {name: getattr(profile, name) for name in PROFILE_FIELD_NAMES}
     return MemberProfile(
-        **(stored_values | _build_targets(profile).model_dump()),
+        **(stored_values | _calculate_targets(profile.kcal_target, profile.water_target_ml)),
         display_name=user.display_name,
         avatar_media_id=user.avatar_media_id,
         avatar_url=build_avatar_url(urls, user.avatar_media_id),
@@ -220,7 +221,7 @@ async def build_member_profile(
         min_kcal_target=rules.calculate_min_kcal_target(profile, current_year),
         is_fasting_offered=rules.is_restriction_safe(profile),
         target_history=[
-            DatedTargets(effective_date=period.effective_date, **_build_targets(period).model_dump())
-            for period in periods
+            DatedTargets(effective_date=effective_date, **_calculate_targets(kcal_target, water_target_ml))
+            for effective_date, kcal_target, water_target_ml in periods
         ],
     )
