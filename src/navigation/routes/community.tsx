@@ -21,7 +21,7 @@ export type CommunityParamList = {
   Guidelines: undefined;
   BlockedMembers: undefined;
   LiveSession: undefined;
-  AdminLiveSessions: undefined;
+  AdminLiveSessions: { period: 'upcoming' | 'past' } | undefined;
   AdminLiveSession: { sessionId: string };
   /** With `sessionId` it edits that session. `values` fills the form. */
   AdminLiveSessionEditor:

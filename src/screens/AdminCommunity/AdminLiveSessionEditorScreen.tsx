@@ -52,7 +52,7 @@ export function AdminLiveSessionEditorScreen({
     if (isRepeated && !(await saveAt(ids.repeat, calculateNextRepeat(startsAt, clock.now())))) return;
     guard.allowLeaving();
     if (sessionId) navigation.goBack();
-    else navigation.popTo('AdminLiveSessions');
+    else navigation.popTo('AdminLiveSessions', { period: 'upcoming' });
   }
 
   return (

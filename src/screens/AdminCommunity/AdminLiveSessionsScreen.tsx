@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Radio from 'lucide-react-native/icons/radio';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { communityApi } from '@/api/community';
@@ -17,9 +17,9 @@ import { SessionRow } from './components/SessionRow';
 
 const PERIODS = ['upcoming', 'past'] as const;
 
-export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSessions'>): ReactNode {
+export function AdminLiveSessionsScreen({ navigation, route }: ScreenProps<'AdminLiveSessions'>): ReactNode {
   const { t } = useTranslation();
-  const [period, setPeriod] = useState<(typeof PERIODS)[number]>('upcoming');
+  const period = route.params?.period ?? 'upcoming';
   const sessions = communityApi.useLiveSessionPagesInfiniteQuery({ period });
   useSocketEvents();
 
@@ -43,7 +43,7 @@ export function AdminLiveSessionsScreen({ navigation }: ScreenProps<'AdminLiveSe
             label={t('community.sessions.title')}
             options={PERIODS.map((value) => ({ value, label: t(`community.sessions.${value}`) }))}
             value={period}
-            onChange={setPeriod}
+            onChange={(value) => navigation.setParams({ period: value })}
           />
         }
         empty={

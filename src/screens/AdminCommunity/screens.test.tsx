@@ -48,6 +48,19 @@ it('repeats a session at the same local time across a daylight-saving change', a
   ]);
 });
 
+it('opens the upcoming sessions after scheduling one', async () => {
+  const phone = createCommunityPhone();
+  const { navigationActions } = await renderScreen(AdminLiveSessionEditorScreen, { phone });
+  jest.spyOn(phone.server, 'handleSync').mockReturnValue(null);
+  fireEvent.changeText(screen.getByLabelText('Stream link'), 'stream.example/live');
+
+  await pressButton('Schedule');
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'AdminLiveSessions', params: { period: 'upcoming' } } },
+  ]);
+});
+
 it('says what is wrong with a stream link', async () => {
   await renderScreen(AdminLiveSessionEditorScreen, { phone: createCommunityPhone() });
   fireEvent.changeText(screen.getByLabelText('Stream link'), 'http://stream.example/live');

@@ -132,14 +132,14 @@ it('shows the guidelines', async () => {
 });
 
 describe('Live Q&A', () => {
-  it('says that a question left in an ended session was not reached', async () => {
+  it('says that a question left in an ended session was not answered', async () => {
     const phone = createCommunityPhone({
       'GET /me/questions': buildPage(buildQuestion({ sessionState: 'ended' })),
     });
 
     await renderScreen(LiveSessionScreen, { phone });
 
-    expect(await screen.findByText('Not reached')).toBeOnTheScreen();
+    expect(await screen.findByText('Not answered')).toBeOnTheScreen();
   });
 
   async function turnOnReminder() {
