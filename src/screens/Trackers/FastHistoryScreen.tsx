@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/hooks/useClock';
-import { RecordListScreen } from '@/screens/Walk/components/RecordListScreen';
 
 import { FastRow } from './components/FastRow';
 import { NoFasts } from './components/NoFasts';
+import { RecordListScreen } from './components/RecordListScreen';
 import { useFasts } from './hooks/useFasts';
 
 export function FastHistoryScreen(): ReactNode {

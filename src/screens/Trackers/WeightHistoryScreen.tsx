@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/EmptyState';
 import { useToday } from '@/hooks/useClock';
-import { RecordListScreen } from '@/screens/Walk/components/RecordListScreen';
 
+import { RecordListScreen } from './components/RecordListScreen';
 import { WeightRow } from './components/WeightRow';
 import { useWeights } from './hooks/useWeights';
 

@@ -15,11 +15,10 @@ interface RecordListScreenProps<Item> {
   list: RecordList<Item>;
   renderRow: (item: Item) => ReactElement;
   emptyState: ReactElement;
-  notice?: ReactElement;
 }
 
 export function RecordListScreen<Item extends { id: string }>(props: RecordListScreenProps<Item>): ReactNode {
-  const { title, list, renderRow, emptyState, notice } = props;
+  const { title, list, renderRow, emptyState } = props;
   const { isRefreshing, refresh } = useRefresh();
   return (
     <Screen header={<ScreenHeader title={title} />} background="card" scroll={false} padded={false}>
@@ -28,7 +27,6 @@ export function RecordListScreen<Item extends { id: string }>(props: RecordListS
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderRow(item)}
         ItemSeparatorComponent={Divider}
-        ListHeaderComponent={notice}
         ListEmptyComponent={list.isLoading ? <SkeletonList /> : emptyState}
         refreshing={isRefreshing}
         onRefresh={refresh}
