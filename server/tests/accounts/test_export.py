@@ -123,6 +123,15 @@ def test_formula_prefix_is_escaped(text):
     assert parse_csv(encode_csv(["name"], [[text]])) == [{"name": f"'{text}"}]
 
 
+@pytest.mark.parametrize("text", ["007", "1/2", "1e5", "12:30", "50%", "$5"])
+def test_text_that_looks_like_a_number_is_escaped(text):
+    assert parse_csv(encode_csv(["name"], [[text]])) == [{"name": f"'{text}"}]
+
+
+def test_text_that_only_starts_with_a_number_is_unchanged():
+    assert parse_csv(encode_csv(["name"], [["2 eggs"]])) == [{"name": "2 eggs"}]
+
+
 def test_negative_number_stays_a_number():
     assert encode_csv(["delta"], [[-150]]).endswith(b"\r\n-150\r\n")
 

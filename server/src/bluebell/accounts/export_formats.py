@@ -3,6 +3,7 @@
 import csv
 import io
 import json
+import re
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import UTC, datetime
 from typing import Any
@@ -10,6 +11,8 @@ from typing import Any
 from gpxpy.gpx import GPX, GPXRoute, GPXRoutePoint, GPXTrack, GPXTrackPoint, GPXTrackSegment
 
 FORMULA_PREFIXES = ("=", "+", "-", "@")
+# Text such as "007", "1/2" or "1e5", which a spreadsheet turns into a number, a date or a time.
+NUMERIC_TEXT_PATTERN = re.compile(r"[\s$£€(.]*\d[\d\s.,:/%)eE+-]*")
 
 StoredPoint = Mapping[str, Any]
 
@@ -19,8 +22,10 @@ def _format_cell(value: object) -> object:
         return value.isoformat()
     if isinstance(value, list | dict):
         return json.dumps(value, ensure_ascii=False, default=str)
-    if isinstance(value, str) and value.lstrip().startswith(FORMULA_PREFIXES):
-        # A leading apostrophe stops a spreadsheet from evaluating the text as a formula.
+    if isinstance(value, str) and (
+        value.lstrip().startswith(FORMULA_PREFIXES) or NUMERIC_TEXT_PATTERN.fullmatch(value)
+    ):
+        # A leading apostrophe stops a spreadsheet from evaluating or converting the text.
         return f"'{value}"
     return value
 
