@@ -13,8 +13,8 @@ export const waterRecords: RecordType<WaterRecord> = {
 export const weightRecords: RecordType<WeightRecord> = {
   name: 'weight',
   partitionBy: 'month',
-  // The server copies her latest weight to her profile and recalculates her targets.
-  invalidatedTags: ['profile'],
+  // The server copies her latest weight to her profile, which sets her targets and each video's kcal estimate.
+  invalidatedTags: ['profile', 'videos'],
   describe: () => i18next.t('trackers.weight.title'),
 };
 
