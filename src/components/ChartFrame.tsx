@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { colors } from '@/constants/colors';
-import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
+import { CHART_FONT_FAMILY, MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 const AXIS_LABEL_SIZE = 11;
 const CHART_COLORS = {
@@ -29,7 +29,7 @@ export function ChartFrame({ label, height, renderChart }: ChartFrameProps): Rea
   const axisLabelSize = AXIS_LABEL_SIZE * Math.min(useWindowDimensions().fontScale, MAX_FIXED_FONT_SCALE);
   const theme = {
     ...CHART_COLORS,
-    typography: { fontFamily: 'System, Helvetica, sans-serif', axisLabelSize },
+    typography: { fontFamily: CHART_FONT_FAMILY, axisLabelSize },
   };
   return (
     <View

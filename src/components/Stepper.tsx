@@ -12,6 +12,8 @@ import { IconButton } from './IconButton';
 
 interface StepperProps {
   label: string;
+  /** Spreads the buttons over the full width. `label` still names them for screen readers. */
+  hideLabel?: boolean;
   valueText?: string;
   /** Shown between the buttons in place of `valueText`, for a value that can also be typed. */
   children?: ReactNode;
@@ -23,6 +25,7 @@ interface StepperProps {
 
 export function Stepper({
   label,
+  hideLabel = false,
   valueText,
   children,
   onDecrement,
@@ -34,8 +37,8 @@ export function Stepper({
   const isTextLarge = useIsTextLarge();
   return (
     <View style={styles.row}>
-      <AppText variant="bodyStrong">{label}</AppText>
-      <View style={[styles.controls, isTextLarge && styles.fullWidthControls]}>
+      {!hideLabel && <AppText variant="bodyStrong">{label}</AppText>}
+      <View style={[styles.controls, (hideLabel || isTextLarge) && styles.fullWidthControls]}>
         <IconButton
           icon={Minus}
           label={t('common.decrease', { label })}

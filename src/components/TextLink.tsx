@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
+import { MAX_CONTROL_FONT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -14,7 +15,7 @@ interface TextLinkProps {
 export function TextLink({ label, onPress }: TextLinkProps): ReactNode {
   return (
     <Touchable role="link" onPress={onPress} style={styles.link}>
-      <AppText variant="caption" style={styles.label}>
+      <AppText variant="caption" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -31,6 +31,9 @@ export const typography = {
 
 export type TextVariant = keyof typeof typography;
 
+/** The system font, for text inside an SVG. */
+export const CHART_FONT_FAMILY = 'System, Helvetica, sans-serif';
+
 export const MAX_FONT_SCALE = 2;
 /** For the label of a control, so that two fit side by side and a footer leaves room for the content. */
 export const MAX_CONTROL_FONT_SCALE = 1.5;
