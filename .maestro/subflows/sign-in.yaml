@@ -42,8 +42,12 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
     id: height-input
 - inputText: '165'
 - tapOn: Continue
+- tapOn:
+    id: weight-input
 - inputText: '70'
 - tapOn: Continue
+- tapOn:
+    id: targetWeight-input
 - inputText: '64'
 - tapOn: Continue
 - assertVisible: 2 L

@@ -9,7 +9,7 @@ export interface FeetAndInches {
 
 export const ML_PER_FLUID_OUNCE = 29.5735295625;
 const CM_PER_INCH = 2.54;
-const INCHES_PER_FOOT = 12;
+export const INCHES_PER_FOOT = 12;
 const ML_PER_LITRE = 1000;
 
 const UNIT_LABELS = {

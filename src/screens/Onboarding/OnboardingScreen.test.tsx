@@ -1,71 +1,127 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getLocales, type Locale } from 'expo-localization';
 
 import { buildProfile } from '@test/factories/account';
+import { servePlan } from '@test/factories/plan';
 import { FakeError } from '@test/FakeServer';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
 
 import { OnboardingScreen } from './OnboardingScreen';
 
-const pressText = (text: string) => act(async () => fireEvent.press(screen.getByText(text)));
-const typeText = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
+jest.mock('expo-localization', () => ({ ...jest.requireActual('expo-localization'), getLocales: jest.fn() }));
 
-async function renderOnboarding() {
+const typeText = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
+const setLocale = (locale: Partial<Locale>) => jest.mocked(getLocales).mockReturnValue([locale as Locale]);
+
+async function pressTexts(...texts: string[]) {
+  for (const text of texts) await act(async () => fireEvent.press(screen.getByText(text)));
+}
+
+function renderOnboarding(phone: TestPhone) {
+  return renderScreen(() => <OnboardingScreen onFinish={jest.fn()} />, { phone });
+}
+
+async function openGoalStep() {
   const phone = new TestPhone();
-  await renderScreen(() => <OnboardingScreen onFinish={jest.fn()} />, { phone });
-  typeText('Name', 'Ada');
-  await pressText('Continue');
+  phone.server.respond('PUT /me/profile', buildProfile());
+  await renderOnboarding(phone);
+  typeText('Name', 'Member');
+  await pressTexts('Continue');
   return phone;
 }
 
-it('asks for a choice before leaving the goal step', async () => {
-  await renderOnboarding();
+async function openHeightStep() {
+  const phone = await openGoalStep();
+  await pressTexts('Burn fat', 'Continue', 'Beginner', 'Continue', 'Yes, low impact', 'Continue');
+  await pressTexts('Yes', 'Switch to Mobility', 'Continue');
+  typeText('Year of birth', '1992');
+  await pressTexts('Continue');
+  return phone;
+}
 
-  await pressText('Continue');
+/** Answers as a pregnant member, in imperial units. */
+async function openNotificationsStep() {
+  const phone = await openHeightStep();
+  await pressTexts('Imperial');
+  typeText('Feet', '5');
+  typeText('Inches', '2');
+  await pressTexts('Continue');
+  typeText('Weight', '153');
+  await pressTexts('Continue');
+  typeText('Target weight', '140');
+  await pressTexts('Continue', 'Continue', 'Not now');
+  return phone;
+}
+
+beforeEach(() => setLocale({ measurementSystem: 'metric', regionCode: 'DE' }));
+
+it('asks for a choice before leaving the goal step', async () => {
+  await openGoalStep();
+
+  await pressTexts('Continue');
 
   expect(screen.getByText('Choose one to continue.')).toBeOnTheScreen();
 });
 
-it('continues at the next question after termination, with earlier answers behind it', async () => {
-  const phone = await renderOnboarding();
-  await pressText('Burn fat');
-  await pressText('Continue');
-  screen.unmount();
+it.each([
+  ['us', 'US', 'Imperial'],
+  ['uk', 'GB', 'Metric'],
+  ['metric', 'US', 'Metric'],
+  [null, 'US', 'Imperial'],
+] as const)('with %p measures in %s, defaults to %s', async (measurementSystem, regionCode, name) => {
+  setLocale({ measurementSystem, regionCode });
 
-  await phone.restart();
-  await renderScreen(() => <OnboardingScreen onFinish={jest.fn()} />, { phone });
+  await openHeightStep();
 
-  expect(screen.getByRole('radio', { name: /Beginner/ })).toBeOnTheScreen();
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
-  expect(screen.getByRole('radio', { name: /Burn fat/ })).toBeChecked();
+  expect(screen.getByRole('radio', { name })).toBeChecked();
 });
 
-it('saves every answer in metric units, and keeps them for a retry after a failed save', async () => {
-  const phone = await renderOnboarding();
-  for (const text of ['Burn fat', 'Continue', 'Beginner', 'Continue', 'Yes, low impact', 'Continue'])
-    await pressText(text);
-  for (const text of ['Yes', 'Switch to Mobility', 'Continue']) await pressText(text);
-  typeText('Year of birth', '1992');
-  await pressText('Continue');
-  await pressText('Imperial');
-  typeText('Feet', '5');
-  typeText('Inches', '2');
-  await pressText('Continue');
-  typeText('Weight', '153');
-  await pressText('Continue');
-  typeText('Target weight', '140');
-  for (const text of ['Continue', 'Continue', 'Not now']) await pressText(text);
+describe('after termination', () => {
+  beforeEach(async () => {
+    const phone = await openGoalStep();
+    await pressTexts('Burn fat', 'Continue');
+    screen.unmount();
+    await phone.restart();
+    await renderOnboarding(phone);
+  });
 
-  phone.server.respond('PUT /me/profile', new FakeError(503, 'service_unavailable'));
-  await pressText('Not now');
-  phone.server.respond('PUT /me/profile', buildProfile({ displayName: 'Ada' }));
-  await pressText('Not now');
+  it('continues at the next question', () => {
+    expect(screen.getByRole('radio', { name: /Beginner/ })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Your plan is ready, Ada')).toBeOnTheScreen();
+  it('goes back to an earlier answer', async () => {
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
+
+    expect(screen.getByRole('radio', { name: /Burn fat/ })).toBeChecked();
+  });
+});
+
+it('shows Mobility on the goal step after she switched to it on the pregnancy step', async () => {
+  await openHeightStep();
+
+  for (let stepCount = 0; stepCount < 5; stepCount++)
+    await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
+
+  expect(screen.getByRole('radio', { name: /Mobility/ })).toBeChecked();
+});
+
+it('shows no fasting reminder to a pregnant member', async () => {
+  await openNotificationsStep();
+
+  expect(screen.getByText('Time for some water')).toBeOnTheScreen();
+  expect(screen.queryByText('Your fast is complete')).not.toBeOnTheScreen();
+});
+
+it('saves every answer in metric units', async () => {
+  const phone = await openNotificationsStep();
+
+  await pressTexts('Not now');
+
   expect(
     phone.server.requests.findLast(({ method, path }) => method === 'PUT' && path === '/me/profile')?.body,
   ).toEqual({
-    displayName: 'Ada',
+    displayName: 'Member',
     goal: 'mobility',
     level: 'beginner',
     lowImpact: true,
@@ -80,4 +136,24 @@ it('saves every answer in metric units, and keeps them for a retry after a faile
     waterRemindersEnabled: false,
     timeZone: phone.services.clock.getTimeZone(),
   });
+});
+
+it('keeps her answers for a retry after a failed save', async () => {
+  const phone = await openNotificationsStep();
+  phone.server.respond('PUT /me/profile', new FakeError(503, 'service_unavailable'));
+  await pressTexts('Not now');
+
+  phone.server.respond('PUT /me/profile', ({ body }) => buildProfile(body as object));
+  await pressTexts('Not now');
+
+  expect(await screen.findByText('Mobility · Beginner · Low impact')).toBeOnTheScreen();
+});
+
+it('shows her first workout in the summary', async () => {
+  const phone = await openNotificationsStep();
+  servePlan(phone.server);
+
+  await pressTexts('Not now');
+
+  expect(await screen.findByText('Core Basics')).toBeOnTheScreen();
 });

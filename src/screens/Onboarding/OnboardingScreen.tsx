@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { type ProfileInput, useSaveProfileMutation } from '@/api/generated';
 import { useSave } from '@/hooks/useSave';
 import { useUser } from '@/hooks/useUser';
+import { isRestrictionSafe } from '@/screens/Profile/profileLimits';
 import { useServices } from '@/services/ServicesContext';
 import { useMember } from '@/session/hooks';
 import { logWeight } from '@/trackers/weights';
@@ -43,15 +44,14 @@ export function OnboardingScreen({ onFinish }: OnboardingScreenProps): ReactNode
 
   if (profile) return <PlanSummary profile={profile} onFinish={onFinish} />;
   return (
-    <StepStack.Navigator screenOptions={{ headerShown: false }}>
+    // From iOS 26, a swipe anywhere goes back by default, which would compete with dragging a ruler.
+    <StepStack.Navigator screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}>
       {QUESTION_STEPS.map((step, index) => (
         <StepStack.Screen key={step} name={step}>
           {({ navigation }) => (
             <>
               {index === 0 && <StepRestorer step={savedStep} />}
               <QuestionStep
-                // The name from Apple or Google can load after the first step has mounted.
-                key={providerName}
                 step={step}
                 answers={{ displayName: providerName, ...answers }}
                 onAnswer={(patch) => {
@@ -75,7 +75,13 @@ export function OnboardingScreen({ onFinish }: OnboardingScreenProps): ReactNode
         )}
       </StepStack.Screen>
       <StepStack.Screen name="notifications">
-        {() => <NotificationsStep saveError={error} onAnswer={saveAnswers} />}
+        {() => (
+          <NotificationsStep
+            isFastingOffered={isRestrictionSafe(answers)}
+            saveError={error}
+            onAnswer={saveAnswers}
+          />
+        )}
       </StepStack.Screen>
     </StepStack.Navigator>
   );

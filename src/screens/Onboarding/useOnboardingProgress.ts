@@ -22,7 +22,10 @@ interface OnboardingProgress extends Progress {
 const storedProgress: StoredValue<Progress | null> = { name: 'onboardingProgress', defaultValue: null };
 
 function createInitialProgress(): Progress {
-  const unitSystem = getLocales()[0].measurementSystem === 'us' ? 'imperial' : 'metric';
+  const [{ measurementSystem, regionCode }] = getLocales();
+  // `measurementSystem` is null where the platform does not report one.
+  const usesUsMeasures = measurementSystem ? measurementSystem === 'us' : regionCode === 'US';
+  const unitSystem = usesUsMeasures ? 'imperial' : 'metric';
   return { answers: { unitSystem }, step: 'name' };
 }
 

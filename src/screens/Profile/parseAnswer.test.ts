@@ -28,8 +28,8 @@ it("uses the server's limits", () => {
 
 describe('name', () => {
   it('collapses whitespace', () => {
-    expect(parseTyped('name', { displayName: '  Ada   Grace ' })).toEqual({
-      patch: { displayName: 'Ada Grace' },
+    expect(parseTyped('name', { displayName: '  Test   Member ' })).toEqual({
+      patch: { displayName: 'Test Member' },
     });
   });
 

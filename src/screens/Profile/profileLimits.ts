@@ -1,6 +1,8 @@
 import { roundTo } from '@/utils/numbers';
 import { fromDisplayWeight, toDisplayWeight, type UnitSystem } from '@/utils/units';
 
+import type { ProfileAnswers } from './profileDraft';
+
 /** The server's bounds for `ProfileInput`. A test compares them with the OpenAPI file. */
 export const PROFILE_LIMITS = {
   heightCm: { minimum: 100, maximum: 250 },
@@ -16,6 +18,15 @@ const MIN_HEALTHY_BMI = 18.5;
 
 export function calculateMinHealthyWeightKg(heightCm: number): number {
   return roundTo(MIN_HEALTHY_BMI * (heightCm / 100) ** 2, 6);
+}
+
+/** Returns whether a deficit and fasting may be offered. A saved profile has the server's `isFastingOffered`. */
+export function isRestrictionSafe({
+  heightCm = 0,
+  weightKg = 0,
+  isPregnantOrBreastfeeding,
+}: ProfileAnswers): boolean {
+  return !isPregnantOrBreastfeeding && weightKg >= calculateMinHealthyWeightKg(heightCm);
 }
 
 /** Returns, in kg, the lowest weight of at least `weightKg` that can be typed with one decimal in `units`. */

@@ -20,26 +20,29 @@ export interface AnswerForm {
 export function useAnswerForm(
   question: Question,
   answers: ProfileAnswers,
-  onValid: (patch: ProfilePatch) => void,
+  onValid: (patch: ProfilePatch, clearEdits: () => void) => void,
 ): AnswerForm {
   const { clock } = useServices();
-  const [initialDraft] = useState(() => createDraft(answers));
-  const [draft, setDraft] = useState(initialDraft);
+  // Only her edits are state, so every other field follows `answers` when a later step or a sync changes it.
+  const [edits, setEdits] = useState<Partial<ProfileDraft>>({});
+  const savedDraft = createDraft(answers);
+  const draft = { ...savedDraft, ...edits };
   const [error, setError] = useState<string | null>(null);
 
   return {
     answers,
     draft,
     error,
-    isDirty: !shallowEqual(draft, initialDraft),
+    isDirty: !shallowEqual(draft, savedDraft),
     updateDraft(changes) {
-      setDraft((previous) => ({ ...previous, ...changes }));
+      // A typed figure keeps the units that it was typed in.
+      setEdits((previous) => ({ ...previous, unitSystem: draft.unitSystem, ...changes }));
       setError(null);
     },
     submit() {
       const answer = parseAnswer(question, draft, { answers, currentYear: clock.now().getFullYear() });
       if ('error' in answer) setError(answer.error);
-      else onValid(answer.patch);
+      else onValid(answer.patch, () => setEdits({}));
     },
   };
 }

@@ -1,15 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '@/api/apiError';
 import { Button } from '@/components/Button';
-import { Heading } from '@/components/Heading';
-import { IconTile } from '@/components/IconTile';
-import { ListCard } from '@/components/ListCard';
 import { Notice } from '@/components/Notice';
-import type { Tone } from '@/constants/colors';
 import { useServices } from '@/services/ServicesContext';
 
 import type { StepName } from '../steps';
@@ -17,24 +11,15 @@ import { StepLayout } from './StepLayout';
 
 interface PermissionStepProps {
   step: StepName;
-  icon: LucideIcon;
-  tone: Tone;
-  title: string;
-  subtitle: string;
   allowLabel: string;
   requestPermission: () => Promise<boolean>;
   onAnswer: (isGranted: boolean) => Promise<void> | void;
   saveError?: unknown;
-  /** The rows that list the permission's benefits. */
   children: ReactNode;
 }
 
 export function PermissionStep({
   step,
-  icon,
-  tone,
-  title,
-  subtitle,
   allowLabel,
   requestPermission,
   onAnswer,
@@ -74,15 +59,7 @@ export function PermissionStep({
 
   return (
     <StepLayout step={step} footer={footer}>
-      <View style={styles.icon}>
-        <IconTile icon={icon} tone={tone} size={88} round />
-      </View>
-      <Heading title={title} subtitle={subtitle} align="center" />
-      <ListCard>{children}</ListCard>
+      {children}
     </StepLayout>
   );
 }
-
-const styles = StyleSheet.create({
-  icon: { flexGrow: 0.3, alignItems: 'center', justifyContent: 'flex-end' },
-});

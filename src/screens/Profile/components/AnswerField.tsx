@@ -3,14 +3,8 @@ import type { ComponentType, ReactNode } from 'react';
 import type { Question } from '../parseAnswer';
 import type { AnswerForm } from '../useAnswerForm';
 import { GoalField, LevelField, LowImpactField, PregnancyField } from './ChoiceFields';
-import {
-  BirthYearField,
-  CaloriesField,
-  HeightField,
-  NameField,
-  TargetWeightField,
-  WeightField,
-} from './TypedFields';
+import { BirthYearField, HeightField, TargetWeightField, WeightField } from './MeasurementFields';
+import { CaloriesField, NameField } from './TypedFields';
 import { WaterField } from './WaterField';
 
 const FIELDS: Record<Question, ComponentType<AnswerForm>> = {
