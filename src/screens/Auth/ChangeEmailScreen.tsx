@@ -10,16 +10,12 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
   const { t } = useTranslation();
   const [requestEmailChange] = useRequestEmailChangeMutation();
 
-  async function sendCode(email: string) {
-    await requestEmailChange({ codeRequest: { email } }).unwrap();
-    navigation.navigate('ChangeEmailCode', { email });
-  }
-
   return (
     <EmailStep
       title={t('auth.changeEmail.title')}
       subtitle={t('auth.changeEmail.subtitle')}
-      onSubmit={sendCode}
+      onRequestCode={(email) => requestEmailChange({ codeRequest: { email } }).unwrap()}
+      onEnterCode={(email) => navigation.navigate('ChangeEmailCode', { email })}
     />
   );
 }

@@ -10,10 +10,12 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { t } = useTranslation();
   const [requestCode] = useRequestCodeMutation();
 
-  async function sendCode(email: string) {
-    await requestCode({ codeRequest: { email } }).unwrap();
-    navigation.navigate('SignInCode', { email });
-  }
-
-  return <EmailStep title={t('auth.email.title')} subtitle={t('auth.email.subtitle')} onSubmit={sendCode} />;
+  return (
+    <EmailStep
+      title={t('auth.email.title')}
+      subtitle={t('auth.email.subtitle')}
+      onRequestCode={(email) => requestCode({ codeRequest: { email } }).unwrap()}
+      onEnterCode={(email) => navigation.navigate('SignInCode', { email })}
+    />
+  );
 }

@@ -12,35 +12,27 @@ import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
 import { TextLink } from '@/components/TextLink';
 import { spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useSessionState } from '@/session/hooks';
-import welcomeImage from '@assets/illustrations/welcome.webp';
 
 import { SocialButtons } from './components/SocialButtons';
+import { WelcomeHero } from './components/WelcomeHero';
 
 /** The panel's height at the default text size. The picture takes the rest of the window. */
-const PANEL_HEIGHT = 332;
+const PANEL_HEIGHT = 350;
 const MIN_PICTURE_RATIO = 0.3;
 
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const session = useSessionState();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const { bottom } = useSafeAreaInsets();
   const reason = session.status === 'signedOut' ? session.reason : undefined;
 
-  return (
-    <HeroScreen
-      image={welcomeImage}
-      heightRatio={Math.max(MIN_PICTURE_RATIO, 1 - (PANEL_HEIGHT + bottom) / height)}
-    >
-      <Logo showName />
-      {reason ? (
-        <Notice variant={reason === 'deleted' ? 'success' : 'info'} message={t(`auth.welcome.${reason}`)} />
-      ) : (
-        <Heading title={t('auth.welcome.title')} subtitle={t('auth.welcome.subtitle')} />
-      )}
+  const footer = (
+    <>
       <Button
         label={t('auth.welcome.continueWithEmail')}
         icon={Mail}
@@ -48,7 +40,7 @@ export function WelcomeScreen(): ReactNode {
       />
       <SocialButtons />
       <View style={styles.agreement}>
-        <AppText variant="caption" align="center">
+        <AppText variant="caption" align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {t('auth.welcome.agreement')}
         </AppText>
         <View style={styles.links}>
@@ -56,11 +48,26 @@ export function WelcomeScreen(): ReactNode {
           <TextLink label={t('legal.privacy.title')} onPress={() => navigation.navigate('Privacy')} />
         </View>
       </View>
+    </>
+  );
+
+  return (
+    <HeroScreen
+      hero={<WelcomeHero />}
+      heightRatio={Math.max(MIN_PICTURE_RATIO, 1 - (PANEL_HEIGHT * fontScale + bottom) / height)}
+      footer={footer}
+    >
+      <Logo showName />
+      {reason ? (
+        <Notice variant={reason === 'deleted' ? 'success' : 'info'} message={t(`auth.welcome.${reason}`)} />
+      ) : (
+        <Heading title={t('auth.welcome.title')} subtitle={t('auth.welcome.subtitle')} />
+      )}
     </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  agreement: { marginBottom: -spacing.md },
+  agreement: { marginTop: spacing.xs, marginBottom: -spacing.md },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -spacing.md },
 });

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useRevealAboveKeyboard } from '@/components/FormScrollView';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 
@@ -17,8 +18,11 @@ interface CodeFieldProps {
 /** Draws one box per digit under a single transparent input, so that paste and autofill work. */
 export function CodeField({ value, onChange, invalid }: CodeFieldProps): ReactNode {
   const { t } = useTranslation();
+  const fieldRef = useRef<View>(null);
+  // This is the screen's only input, so the keyboard is always for it.
+  useRevealAboveKeyboard(fieldRef, true);
   return (
-    <View>
+    <View ref={fieldRef} collapsable={false}>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View

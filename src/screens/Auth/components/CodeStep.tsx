@@ -1,12 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { describeError } from '@/api/apiError';
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Heading';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 
 import { CODE_LENGTH, CodeField } from './CodeField';
 import { useCooldown } from '../hooks/useCooldown';
@@ -67,7 +71,10 @@ export function CodeStep({ email, submitLabel, onSubmit, onResend }: CodeStepPro
       header={<ScreenHeader />}
       footer={<Button label={submitLabel} loading={isSubmitting} onPress={() => void submitCode(code)} />}
     >
-      <Heading title={t('auth.code.title')} subtitle={t('auth.code.subtitle', { email })} />
+      <Heading title={t('auth.code.title')} subtitle={t('auth.code.subtitle')} />
+      <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.email}>
+        {email}
+      </AppText>
       <CodeField value={code} onChange={changeCode} invalid={notice?.variant === 'error'} />
       {notice && <Notice {...notice} />}
       <Button
@@ -85,3 +92,5 @@ export function CodeStep({ email, submitLabel, onSubmit, onResend }: CodeStepPro
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ email: { marginTop: -spacing.md, marginBottom: spacing.sm } });

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { describeError } from '@/api/apiError';
+import { describeError, toApiError } from '@/api/apiError';
 import { Button } from '@/components/Button';
 import { Heading } from '@/components/Heading';
 import { Screen } from '@/components/Screen';
@@ -24,19 +24,24 @@ interface EmailStepProps {
   title: string;
   subtitle: string;
   /** Rejects with the API's error when no code was sent. */
-  onSubmit: (email: string) => Promise<void>;
+  onRequestCode: (email: string) => Promise<unknown>;
+  onEnterCode: (email: string) => void;
 }
 
-export function EmailStep({ title, subtitle, onSubmit }: EmailStepProps): ReactNode {
+export function EmailStep({ title, subtitle, onRequestCode, onEnterCode }: EmailStepProps): ReactNode {
   const { t } = useTranslation();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(emailSchema),
     defaultValues: { email: '' },
   });
 
+  const [rateLimitedEmail, setRateLimitedEmail] = useState<string | null>(null);
+
   const submit = handleSubmit(async ({ email }) => {
+    setRateLimitedEmail(null);
     try {
-      await onSubmit(email);
+      await onRequestCode(email);
+      onEnterCode(email);
     } catch (error) {
       const message = describeError(error, {
         validation_failed: t('auth.email.invalid'),
@@ -44,6 +49,7 @@ export function EmailStep({ title, subtitle, onSubmit }: EmailStepProps): ReactN
         service_unavailable: t('auth.email.unavailable'),
       });
       setError('email', { type: 'server', message });
+      if (toApiError(error).code === 'too_many_codes') setRateLimitedEmail(email);
     }
   });
 
@@ -76,6 +82,13 @@ export function EmailStep({ title, subtitle, onSubmit }: EmailStepProps): ReactN
           />
         )}
       />
+      {rateLimitedEmail && formState.errors.email?.type === 'server' && (
+        <Button
+          label={t('auth.email.haveCode')}
+          variant="tonal"
+          onPress={() => onEnterCode(rateLimitedEmail)}
+        />
+      )}
     </Screen>
   );
 }
