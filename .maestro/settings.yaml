@@ -3,6 +3,8 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 ---
 - runFlow: subflows/sign-in.yaml
 - tapOn: Profile and settings
+- scrollUntilVisible:
+    element: Name(, Ada)?
 - tapOn: Name(, Ada)?
 - inputText: ' Lovelace'
 - tapOn: Close

@@ -1,11 +1,9 @@
 import Constants from 'expo-constants';
 import Download from 'lucide-react-native/icons/download';
 import FileText from 'lucide-react-native/icons/file-text';
-import Gem from 'lucide-react-native/icons/gem';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Star from 'lucide-react-native/icons/star';
 import Trash from 'lucide-react-native/icons/trash';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
@@ -22,6 +20,7 @@ import type { ScreenProps } from '@/navigation/types';
 import { SyncNotice } from '@/screens/Status/SyncNotice';
 import { TrackerSettingsGroup } from '@/screens/Trackers/components/TrackerSettingsGroup';
 
+import { MembershipCards } from './components/MembershipCards';
 import { ProfileCard } from './components/ProfileCard';
 import { ProfileGroups } from './components/ProfileGroups';
 import { SignOutRow } from './components/SignOutRow';
@@ -35,6 +34,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
     <Screen header={<ScreenHeader title={t('settings.title')} />}>
       <SyncNotice />
       <ProfileCard />
+      <MembershipCards />
       {isAdmin && (
         <SettingGroup>
           <SettingRow
@@ -48,26 +48,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       )}
       <ProfileGroups />
       <TrackerSettingsGroup />
-      <SettingGroup title={t('settings.groups.membership')}>
-        <SettingRow
-          icon={Gem}
-          tone="primary"
-          label={t('settings.subscription')}
-          onPress={() => navigation.navigate('Subscription')}
-        />
-        <SettingRow
-          icon={Star}
-          tone="points"
-          label={t('settings.points')}
-          onPress={() => navigation.navigate('Points')}
-        />
+      <SettingGroup title={t('settings.groups.support')}>
         <SettingRow
           icon={UserX}
           label={t('settings.blockedMembers')}
           onPress={() => navigation.navigate('BlockedMembers')}
         />
-      </SettingGroup>
-      <SettingGroup title={t('settings.groups.support')}>
         <SettingRow
           icon={Download}
           label={t('settings.export.label')}

@@ -1,9 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { logWeight } from '@/trackers/weights';
 import { FakeError } from '@test/FakeServer';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
+import { WalkingPhone } from '@test/WalkingPhone';
 
+import { SignOutRow } from './components/SignOutRow';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 import { ExportScreen } from './ExportScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -44,6 +47,63 @@ it('warns about unsynced changes before signing out', async () => {
   await pressText('Sign out');
 
   expect(screen.getByText(/^1 change hasn't synced yet/)).toBeOnTheScreen();
+});
+
+describe('signing out during a walk', () => {
+  async function openSignOutDialog() {
+    const phone = new WalkingPhone();
+    await phone.signIn();
+    await phone.recorder.start(null);
+    await renderScreen(SignOutRow, { phone });
+    await pressText('Sign out');
+    return phone;
+  }
+
+  it('warns that tracking stops', async () => {
+    await openSignOutDialog();
+
+    expect(screen.getByText(/^You have a walk in progress/)).toBeOnTheScreen();
+  });
+
+  it('keeps the walk paused for her next sign-in', async () => {
+    const phone = await openSignOutDialog();
+
+    fireEvent.press(screen.getByText('Sign out anyway'));
+    screen.unmount();
+    await waitFor(() => expect(phone.sessions.member).toBeNull());
+    await phone.signIn();
+    await phone.recorder.restore();
+
+    expect(phone.recorder.walk$.value?.session.resumedAtMs).toBeNull();
+  });
+});
+
+it('says that the plan changes later while she is offline', async () => {
+  await renderOfflineSettings();
+
+  expect(screen.getByText(/rebuilt when you're back online/)).toBeOnTheScreen();
+});
+
+it('compares her target with a weight that has not synced yet', async () => {
+  const phone = await renderOfflineSettings();
+  await act(() => logWeight(phone.member, 66, phone.now));
+
+  await pressText('Target weight');
+
+  expect(await screen.findByText(/^That's 2 kg less than today/)).toBeOnTheScreen();
+});
+
+it('shows her membership', async () => {
+  const phone = new TestPhone();
+  phone.server.respond('GET /me/entitlement', {
+    premiumActive: true,
+    expiresAt: null,
+    ownedPackageIds: [],
+  });
+
+  await renderScreen(SettingsScreen, { phone });
+
+  expect(await screen.findByText('Premium')).toBeOnTheScreen();
 });
 
 it('stays signed in when the server cannot delete the account', async () => {

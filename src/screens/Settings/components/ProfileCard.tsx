@@ -9,7 +9,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ActionSheet } from '@/components/ActionSheet';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { Card } from '@/components/Card';
 import { Touchable } from '@/components/Touchable';
 import { colors, shadows } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
@@ -26,22 +25,24 @@ export function ProfileCard(): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.header}>
       <Touchable
         aria-label={t('settings.photo.change')}
         aria-busy={isSaving}
         disabled={isSaving}
         onPress={avatarUrl ? () => setIsSheetOpen(true) : choosePhoto}
       >
-        <Avatar name={displayName} imageUrl={avatarUrl} size={68} tone="primary" />
+        <Avatar name={displayName} imageUrl={avatarUrl} size={84} tone="primary" />
         <View aria-hidden style={styles.cameraBadge}>
           {isSaving ? <ActivityIndicator color={colors.primary} /> : <Camera size={15} color={colors.body} />}
         </View>
       </Touchable>
-      <View style={styles.text}>
-        <AppText variant="title">{displayName}</AppText>
+      <View>
+        <AppText variant="title" align="center">
+          {displayName}
+        </AppText>
         {user && (
-          <AppText variant="small">
+          <AppText variant="small" align="center">
             {t('settings.memberSince', { month: format(user.createdAt, 'MMMM yyyy') })}
           </AppText>
         )}
@@ -55,12 +56,12 @@ export function ProfileCard(): ReactNode {
           { label: t('settings.photo.remove'), icon: Trash, destructive: true, onPress: removePhoto },
         ]}
       />
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  header: { alignItems: 'center', gap: spacing.md, paddingBottom: spacing.sm },
   cameraBadge: {
     position: 'absolute',
     right: -spacing.xs,
@@ -73,5 +74,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.raised,
   },
-  text: { flex: 1 },
 });

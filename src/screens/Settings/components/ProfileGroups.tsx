@@ -17,6 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { SettingGroup } from '@/components/SettingGroup';
 import { SettingRow } from '@/components/SettingRow';
 import { spacing } from '@/constants/layout';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useUser } from '@/hooks/useUser';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
@@ -35,6 +36,7 @@ export function ProfileGroups(): ReactNode {
   const navigation = useRootNavigation();
   const profile = useProfile();
   const user = useUser();
+  const isOnline = useIsOnline();
   const weightKg = useCurrentWeightKg();
   const changeProfile = useChangeProfile();
   const [openQuestion, setOpenQuestion] = useState<Question | null>(null);
@@ -48,16 +50,10 @@ export function ProfileGroups(): ReactNode {
 
   return (
     <>
-      <SettingGroup title={t('settings.groups.account')}>
-        <SettingRow icon={UserRound} value={profile.displayName} {...getRowProps('name')} />
-        <SettingRow
-          icon={Mail}
-          label={t('settings.email')}
-          description={user?.email}
-          onPress={() => navigation.navigate('ChangeEmail')}
-        />
-      </SettingGroup>
-      <SettingGroup title={t('settings.groups.plan')} footer={t('settings.groups.planFooter')}>
+      <SettingGroup
+        title={t('settings.groups.plan')}
+        footer={t(isOnline ? 'settings.groups.planFooter' : 'settings.groups.planFooterOffline')}
+      >
         <SettingRow
           icon={Target}
           tone="primary"
@@ -116,6 +112,15 @@ export function ProfileGroups(): ReactNode {
           icon={Baby}
           value={t(profile.isPregnantOrBreastfeeding ? 'settings.yes' : 'settings.no')}
           {...getRowProps('pregnancy')}
+        />
+      </SettingGroup>
+      <SettingGroup title={t('settings.groups.account')}>
+        <SettingRow icon={UserRound} value={profile.displayName} {...getRowProps('name')} />
+        <SettingRow
+          icon={Mail}
+          label={t('settings.email')}
+          description={user?.email}
+          onPress={() => navigation.navigate('ChangeEmail')}
         />
       </SettingGroup>
       {openQuestion === 'weight' && <WeightSheet onClose={() => setOpenQuestion(null)} />}

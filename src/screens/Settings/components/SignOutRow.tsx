@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '@/components/ConfirmDialog';
 import { SettingRow } from '@/components/SettingRow';
+import { useHasActiveWalk, useWalkRecorder } from '@/screens/Walk/hooks/useActiveWalk';
+import { useServices } from '@/services/ServicesContext';
 import { useSessionManager } from '@/session/hooks';
 
 import { useUnsyncedCount } from '../hooks/useUnsyncedCount';
@@ -13,11 +15,19 @@ export function SignOutRow(): ReactNode {
   const sessions = useSessionManager();
   const unsyncedCount = useUnsyncedCount();
   const [status, setStatus] = useState<'idle' | 'confirming' | 'signingOut'>('idle');
-  const hasUnsyncedChanges = unsyncedCount > 0;
+  const walkRecorder = useWalkRecorder();
+  const { crashReporter } = useServices();
+  const warnings = [
+    useHasActiveWalk() && t('settings.signOut.walk'),
+    unsyncedCount > 0 && t('settings.signOut.unsynced', { count: unsyncedCount }),
+  ].filter(Boolean);
+  const hasWarnings = warnings.length > 0;
 
-  function signOut() {
+  async function signOut() {
     setStatus('signingOut');
-    void sessions.signOut();
+    // Pausing keeps the time until her next sign-in out of the walk. A failure must not keep her signed in.
+    await walkRecorder.pause().catch(crashReporter.reportError);
+    await sessions.signOut();
   }
 
   return (
@@ -26,15 +36,11 @@ export function SignOutRow(): ReactNode {
       <ConfirmDialog
         visible={status !== 'idle'}
         title={t('settings.signOut.title')}
-        message={
-          hasUnsyncedChanges
-            ? t('settings.signOut.unsynced', { count: unsyncedCount })
-            : t('settings.signOut.message')
-        }
-        confirmLabel={t(hasUnsyncedChanges ? 'settings.signOut.confirmUnsynced' : 'settings.signOut.label')}
-        destructive={hasUnsyncedChanges}
+        message={hasWarnings ? warnings.join('\n\n') : t('settings.signOut.message')}
+        confirmLabel={t(hasWarnings ? 'settings.signOut.confirmAnyway' : 'settings.signOut.label')}
+        destructive={hasWarnings}
         loading={status === 'signingOut'}
-        onConfirm={signOut}
+        onConfirm={() => void signOut()}
         onCancel={() => setStatus('idle')}
       />
     </>

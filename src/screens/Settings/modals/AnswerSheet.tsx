@@ -7,6 +7,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { AnswerField } from '@/screens/Profile/components/AnswerField';
 import type { Question } from '@/screens/Profile/parseAnswer';
 import { useAnswerForm } from '@/screens/Profile/useAnswerForm';
+import { useCurrentWeightKg } from '@/screens/Trackers/hooks/useWeights';
 
 import { useChangeProfile } from '../hooks/useChangeProfile';
 
@@ -18,7 +19,8 @@ interface AnswerSheetProps {
 export function AnswerSheet({ question, onClose }: AnswerSheetProps): ReactNode {
   const { t } = useTranslation();
   const changeProfile = useChangeProfile();
-  const form = useAnswerForm(question, useProfile(), async (patch) => {
+  const answers = { ...useProfile(), weightKg: useCurrentWeightKg() };
+  const form = useAnswerForm(question, answers, async (patch) => {
     if (await changeProfile(patch)) onClose();
   });
   return (
