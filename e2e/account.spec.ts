@@ -3,8 +3,10 @@ import { readFile } from 'node:fs/promises';
 
 import { createAccount, createApi, createEmail } from './support/accounts';
 import { expect, test } from './support/fixtures';
+import { getVideoCards, openLibrary, openWorkout } from './support/library';
 import {
   answerOnboarding,
+  answerQuestionsBefore,
   chooseOption,
   fillField,
   signInWithEmail,
@@ -53,8 +55,8 @@ test('a new member gets a plan, and starts again from Onboarding after deleting 
 
 test("after a 401, the next member sees and uploads nothing of the previous one's", async ({ app }) => {
   const [first, second] = await Promise.all([createAccount(), createAccount()]);
-  await first.api.patch('/me/profile', { displayName: 'Ada' });
-  await second.api.patch('/me/profile', { displayName: 'Grace' });
+  await first.api.patch('/me/profile', { displayName: 'Member A' });
+  await second.api.patch('/me/profile', { displayName: 'Member B' });
   await app.launch(first, { socialEmail: second.email });
   await app.navigate('Settings');
   await app.setOnline(false);
@@ -70,7 +72,7 @@ test("after a 401, the next member sees and uploads nothing of the previous one'
   await app.navigate('Settings');
 
   await expect(app.getText(second.email)).toBeVisible();
-  await expect(app.page.getByText(/\bAda\b|61\.5 kg/)).toHaveCount(0);
+  await expect(app.page.getByText(/Member A|61\.5 kg/)).toHaveCount(0);
   expect((await second.api.get('/me/profile')).data.targetWeightKg).not.toBe(61.5);
 
   await app.pressButton('Sign out');
@@ -117,4 +119,80 @@ test('a member edits her profile, changes her email address and exports her data
   const [sharedFile] = await app.listCalls<{ uri: string }>('sharing.shareFile');
   const archiveText = await app.page.evaluate(async (uri) => (await fetch(uri)).text(), sharedFile!.uri);
   expect(archiveText).toMatch(/^PK.*profiles\.csv.*photos\/avatar\//s);
+});
+
+test.describe('on a phone in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('Onboarding asks for the height in feet, which the ruler sets', async ({ app, page }) => {
+    await app.launch(await createAccount('free', { onboard: false }));
+    await answerQuestionsBefore(app, 'height');
+
+    await page.getByTestId('ruler').filter({ visible: true }).hover();
+    await page.mouse.down();
+    await page.mouse.move(0, 0, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(page.getByRole('textbox', { name: 'Feet' })).toHaveValue('6');
+  });
+});
+
+test('a new goal and level show at once on Today and Plan', async ({ app }) => {
+  const account = await createAccount();
+  await app.launch(account);
+  await app.openTab('Plan');
+  await expect(app.getText('Abs and core')).toBeVisible();
+  await app.openTab('Today');
+
+  await app.pressButton('Profile and settings');
+  for (const [row, option] of [
+    [/^Goal/, 'Burn fat'],
+    [/^Level/, 'Advanced'],
+  ] as const) {
+    await app.pressButton(row);
+    await chooseOption(app, option);
+    await app.pressButton('Save');
+  }
+  await app.pressButton('Back');
+
+  await expect.poll(async () => (await account.api.get('/plan')).data.level).toBe('advanced');
+  const { days } = (await account.api.get('/plan')).data;
+  await expect(app.getText(days[0].video.title).first()).toBeVisible();
+  await expect(app.getText(/1,553/).first()).toBeVisible();
+  await app.openTab('Plan');
+  await expect(app.getText('Burn fat')).toBeVisible();
+});
+
+test('turning on low impact filters an open Library', async ({ app }) => {
+  const account = await createAccount();
+  await app.launch(account);
+  await openLibrary(app);
+  await app.page.getByRole('searchbox').fill('Thunderstorm');
+  const highImpactCard = getVideoCards(app).filter({ hasText: 'Thunderstorm' });
+  await expect(highImpactCard).toHaveCount(1);
+
+  await app.navigate('Settings');
+  await app.page.getByRole('switch', { name: 'Low impact' }).click();
+  await app.pressButton('Back');
+
+  await expect(app.page.getByRole('searchbox')).toBeVisible();
+  await expect(highImpactCard).toHaveCount(0);
+});
+
+test("a new weight changes her target and an open workout's calories", async ({ app }) => {
+  const account = await createAccount();
+  await app.launch(account);
+  await openLibrary(app);
+  await openWorkout(app, 'Meet the Wall');
+  await expect(app.page.getByRole('button', { name: 'Start workout' })).toBeVisible();
+
+  await app.navigate('Settings');
+  await app.pressButton(/^Weight/);
+  await fillField(app, 'Weight', '100');
+  await app.pressButton('Save');
+  await expect(app.getText('2,373 kcal')).toBeVisible();
+  await app.pressButton('Back');
+
+  const { items } = (await account.api.get('/videos', { params: { query: 'Meet the Wall' } })).data;
+  await expect(app.getText(String(items[0].kcalEstimate))).toBeVisible();
 });

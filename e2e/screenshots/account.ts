@@ -1,7 +1,13 @@
 import { createAccount, createEmail } from '../support/accounts';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
-import { answerOnboarding, chooseOption, fillField, waitForCode } from '../support/onboarding';
+import {
+  answerOnboarding,
+  answerQuestionsBefore,
+  chooseOption,
+  fillField,
+  waitForCode,
+} from '../support/onboarding';
 
 test('welcome, legal pages and sign-in', async ({ app }) => {
   await app.launch();
@@ -16,7 +22,7 @@ test('welcome, legal pages and sign-in', async ({ app }) => {
   }
 
   await app.pressButton('Continue with email');
-  await fillField(app, 'Email address', 'ada@example');
+  await fillField(app, 'Email address', 'member@example');
   await app.pressButton('Send code');
   await captureScreen(app, 'auth-email-invalid');
 
@@ -66,7 +72,27 @@ test('onboarding', async ({ app }) => {
       await fillField(app, 'Target weight', '64');
     }
   });
+  await expect(app.getText('Your first workout')).toBeVisible();
   await captureScreen(app, 'onboarding-summary');
+});
+
+test('an onboarding step before it is answered', async ({ app }) => {
+  await app.launch(await createAccount('free', { onboard: false }));
+  await answerQuestionsBefore(app, 'birth-year');
+  await captureScreen(app, 'onboarding-birth-year-empty');
+  await app.pressButton('Continue');
+  await captureScreen(app, 'onboarding-birth-year-required');
+});
+
+test('settings of a Premium member with a long name', async ({ app }) => {
+  const account = await createAccount('premium');
+  await account.api.patch('/me/profile', { displayName: 'Test Member With a Long Double-Barrelled Surname' });
+  await app.launch(account);
+  await app.navigate('Settings');
+  await expect(app.getText('Premium')).toBeVisible();
+  await captureScreen(app, 'settings-long-name');
+  await app.getText('Privacy and support').scrollIntoViewIfNeeded();
+  await captureScreen(app, 'settings-account');
 });
 
 test('settings', async ({ app }) => {
@@ -77,6 +103,7 @@ test('settings', async ({ app }) => {
     [/^Goal/, 'goal'],
     [/^Daily calories/, 'calories'],
     [/^Daily water/, 'water'],
+    [/^Target weight/, 'target-weight'],
   ] as const) {
     await app.pressButton(row);
     await captureScreen(app, `settings-${name}`);
@@ -84,7 +111,7 @@ test('settings', async ({ app }) => {
   }
 
   await app.pressButton(/^Name/);
-  await fillField(app, 'Name', 'Grace');
+  await fillField(app, 'Name', 'Member B');
   await app.pressButton('Close');
   await captureScreen(app, 'settings-discard');
   await app.pressButton('Discard');

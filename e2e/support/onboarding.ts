@@ -31,34 +31,45 @@ export async function signInWithEmail(app: Preview, email: string, previousCode?
   return code;
 }
 
-/** Answers Onboarding up to its summary, as a core beginner of 70 kg and 165 cm who is 35. */
-export async function answerOnboarding(
+/** A core beginner of 70 kg and 165 cm who is 35, by step. */
+const ANSWERS = {
+  name: (app: Preview) => fillField(app, 'Name', 'Test Member'),
+  goal: (app: Preview) => chooseOption(app, 'Abs and core'),
+  level: (app: Preview) => chooseOption(app, 'Beginner'),
+  'low-impact': (app: Preview) => chooseOption(app, 'No, include everything'),
+  pregnancy: (app: Preview) => chooseOption(app, "No, or I'd rather not say"),
+  'birth-year': (app: Preview) => fillField(app, 'Year of birth', String(new Date().getFullYear() - 35)),
+  height: async (app: Preview) => {
+    await chooseOption(app, 'Metric');
+    await fillField(app, 'Height', '165');
+  },
+  weight: (app: Preview) => fillField(app, 'Weight', '70'),
+  'target-weight': (app: Preview) => fillField(app, 'Target weight', '64,5'),
+  water: (app: Preview) => expect(app.getText('2 L')).toBeVisible(),
+};
+
+type StepCallback = (step: string) => Promise<void>;
+
+/** Answers Onboarding from its start, and stops on `finalStep`. */
+export async function answerQuestionsBefore(
   app: Preview,
-  beforeContinue: (step: string) => Promise<void> = async () => {},
+  finalStep: keyof typeof ANSWERS | 'health',
+  beforeContinue?: StepCallback,
 ): Promise<void> {
-  const answersByStep = {
-    name: () => fillField(app, 'Name', 'Ada'),
-    goal: () => chooseOption(app, 'Abs and core'),
-    level: () => chooseOption(app, 'Beginner'),
-    'low-impact': () => chooseOption(app, 'No, include everything'),
-    pregnancy: () => chooseOption(app, "No, or I'd rather not say"),
-    'birth-year': () => fillField(app, 'Year of birth', String(new Date().getFullYear() - 35)),
-    height: async () => {
-      await chooseOption(app, 'Metric');
-      await fillField(app, 'Height', '165');
-    },
-    weight: () => fillField(app, 'Weight', '70'),
-    'target-weight': () => fillField(app, 'Target weight', '64,5'),
-    water: () => expect(app.getText('2 L')).toBeVisible(),
-  };
-  for (const [step, answer] of Object.entries(answersByStep)) {
-    await answer();
-    await beforeContinue(step);
+  for (const [step, answer] of Object.entries(ANSWERS)) {
+    if (step === finalStep) return;
+    await answer(app);
+    await beforeContinue?.(step);
     await app.pressButton('Continue');
   }
-  await beforeContinue('health');
+}
+
+/** Answers Onboarding up to its summary. */
+export async function answerOnboarding(app: Preview, beforeContinue?: StepCallback): Promise<void> {
+  await answerQuestionsBefore(app, 'health', beforeContinue);
+  await beforeContinue?.('health');
   await app.pressButton('Not now');
-  await beforeContinue('notifications');
+  await beforeContinue?.('notifications');
   await app.pressButton('Turn on reminders');
-  await expect(app.getText('Your plan is ready, Ada')).toBeVisible();
+  await expect(app.getText('Your plan is ready, Test')).toBeVisible();
 }
