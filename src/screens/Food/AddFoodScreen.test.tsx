@@ -113,6 +113,24 @@ describe('quick entry', () => {
     ]);
   });
 
+  it('joins the end of her recent foods', async () => {
+    fireEvent.press(screen.getByText('Add to lunch'));
+    await screen.findByText('Flapjack added to lunch');
+
+    const addButtons = screen.getAllByLabelText(/^Add (Porridge|Flapjack)$/);
+    expect(addButtons).toEqual([
+      screen.getByLabelText('Add Porridge'),
+      screen.getByLabelText('Add Flapjack'),
+    ]);
+  });
+
+  it('shortens a long name in the confirmation', async () => {
+    fireEvent.changeText(screen.getByLabelText('Name'), 'a'.repeat(200));
+    fireEvent.press(screen.getByText('Add to lunch'));
+
+    expect(await screen.findByText(/^a{48}… added to lunch$/)).toBeOnTheScreen();
+  });
+
   it('accepts figures pasted with their units', async () => {
     fireEvent.changeText(screen.getByLabelText('Calories'), '1 240 kcal');
     fireEvent.changeText(screen.getByLabelText('Protein'), '12,5g');

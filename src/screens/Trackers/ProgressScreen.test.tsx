@@ -88,6 +88,21 @@ it('shows the longest streak of each week', async () => {
   expect(screen.getByLabelText('Week of 11 January: no streak')).toBeOnTheScreen();
 });
 
+it("keeps last week's streak calendar when a new week starts offline", async () => {
+  const phone = await createTrackerPhone();
+  phone.server.respond('GET /points/active-days', { items: [{ date: '2027-01-11', streakDays: 4 }] });
+  const { unmount } = await renderScreen(ProgressScreen, { phone });
+  await screen.findByLabelText('Week of 11 January: streak of 4 days');
+  unmount();
+  await phone.setOnline(false);
+  phone.now = new Date(2027, 0, 18, 9);
+  await phone.restart();
+
+  await renderScreen(ProgressScreen, { phone });
+
+  expect(await screen.findByLabelText('Week of 11 January: streak of 4 days')).toBeOnTheScreen();
+});
+
 it('explains a streak calendar that is not cached while offline', async () => {
   const phone = await createTrackerPhone();
   await phone.setOnline(false);

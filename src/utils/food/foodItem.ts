@@ -3,6 +3,8 @@ import { i18next } from '@/locales';
 
 import { formatNumber, roundTo } from '../numbers';
 
+const MAX_SHORT_NAME_LENGTH = 48;
+
 export type Nutrients = Pick<FoodRecord, 'kcal' | 'proteinG' | 'carbG' | 'fatG'>;
 
 /** An amount of one food, before it has a date and a meal. Values stay unrounded until it is saved. */
@@ -61,6 +63,13 @@ function describePortion({ portionLabel, portionCount }: FoodItem): string | nul
   if (!portionCount || portionCount === 1) return portionLabel ?? null;
   const unit = (portionLabel ?? i18next.t('food.amount.serving')).replace(/^1 /, '');
   return `${formatNumber(portionCount, 2)} × ${unit}`;
+}
+
+/** Cuts a long name for a toast or a title, which cannot scroll. */
+export function shortenName(name: string): string {
+  const characters = Array.from(name);
+  if (characters.length <= MAX_SHORT_NAME_LENGTH) return name;
+  return `${characters.slice(0, MAX_SHORT_NAME_LENGTH).join('').trimEnd()}…`;
 }
 
 export function formatGrams(grams: number): string {

@@ -7,7 +7,7 @@ import { useMember } from '@/session/hooks';
 import { foodRecords } from '@/sync/areas/food';
 import type { RecordInput } from '@/sync/RecordType';
 import type { DiarySlot } from '@/utils/food/diary';
-import { type FoodItem, normaliseItem } from '@/utils/food/foodItem';
+import { type FoodItem, normaliseItem, shortenName } from '@/utils/food/foodItem';
 import { createId } from '@/utils/ids';
 
 export type LoggedItem = FoodItem & Partial<Pick<FoodRecord, 'id' | 'mediaId' | 'aiConfidence'>>;
@@ -43,7 +43,7 @@ export function useLogFood(): (items: LoggedItem[], slot: DiarySlot) => Promise<
     showToast({
       message: t('food.added', {
         count: items.length,
-        name: items[0]?.name,
+        name: shortenName(items[0]?.name ?? ''),
         meal: t(`food.mealNames.${meal}`),
       }),
       onUndo: () => void save(Promise.all(entries.map(({ id }) => records.remove(foodRecords, id)))),

@@ -25,17 +25,23 @@ export interface OwnFoods {
   isLoading: boolean;
 }
 
+const getRecentKey = (name: string): string => `recent/${name.toLowerCase()}`;
+
 /** Returns her recent foods and "My foods", from this phone. */
 export function useOwnFoods(slot: DiarySlot): OwnFoods {
   const entries = useRecords(foodRecords, getTrailingRange(useToday(), RECENT_DAY_COUNT));
   const { records, isLoading } = useRecords(myFoodRecords);
 
-  // Ranked once, so that rows do not move under her finger while she adds several foods.
-  const [recentFoods, setRecentFoods] = useState<FoodOption[] | null>(null);
-  if (!recentFoods && !entries.isLoading) {
-    setRecentFoods(
-      rankRecentFoods(entries.records, slot).map((item) => ({ key: `recent/${item.name}`, item })),
-    );
+  // Ranked once, so that rows do not move under her finger while she adds several foods. New foods go last.
+  const [recentFoods, setRecentFoods] = useState<FoodOption[]>([]);
+  const listedKeys = new Set(recentFoods.map(({ key }) => key));
+  const unlistedEntries = entries.records.filter(({ name }) => !listedKeys.has(getRecentKey(name)));
+  if (!entries.isLoading && unlistedEntries.length > 0) {
+    const addedFoods = rankRecentFoods(unlistedEntries, slot).map((item) => ({
+      key: getRecentKey(item.name),
+      item,
+    }));
+    setRecentFoods([...recentFoods, ...addedFoods]);
   }
 
   const myFoods = useMemo(
@@ -45,5 +51,5 @@ export function useOwnFoods(slot: DiarySlot): OwnFoods {
         .sort((a, b) => a.item.name.localeCompare(b.item.name)),
     [records],
   );
-  return { recentFoods: recentFoods ?? [], myFoods, isLoading: isLoading || !recentFoods };
+  return { recentFoods, myFoods, isLoading: isLoading || entries.isLoading };
 }

@@ -5,7 +5,7 @@ import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { createAmount, isAmountValid, listUnitPortions } from '@/utils/food/amount';
-import type { FoodItem } from '@/utils/food/foodItem';
+import { type FoodItem, shortenName } from '@/utils/food/foodItem';
 
 import { AmountEditor } from '../components/AmountEditor';
 
@@ -54,7 +54,7 @@ export function AmountSheet({
   return (
     <BottomSheet
       visible
-      title={item.name}
+      title={shortenName(item.name)}
       onClose={onClose}
       isDirty={hasOtherChanges || amount !== initialAmount}
       footer={submitButton}

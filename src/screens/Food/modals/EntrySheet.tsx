@@ -12,7 +12,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { useMember } from '@/session/hooks';
 import { foodRecords } from '@/sync/areas/food';
 import { addLocalDays, formatDayLabel, formatLocalDate } from '@/utils/dates';
-import { type FoodItem, normaliseItem } from '@/utils/food/foodItem';
+import { type FoodItem, normaliseItem, shortenName } from '@/utils/food/foodItem';
 
 import { AmountSheet } from './AmountSheet';
 import { NutritionSheet } from './NutritionSheet';
@@ -45,7 +45,10 @@ export function EntrySheet({ entry, onClose }: EntrySheetProps): ReactNode {
     // The entry leaves the day that is showing, which would otherwise look like a deletion.
     if (isSaved && date !== entry.date) {
       showToast({
-        message: t('food.diary.moved', { name: item.name, day: formatLocalDate(date, 'EEEE d MMMM') }),
+        message: t('food.diary.moved', {
+          name: shortenName(item.name),
+          day: formatLocalDate(date, 'EEEE d MMMM'),
+        }),
       });
     }
     return isSaved;

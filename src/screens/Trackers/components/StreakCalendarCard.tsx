@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '@/api/apiError';
-import { useGetPointsQuery, useListActiveDaysQuery } from '@/api/generated';
+import { useGetPointsQuery } from '@/api/generated';
+import { useListActiveDaysQuery } from '@/api/points';
 import { AppText } from '@/components/AppText';
 import { ChartCard } from '@/components/ChartCard';
 import { Notice } from '@/components/Notice';
@@ -29,7 +30,9 @@ export function StreakCalendarCard({ weeks, today }: { weeks: DateRange[]; today
   return (
     <ChartCard
       title={streakDays ? t('trackers.streak.current', { count: streakDays }) : t('trackers.streak.title')}
-      subtitle={t('trackers.streak.since', { date: formatLocalDate(shownWeeks[0]?.from ?? today, 'd MMMM') })}
+      subtitle={
+        data && t('trackers.streak.since', { date: formatLocalDate(shownWeeks[0]?.from ?? today, 'd MMMM') })
+      }
     >
       {data && (
         <View style={styles.calendar}>

@@ -25,8 +25,7 @@ export function WaterWeekCard(): ReactNode {
     date,
     label: formatLocalDate(date, 'EEEEE'),
     value: sumWaterMl(records, date),
-    // The history lacks a change that has not synced yet.
-    target: (date === today ? profile : getTargetsOn(profile, date)).waterTargetMl,
+    target: getTargetsOn(profile, date).waterTargetMl,
   }));
 
   function getSubtitle(): string {

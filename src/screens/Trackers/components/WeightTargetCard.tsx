@@ -47,7 +47,7 @@ export function WeightTargetCard({ entries, onLogWeight }: WeightTargetCardProps
   return (
     <FeaturedCard title={getTitle()}>
       <View style={styles.row}>
-        <AppText variant="display" color="onPrimary">
+        <AppText variant="display" color="onPrimary" style={styles.weight}>
           {formatWeight(currentKg, units)}
         </AppText>
         <Button
@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  weight: { fontSize: 34 },
   progress: { gap: 6 },
   track: { borderRadius: radii.full, backgroundColor: colors.onPrimaryOverlay },
   fill: {
