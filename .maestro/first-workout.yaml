@@ -3,13 +3,11 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 ---
 - runFlow: subflows/sign-in.yaml
 - tapOn: Start
-- tapOn: Start workout
 - extendedWaitUntil:
     visible: 3 of \d+
     timeout: 240000
 - runFlow: subflows/open-app.yaml
 - tapOn: Resume
-- tapOn: Resume at .*
 - extendedWaitUntil:
     visible: Day 1 done!
     timeout: 900000

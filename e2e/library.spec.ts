@@ -61,6 +61,7 @@ test('the coach uploads and publishes a video, and a member plays it', async ({ 
   await uploadVideo(app, FOOTAGE_PATH);
   await app.pressButton(/New video.*(Preparing|Draft)/);
   await app.page.getByRole('textbox', { name: 'Title' }).fill(title, { timeout: 60_000 });
+  await app.page.getByRole('radio', { name: 'Timed cues' }).click();
   await app.pressButton('Add a cue');
   await app.page.getByRole('textbox', { name: 'Exercise' }).fill('Garden wall sit');
   await app.pressButton('Done');

@@ -10,14 +10,12 @@ test('playing day 1 to 80%, across a termination, finishes it and earns 10 point
   const { durationSec } = (await getPlan(account)).days[0]!.video!;
   await app.launch(account);
   await app.pressButton('Start');
-  await app.pressButton('Start workout');
   await speedUpVideo(app);
   await waitForVideoTime(app, 60);
   expect(await app.listCalls('speech.speak')).not.toEqual([]);
 
   await app.restart();
   await app.pressButton('Resume');
-  await app.pressButton(/^Resume at/);
   await speedUpVideo(app);
   await waitForVideoTime(app, durationSec * 0.81);
   await app.pressButton('Close');
@@ -51,7 +49,7 @@ test('a rest day finished offline opens the next day and syncs later', async ({ 
   await app.launch(account);
   await expect(page.getByRole('heading', { name: 'Rest day' })).toBeVisible();
   await app.setOnline(false);
-  await app.pressButton('Done');
+  await app.pressButton('Mark done');
   await expect(app.getText('Day 7 · Up next')).toBeVisible();
   await app.restart();
   await expect(app.getText('Day 7 · Up next')).toBeVisible();
@@ -65,7 +63,7 @@ test('changing the goal replaces the remaining days and keeps the finished ones'
   await app.launch(account);
   await app.openTab('Plan');
   await app.pressButton('Adjust');
-  await page.getByRole('checkbox', { name: 'Mobility' }).click();
+  await page.getByRole('radio', { name: 'Mobility' }).click();
   await app.pressButton('Update my plan');
   await expect(page.getByRole('heading', { name: 'Mobility' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Day 1, done' })).toBeVisible();

@@ -30,6 +30,10 @@ export async function waitForVideoTime({ page }: Preview, positionSec: number): 
     .toBeGreaterThan(positionSec);
 }
 
+export async function waitForSummary(app: Preview): Promise<void> {
+  await expect(app.getText('Points')).toBeVisible({ timeout: PLAYBACK_TIMEOUT_MS });
+}
+
 /** Finishes the first `dayCount` days through the API, one per date up to yesterday, as another phone would. */
 export async function finishPlanDays(
   account: Account,

@@ -1,8 +1,11 @@
+import type { AppStore } from '@/store/createStore';
+
 import {
   type AdminVideoPage,
   api,
   type ListAdminVideosApiArg,
   type ListVideosApiArg,
+  type VideoDetail,
   type VideoPage,
 } from './generated';
 import { createPageRequest, cursorPaging } from './paging';
@@ -23,3 +26,14 @@ export const videosApi = api.injectEndpoints({
 });
 
 export const { useVideoPagesInfiniteQuery, useAdminVideoPagesInfiniteQuery } = videosApi;
+
+/** Bypasses the cache, whose `streamUrl` may have expired. Rejects when the video is locked. */
+export async function fetchPlayableVideo(
+  store: AppStore,
+  videoId: string,
+): Promise<VideoDetail & { streamUrl: string }> {
+  const request = api.endpoints.getVideo.initiate({ videoId }, { forceRefetch: true, subscribe: false });
+  const { streamUrl, ...video } = await store.dispatch(request).unwrap();
+  if (!streamUrl) throw new Error(`videoId=${videoId} has no streamUrl for this member`);
+  return { ...video, streamUrl };
+}

@@ -1,6 +1,6 @@
 import { buildTenMinuteVideo } from '@test/factories/plan';
 
-import { findCue, locatePosition } from './workoutSegments';
+import { findCue, locatePosition, summarizePhases } from './workoutSegments';
 
 const { segments } = buildTenMinuteVideo();
 
@@ -25,4 +25,14 @@ it('finds a cue in exactly one of two adjacent spans', () => {
     undefined,
     'Move 2. Go.',
   ]);
+});
+
+it('counts the left and right sides of a move as one round', () => {
+  const lunges = (['left', 'right', 'left', 'right'] as const).map((side) => ({ ...segments[0]!, side }));
+  expect(summarizePhases(lunges)[0]!.moves).toMatchObject([{ roundCount: 2 }]);
+});
+
+it("includes rests in a phase's duration", () => {
+  const rest = { ...segments[1]!, kind: 'rest' as const, durationSec: 15 };
+  expect(summarizePhases([segments[0]!, rest])[0]!.durationSec).toBe(75);
 });

@@ -53,3 +53,26 @@ export function findCue(segments: VideoSegment[], [startSec, endSec]: TimeSpan):
     .filter(({ atSec }) => atSec >= startSec && atSec < endSec)
     .at(-1);
 }
+
+export interface PhaseSummary {
+  phase: VideoSegment['phase'];
+  /** Includes the rests. */
+  durationSec: number;
+  /** Each move once. Its left and right sides make one round. */
+  moves: { segment: VideoSegment; roundCount: number }[];
+}
+
+export function summarizePhases(segments: VideoSegment[]): PhaseSummary[] {
+  return [...new Set(listExercises(segments).map(({ phase }) => phase))].map((phase) => {
+    const phaseSegments = segments.filter((segment) => segment.phase === phase);
+    const rounds = listExercises(phaseSegments).filter(({ side }) => side !== 'right');
+    const names = rounds.map(({ name }) => name);
+    return {
+      phase,
+      durationSec: phaseSegments.reduce((sum, { durationSec }) => sum + durationSec, 0),
+      moves: rounds
+        .filter(({ name }, index) => names.indexOf(name) === index)
+        .map((segment) => ({ segment, roundCount: names.filter((name) => name === segment.name).length })),
+    };
+  });
+}

@@ -7,7 +7,7 @@ import { WorkoutSummaryScreen } from '@/screens/Workout/WorkoutSummaryScreen';
 
 import { Stack } from '../Stack';
 
-type WorkoutParams = { videoId: string; planDayId?: string };
+export type WorkoutParams = { videoId: string; planDayId?: string };
 
 export type WorkoutParamList = {
   Workout: WorkoutParams;

@@ -3,6 +3,7 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { AdminVideo } from '@/api/generated';
 import { buildTenMinuteVideo } from '@test/factories/plan';
+import { FakeVideoPlayer } from '@test/fakeExpoVideo';
 import { FakeError } from '@test/FakeServer';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
@@ -74,4 +75,24 @@ it('keeps her edits and does not publish when the save fails', async () => {
   expect(await screen.findByText(/went wrong/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Garden Core')).toBeOnTheScreen();
   expect(server.requests.filter(({ path }) => path.endsWith('/publish'))).toEqual([]);
+});
+
+it('starts a new cue at the position of the preview', async () => {
+  await openEditor(draft);
+  await userEvent.press(await screen.findByRole('radio', { name: 'Timed cues' }));
+  FakeVideoPlayer.latest.currentTime = 47.6;
+
+  await userEvent.press(screen.getByRole('button', { name: 'Add a cue' }));
+
+  expect(await screen.findByDisplayValue('47')).toBeOnTheScreen();
+});
+
+it('returns to Details when a field there is invalid', async () => {
+  await openEditor(draft);
+  fireEvent.changeText(await screen.findByDisplayValue('Core Basics'), '');
+  await userEvent.press(screen.getByRole('radio', { name: 'Timed cues' }));
+
+  await userEvent.press(screen.getByText('Publish'));
+
+  expect(await screen.findByText("This can't be empty.")).toBeOnTheScreen();
 });

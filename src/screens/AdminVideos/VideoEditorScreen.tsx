@@ -14,13 +14,21 @@ import type { ScreenProps } from '@/navigation/types';
 import { DeleteVideoButton } from './components/DeleteVideoButton';
 import { VideoEditor } from './components/VideoEditor';
 import { useProcessingPoll } from './hooks/useProcessingPoll';
+import { useVideoUpload } from './hooks/useVideoUpload';
 
 export function VideoEditorScreen({ navigation, route }: ScreenProps<'AdminVideoEditor'>): ReactNode {
   const { t } = useTranslation();
   const { videoId } = route.params;
   const { currentData: video, error, refetch } = useGetAdminVideoQuery({ videoId });
   useProcessingPoll(video?.status === 'processing', refetch);
+  const { isUploading, pickAndUpload } = useVideoUpload();
   if (video?.streamUrl) return <VideoEditor video={video} />;
+
+  function uploadAgain(): void {
+    // The list shows the upload's progress.
+    navigation.goBack();
+    pickAndUpload();
+  }
 
   function renderStatus(): ReactNode {
     if (!video) return error ? <QueryError error={error} onRetry={refetch} /> : <SkeletonList />;
@@ -39,6 +47,8 @@ export function VideoEditorScreen({ navigation, route }: ScreenProps<'AdminVideo
         tone="destructive"
         title={t('adminVideos.failed.title')}
         message={t(`adminVideos.failed.${video.failure}`)}
+        actionLabel={isUploading ? undefined : t('adminVideos.failed.uploadAgain')}
+        onAction={uploadAgain}
       />
     );
   }

@@ -1,14 +1,12 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import Heart from 'lucide-react-native/icons/heart';
-import History from 'lucide-react-native/icons/history';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { PagedGrid } from '@/components/PagedGrid';
 import { Screen } from '@/components/Screen';
@@ -19,9 +17,11 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { PlanTabHeader } from '@/screens/Plan/components/PlanTabHeader';
 import { countSheetFilters, type LibraryFilters, toListArguments } from '@/utils/videos/libraryFilters';
 
+import { HistoryButton } from './components/HistoryButton';
 import { LibraryControls } from './components/LibraryControls';
 import { VideoCard } from './components/VideoCard';
 import { useLibraryVideos } from './hooks/useLibraryVideos';
+import { LibraryFilterSheet } from './modals/LibraryFilterSheet';
 
 export function LibrarySection(): ReactNode {
   const { t } = useTranslation();
@@ -29,9 +29,11 @@ export function LibrarySection(): ReactNode {
   const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
   const [chosenFilters, setChosenFilters] = useState<LibraryFilters>({});
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const filters = { lowImpact: useProfile().lowImpact, ...chosenFilters };
   const query = useDebouncedValue(searchText.trim());
   const videos = useLibraryVideos(toListArguments(filters, query));
+  const changeFilters = (change: LibraryFilters): void => setChosenFilters({ ...chosenFilters, ...change });
   const openSaved = (): void => navigation.navigate('SavedVideos');
 
   function showAll(): void {
@@ -54,12 +56,7 @@ export function LibrarySection(): ReactNode {
   );
   const actions = (
     <>
-      <IconButton
-        icon={History}
-        label={t('library.history.title')}
-        color="primary"
-        onPress={() => navigation.navigate('WorkoutHistory')}
-      />
+      <HistoryButton />
       <Button
         size="small"
         variant="tonal"
@@ -75,7 +72,8 @@ export function LibrarySection(): ReactNode {
         searchText={searchText}
         onChangeSearchText={setSearchText}
         filters={filters}
-        onChangeFilters={(change) => setChosenFilters({ ...chosenFilters, ...change })}
+        onChangeFilters={changeFilters}
+        onOpenFilters={() => setIsFilterSheetOpen(true)}
       />
       {!isOnline && (
         <Notice
@@ -96,6 +94,12 @@ export function LibrarySection(): ReactNode {
         renderItem={(video) => <VideoCard video={video} />}
         header={header}
         empty={empty}
+      />
+      <LibraryFilterSheet
+        visible={isFilterSheetOpen}
+        filters={filters}
+        onChange={changeFilters}
+        onClose={() => setIsFilterSheetOpen(false)}
       />
     </Screen>
   );

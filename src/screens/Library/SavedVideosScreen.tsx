@@ -15,11 +15,13 @@ import { formatFileSize } from '@/utils/videos/videoText';
 
 import { SavedVideoRow } from './components/SavedVideoRow';
 import { useIsVideoLocked } from './hooks/useIsVideoLocked';
+import { useOpenLibrary } from './hooks/useOpenLibrary';
 import { savedVideos } from './VideoDownloads';
 
 export function SavedVideosScreen({ navigation }: ScreenProps<'SavedVideos'>): ReactNode {
   const { t } = useTranslation();
   const [videos] = useStoredValue(savedVideos);
+  const openLibrary = useOpenLibrary();
   const isLocked = useIsVideoLocked();
   const sizes = videos.flatMap(({ sizeBytes }) => sizeBytes ?? []);
   const totalSize = formatFileSize(sizes.reduce((sum, sizeBytes) => sum + sizeBytes, 0));
@@ -43,7 +45,7 @@ export function SavedVideosScreen({ navigation }: ScreenProps<'SavedVideos'>): R
       title={t('library.saved.emptyTitle')}
       message={t('library.saved.emptyMessage')}
       actionLabel={t('library.browse')}
-      onAction={() => navigation.popTo('Main', { screen: 'Plan', params: { section: 'library' } })}
+      onAction={openLibrary}
     />
   );
 

@@ -1,6 +1,7 @@
 import { BehaviorSubject } from 'rxjs';
 
-import { api, type VideoDetail, type VideoSummary } from '@/api/generated';
+import type { VideoDetail, VideoSummary } from '@/api/generated';
+import { fetchPlayableVideo } from '@/api/videos';
 import type { Member } from '@/session/Member';
 import { memoizeByMember } from '@/session/memoizeByMember';
 import type { StoredValue } from '@/store/StoredValues';
@@ -18,6 +19,10 @@ export interface DownloadedVideo {
 
 /** Newest first. An entry is written before its files, so that an interrupted download is never orphaned. */
 export const savedVideos: StoredValue<SavedVideo[]> = { name: 'savedVideos', defaultValue: [] };
+
+export function findCompleteDownload(entries: SavedVideo[], videoId: string): SavedVideo | undefined {
+  return entries.find(({ id, sizeBytes }) => id === videoId && sizeBytes !== null);
+}
 
 const getDirectory = (videoId: string): string => `videos/${videoId}`;
 const getVideoPath = (videoId: string): string => `${getDirectory(videoId)}/video.mp4`;
@@ -113,11 +118,7 @@ export class VideoDownloads {
     const { files, store, values } = this.member;
     const { id: videoId } = entry;
     await values.update(savedVideos, (entries) => [entry, ...entries.filter(({ id }) => id !== videoId)]);
-    // A cached `streamUrl` may have expired.
-    const request = api.endpoints.getVideo.initiate({ videoId }, { forceRefetch: true, subscribe: false });
-    const { streamUrl, ...video } = await store.dispatch(request).unwrap();
-    if (!streamUrl) throw new Error(`videoId=${videoId} has no streamUrl for this member`);
-
+    const { streamUrl, ...video } = await fetchPlayableVideo(store, videoId);
     const detail: VideoDetail = { ...video, streamUrl: null };
     let totalBytes = 0;
     for (const [index, url] of listImageUrls(detail).entries()) {

@@ -9,6 +9,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonList } from '@/components/SkeletonList';
 import { useRefresh } from '@/hooks/useRefresh';
+import { HistoryButton } from '@/screens/Library/components/HistoryButton';
 import { SyncNotice } from '@/screens/Status/SyncNotice';
 import { isDayFinished } from '@/utils/planOverlay';
 
@@ -27,19 +28,22 @@ export function DaysSection(): ReactNode {
   const { isRefreshing, refresh } = useRefresh(refetch);
   const [isAdjusting, setIsAdjusting] = useState(false);
   const upcomingDays = plan?.days.filter((day) => !isDayFinished(day)).slice(0, UPCOMING_DAY_COUNT) ?? [];
-  const adjustButton = (
-    <Button
-      size="small"
-      variant="tonal"
-      icon={SlidersHorizontal}
-      label={t('plan.adjust.open')}
-      onPress={() => setIsAdjusting(true)}
-    />
+  const actions = (
+    <>
+      <HistoryButton />
+      <Button
+        size="small"
+        variant="tonal"
+        icon={SlidersHorizontal}
+        label={t('plan.adjust.open')}
+        onPress={() => setIsAdjusting(true)}
+      />
+    </>
   );
 
   return (
     <Screen
-      header={<PlanTabHeader section="days" action={adjustButton} />}
+      header={<PlanTabHeader section="days" action={actions} />}
       refreshing={isRefreshing}
       onRefresh={refresh}
     >
@@ -53,7 +57,7 @@ export function DaysSection(): ReactNode {
       {plan && (
         <>
           <SyncNotice />
-          {!plan.currentDay && <FinishedPlanCard />}
+          {!plan.currentDay && <FinishedPlanCard plan={plan} />}
           <PlanGrid plan={plan} />
           {plan.currentDay && <SectionHeader title={t('plan.comingUp')} />}
           {upcomingDays.map((day) => (

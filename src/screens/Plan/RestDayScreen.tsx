@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { HeroScreen } from '@/components/HeroScreen';
+import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
 import type { ScreenProps } from '@/navigation/types';
@@ -15,12 +16,6 @@ import restImage from '@assets/illustrations/rest.webp';
 
 import { usePlan } from './hooks/usePlan';
 import { usePlanActions } from './hooks/usePlanActions';
-
-const TIPS = [
-  { name: 'walk', icon: Footprints, tone: 'steps' },
-  { name: 'water', icon: Droplet, tone: 'water' },
-  { name: 'sleep', icon: BedDouble, tone: 'fasting' },
-] as const;
 
 export function RestDayScreen({ navigation, route }: ScreenProps<'RestDay'>): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +31,7 @@ export function RestDayScreen({ navigation, route }: ScreenProps<'RestDay'>): Re
         day?.state === 'available' && (
           <Button
             label={t('plan.rest.finish')}
-            onPress={() => void finishRestDay(day).then(navigation.goBack)}
+            onPress={() => void finishRestDay(day).then((isSaved) => isSaved && navigation.goBack())}
           />
         )
       }
@@ -59,17 +54,30 @@ export function RestDayScreen({ navigation, route }: ScreenProps<'RestDay'>): Re
         <Notice message={t('plan.rest.keepForTomorrow')} />
       )}
       {day?.state === 'locked' && <Notice message={t('plan.notReached', { day: day.dayIndex - 1 })} />}
-      <View>
-        {TIPS.map(({ name, icon, tone }) => (
-          <ListRow
-            key={name}
-            icon={icon}
-            tone={tone}
-            title={t(`plan.rest.${name}.title`)}
-            subtitle={t(`plan.rest.${name}.description`)}
-          />
-        ))}
-      </View>
+      <ListCard>
+        <ListRow
+          icon={Footprints}
+          tone="steps"
+          title={t('plan.rest.walk.title')}
+          subtitle={t('plan.rest.walk.description')}
+          chevron
+          onPress={() => navigation.popTo('Main', { screen: 'Walk' })}
+        />
+        <ListRow
+          icon={Droplet}
+          tone="water"
+          title={t('plan.rest.water.title')}
+          subtitle={t('plan.rest.water.description')}
+          chevron
+          onPress={() => navigation.navigate('Water')}
+        />
+        <ListRow
+          icon={BedDouble}
+          tone="fasting"
+          title={t('plan.rest.sleep.title')}
+          subtitle={t('plan.rest.sleep.description')}
+        />
+      </ListCard>
     </HeroScreen>
   );
 }

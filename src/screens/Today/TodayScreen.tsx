@@ -13,7 +13,9 @@ import { TodayHeader } from './components/TodayHeader';
 
 export function TodayScreen(): ReactNode {
   const dispatch = useAppDispatch();
-  const { isRefreshing, refresh } = useRefresh(() => dispatch(api.util.invalidateTags(['plan', 'points'])));
+  const { isRefreshing, refresh } = useRefresh(() =>
+    dispatch(api.util.invalidateTags(['plan', 'points', 'profile', 'billing'])),
+  );
   return (
     <Screen header={<TodayHeader />} refreshing={isRefreshing} onRefresh={refresh}>
       <SyncNotice />

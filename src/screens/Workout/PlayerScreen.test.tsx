@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import type { VideoDetail } from '@/api/generated';
 import { buildTenMinuteVideo, servePlan } from '@test/factories/plan';
@@ -75,4 +76,38 @@ it('offers Play after the system pauses the video', async () => {
   await act(async () => jest.advanceTimersByTime(1500));
 
   expect(screen.getByRole('button', { name: 'Play' })).toBeOnTheScreen();
+});
+
+it('pauses when a call or another app takes the foreground', async () => {
+  const addListener = jest.mocked(AppState.addEventListener).mockClear();
+  await renderPlayer();
+
+  await act(async () => addListener.mock.calls.forEach(([, listener]) => listener('inactive')));
+
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+});
+
+it('names the first exercise as next during the countdown', async () => {
+  await renderPlayer();
+  expect(screen.getByText('Move 1')).toBeOnTheScreen();
+});
+
+it("lowers a video's own sound under the spoken cues", async () => {
+  const { player } = await renderPlayer({ hasOwnAudio: false });
+  expect(player.volume).toBe(0.4);
+});
+
+it('shows the time that is left until 80%', async () => {
+  await renderPlayer();
+  await playTo(60);
+  expect(screen.getByText('Counts as done in 7:00')).toBeOnTheScreen();
+});
+
+it('gives way to the overview when the video is locked', async () => {
+  const phone = new TestPhone();
+  phone.server.respond('GET /videos/video-1', buildTenMinuteVideo({ isLocked: true, streamUrl: null }));
+  const { navigationActions } = await renderScreen(PlayerScreen, { phone, params: { videoId: 'video-1' } });
+  await waitFor(() =>
+    expect(navigationActions).toMatchObject([{ type: 'REPLACE', payload: { name: 'Workout' } }]),
+  );
 });

@@ -32,3 +32,9 @@ it('offers the next level after a second "too easy" in a row', async () => {
   fireEvent.press(await screen.findByRole('radio', { name: 'Too easy' }));
   expect(await screen.findByRole('button', { name: 'Switch to Intermediate' })).toBeOnTheScreen();
 });
+
+it('preselects no rating', async () => {
+  await renderSummary(new TestPhone());
+  await screen.findByText('How did that feel?');
+  expect(screen.queryByRole('radio', { checked: true })).not.toBeOnTheScreen();
+});

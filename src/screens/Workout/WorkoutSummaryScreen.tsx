@@ -9,11 +9,13 @@ import { HeroScreen } from '@/components/HeroScreen';
 import { SkeletonList } from '@/components/SkeletonList';
 import { useRecords } from '@/hooks/useRecords';
 import type { ScreenProps } from '@/navigation/types';
+import { WeekMinutesCard } from '@/screens/Library/components/WeekMinutesCard';
 import { usePlan } from '@/screens/Plan/hooks/usePlan';
 import { useServices } from '@/services/ServicesContext';
 import { workoutRecords } from '@/sync/areas/workouts';
 import celebrateImage from '@assets/illustrations/celebrate.webp';
 
+import { PlanProgressCard } from './components/PlanProgressCard';
 import { RatingCard } from './components/RatingCard';
 import { SummaryStatistics } from './components/SummaryStatistics';
 
@@ -23,7 +25,8 @@ export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'Workout
   const { sessionId } = route.params;
   const workouts = useRecords(workoutRecords).records;
   const workout = workouts.find(({ id }) => id === sessionId);
-  const day = usePlan().plan?.days.find(({ id }) => id === workout?.planDayId);
+  const { plan } = usePlan();
+  const day = plan?.days.find(({ id }) => id === workout?.planDayId);
 
   useEffect(() => haptics.play('success'), [haptics]);
 
@@ -31,12 +34,14 @@ export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'Workout
     <View style={styles.screen}>
       <HeroScreen
         image={celebrateImage}
+        heightRatio={0.32}
         background="screen"
         footer={
           <>
             <Button label={t('common.done')} onPress={() => navigation.popToTop()} />
             <Button
               variant="ghost"
+              size="small"
               label={t('player.summary.share')}
               onPress={() =>
                 navigation.navigate('Compose', { attachment: { type: 'workout', refId: sessionId } })
@@ -57,6 +62,11 @@ export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'Workout
             </View>
             <SummaryStatistics workout={workout} recentWorkouts={workouts} />
             <RatingCard workout={workout} recentWorkouts={workouts} />
+            {plan && day ? (
+              <PlanProgressCard plan={plan} finishedDay={day} />
+            ) : (
+              <WeekMinutesCard workouts={workouts} />
+            )}
           </>
         ) : (
           <SkeletonList count={3} />

@@ -62,3 +62,17 @@ it('dates a workout that she continued later on the day she completed it', async
   await playTo(openTracker(), 480);
   expect(await listWorkouts()).toMatchObject([{ date: '2027-01-14' }]);
 });
+
+it('counts the seconds that were played while time updates were delayed', () => {
+  const tracker = openTracker();
+  phone.now = new Date(phone.now.getTime() + 10_000);
+  expect(tracker.advance(10, 1)).toEqual([0, 10]);
+});
+
+it('does not count a seek after a long pause', () => {
+  const tracker = openTracker();
+  phone.now = new Date(phone.now.getTime() + 120_000);
+  tracker.seek(60);
+  tracker.advance(61, 1);
+  expect(tracker.progress.watchedSpans).toEqual([[60, 61]]);
+});

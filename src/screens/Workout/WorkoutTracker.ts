@@ -10,8 +10,8 @@ import { addSpan, calculateRequiredSeconds, countWatchedSeconds, type TimeSpan }
 
 const SAVE_INTERVAL_SEC = 5;
 const MAX_SAVED_PROGRESS_COUNT = 5;
-// Time updates come four times a second, so a longer step is a seek and not playback.
-const MAX_PLAYED_STEP_SEC = 3;
+// A step that exceeds the elapsed time by more than this is a seek and not playback.
+const STEP_TOLERANCE_SEC = 3;
 
 export function removeProgress({ values }: Member, videoId: string): Promise<void> {
   return values.update(workoutProgress, (progresses) =>
@@ -23,6 +23,7 @@ export function removeProgress({ values }: Member, videoId: string): Promise<voi
 export class WorkoutTracker {
   readonly progress$: BehaviorSubject<WorkoutProgress>;
   private savedPositionSec: number;
+  private positionedAtMs: number;
   private isFinished = false;
 
   /** Continues the saved progress of `video`, if there is any. */
@@ -51,6 +52,7 @@ export class WorkoutTracker {
       isCompleted: saved?.isCompleted ?? false,
     });
     this.savedPositionSec = this.progress.positionSec;
+    this.positionedAtMs = now.getTime();
   }
 
   get progress(): WorkoutProgress {
@@ -58,6 +60,7 @@ export class WorkoutTracker {
   }
 
   seek(positionSec: number): void {
+    this.positionedAtMs = this.member.services.clock.now().getTime();
     this.progress$.next({ ...this.progress, positionSec });
   }
 
@@ -65,8 +68,11 @@ export class WorkoutTracker {
   advance(positionSec: number, playbackRate: number): TimeSpan | null {
     const previous = this.progress;
     const stepSec = positionSec - previous.positionSec;
+    const now = this.member.services.clock.now();
+    const elapsedSec = Math.max(0, now.getTime() - this.positionedAtMs) / 1000;
+    this.positionedAtMs = now.getTime();
     if (this.isFinished || stepSec === 0) return null;
-    if (stepSec < 0 || stepSec > MAX_PLAYED_STEP_SEC * Math.max(1, playbackRate)) {
+    if (stepSec < 0 || stepSec > (elapsedSec + STEP_TOLERANCE_SEC) * Math.max(1, playbackRate)) {
       this.seek(positionSec);
       return null;
     }
@@ -74,7 +80,7 @@ export class WorkoutTracker {
     const span: TimeSpan = [previous.positionSec, Math.min(positionSec, this.video.durationSec)];
     const watchedSpans = addSpan(previous.watchedSpans, span);
     const isCompleted = countWatchedSeconds(watchedSpans) >= calculateRequiredSeconds(this.video.durationSec);
-    const date = previous.isCompleted ? previous.date : toLocalDate(this.member.services.clock.now());
+    const date = previous.isCompleted ? previous.date : toLocalDate(now);
     this.progress$.next({ ...previous, positionSec, watchedSpans, isCompleted, date });
 
     const isSaveDue =

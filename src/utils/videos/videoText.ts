@@ -11,6 +11,15 @@ export function formatMinutes(durationSec: number): string {
   return i18next.t('library.minutes', { minutes: toWholeMinutes(durationSec) });
 }
 
+export function formatKcal(kcal: number): string {
+  return i18next.t('library.kcal', { kcal: formatNumber(kcal) });
+}
+
+/** Returns a caption such as "12 min · 38 kcal". */
+export function describeEffort(durationSec: number, kcal: number): string {
+  return `${formatMinutes(durationSec)} · ${formatKcal(kcal)}`;
+}
+
 /** Returns a caption such as "12 min · Beginner". */
 export function describeVideo({ durationSec, level }: Pick<VideoSummary, 'durationSec' | 'level'>): string {
   return `${formatMinutes(durationSec)} · ${i18next.t(`plan.levels.${level}`)}`;

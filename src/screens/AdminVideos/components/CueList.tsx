@@ -9,7 +9,6 @@ import { Button } from '@/components/Button';
 import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
-import { SectionHeader } from '@/components/SectionHeader';
 import { formatTimer } from '@/utils/dates';
 import { VIDEO_LIMITS } from '@/utils/videos/videoForm';
 
@@ -18,12 +17,12 @@ import { CueSheet } from '../modals/CueSheet';
 interface CueListProps {
   cues: TimedCue[];
   durationSec: number;
-  /** A new cue starts where the preview is. */
-  getPreviewPositionSec: () => number;
+  /** Returns the preview's position in seconds, where a new cue starts. */
+  pausePreview: () => number;
   onChange: (cues: TimedCue[]) => void;
 }
 
-export function CueList({ cues, durationSec, getPreviewPositionSec, onChange }: CueListProps): ReactNode {
+export function CueList({ cues, durationSec, pausePreview, onChange }: CueListProps): ReactNode {
   const { t } = useTranslation();
   const [editedCue, setEditedCue] = useState<TimedCue | null>(null);
   // A cue without a name is new, so it replaces none.
@@ -37,7 +36,14 @@ export function CueList({ cues, durationSec, getPreviewPositionSec, onChange }: 
 
   return (
     <>
-      <SectionHeader title={t('adminVideos.cues.title')} />
+      {cues.length < VIDEO_LIMITS.cueCount && (
+        <Button
+          variant="tonal"
+          icon={Plus}
+          label={t('adminVideos.cues.add')}
+          onPress={() => setEditedCue({ atSec: Math.floor(pausePreview()), name: '', tip: '' })}
+        />
+      )}
       <AppText variant="small">{t('adminVideos.cues.hint')}</AppText>
       {cues.length > 0 && (
         <ListCard>
@@ -60,14 +66,6 @@ export function CueList({ cues, durationSec, getPreviewPositionSec, onChange }: 
             />
           ))}
         </ListCard>
-      )}
-      {cues.length < VIDEO_LIMITS.cueCount && (
-        <Button
-          variant="tonal"
-          icon={Plus}
-          label={t('adminVideos.cues.add')}
-          onPress={() => setEditedCue({ atSec: Math.floor(getPreviewPositionSec()), name: '', tip: '' })}
-        />
       )}
       {editedCue && (
         <CueSheet

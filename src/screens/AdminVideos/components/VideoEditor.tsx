@@ -13,6 +13,7 @@ import { DiscardDialog } from '@/components/DiscardDialog';
 import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -24,16 +25,26 @@ import { StatusBadge } from './StatusBadge';
 import { VideoFields } from './VideoFields';
 import { useVideoEditor } from '../hooks/useVideoEditor';
 
+const SECTIONS = ['details', 'cues'] as const;
+
 export function VideoEditor({ video }: { video: AdminVideo }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const player = useVideoPlayer(video.streamUrl);
-  const { form, pendingOutcome, errorMessage, submit } = useVideoEditor(video);
+  const { form, pendingOutcome, hasFieldErrors, errorMessage, submit } = useVideoEditor(video);
   const cues = useController({ control: form.control, name: 'cues' }).field;
   const { isDirty } = form.formState;
   const guard = useDiscardGuard(isDirty);
   const [isUnpublishing, setIsUnpublishing] = useState(false);
+  const [chosenSection, setChosenSection] = useState<(typeof SECTIONS)[number]>('details');
+  // Every field that can be invalid is under Details, and its error must be visible.
+  const section = hasFieldErrors ? 'details' : chosenSection;
   const isPublished = video.status === 'published';
+
+  function pausePreview(): number {
+    player.pause();
+    return player.currentTime;
+  }
 
   function viewAsMember(): void {
     player.pause();
@@ -43,7 +54,7 @@ export function VideoEditor({ video }: { video: AdminVideo }): ReactNode {
   const footer = (
     <>
       {errorMessage ? <Notice variant="error" message={errorMessage} /> : null}
-      <View style={styles.row}>
+      <View style={[styles.row, styles.footerRow]}>
         <Button
           label={t('common.save')}
           variant={isPublished ? 'primary' : 'secondary'}
@@ -86,17 +97,25 @@ export function VideoEditor({ video }: { video: AdminVideo }): ReactNode {
           onPress={viewAsMember}
         />
       </View>
-      <VideoFields control={form.control} isFilmed={video.isFilmed} />
-      {video.isFilmed ? (
+      {video.isFilmed && (
+        <SegmentedControl
+          label={t('adminVideos.editor.sections.label')}
+          options={SECTIONS.map((value) => ({ value, label: t(`adminVideos.editor.sections.${value}`) }))}
+          value={section}
+          onChange={setChosenSection}
+        />
+      )}
+      {section === 'details' ? (
+        <VideoFields control={form.control} isFilmed={video.isFilmed} />
+      ) : (
         <CueList
           cues={cues.value}
           durationSec={video.durationSec}
-          getPreviewPositionSec={() => player.currentTime}
+          pausePreview={pausePreview}
           onChange={cues.onChange}
         />
-      ) : (
-        <AppText variant="caption">{t('adminVideos.editor.starterNote')}</AppText>
       )}
+      {!video.isFilmed && <AppText variant="caption">{t('adminVideos.editor.starterNote')}</AppText>}
       {video.status === 'draft' && (
         <DeleteVideoButton
           videoId={video.id}
@@ -132,5 +151,6 @@ const styles = StyleSheet.create({
   video: { width: '100%', height: '100%' },
   row: { flexDirection: 'row', gap: spacing.sm },
   statusRow: { flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  footerButton: { flex: 1 },
+  footerRow: { flexWrap: 'wrap' },
+  footerButton: { flexGrow: 1, minWidth: '40%' },
 });

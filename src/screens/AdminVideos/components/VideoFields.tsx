@@ -58,7 +58,7 @@ export function VideoFields({ control, isFilmed }: VideoFieldsProps): ReactNode 
         label={t('adminVideos.editor.focus')}
         values={FOCUSES}
         value={focus.value}
-        getLabel={(value) => t(`adminVideos.focuses.${value}`)}
+        getLabel={(value) => t(`plan.focuses.${value}`)}
         onChange={focus.onChange}
       />
       <SettingGroup>

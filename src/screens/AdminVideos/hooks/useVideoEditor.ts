@@ -21,6 +21,7 @@ interface VideoEditor {
   form: UseFormReturn<VideoInput>;
   /** The outcome of the request that is running. */
   pendingOutcome: SaveOutcome | null;
+  hasFieldErrors: boolean;
   errorMessage: string | undefined;
   submit: (outcome: SaveOutcome) => void;
 }
@@ -60,6 +61,7 @@ export function useVideoEditor(video: AdminVideo): VideoEditor {
   return {
     form,
     pendingOutcome,
+    hasFieldErrors,
     errorMessage: hasFieldErrors ? t('adminVideos.editor.checkFields') : requestError,
     submit: (outcome) => void form.handleSubmit((videoInput) => save(videoInput, outcome))(),
   };

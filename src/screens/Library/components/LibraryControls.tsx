@@ -1,32 +1,26 @@
 import Heart from 'lucide-react-native/icons/heart';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
 import { ChipRow } from '@/components/ChipRow';
 import { FilterSearchField } from '@/components/FilterSearchField';
-import { CATEGORIES, type LibraryFilters } from '@/utils/videos/libraryFilters';
+import { CATEGORIES, countSheetFilters, type LibraryFilters } from '@/utils/videos/libraryFilters';
 
-import { LibraryFilterSheet } from '../modals/LibraryFilterSheet';
+import { ActiveFilters } from './ActiveFilters';
 
 interface LibraryControlsProps {
   searchText: string;
   onChangeSearchText: (text: string) => void;
   filters: LibraryFilters;
   onChangeFilters: (change: LibraryFilters) => void;
+  onOpenFilters: () => void;
 }
 
 export function LibraryControls(props: LibraryControlsProps): ReactNode {
-  const { searchText, onChangeSearchText, filters, onChangeFilters } = props;
+  const { searchText, onChangeSearchText, filters, onChangeFilters, onOpenFilters } = props;
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const filterLabels = [
-    filters.level && t(`plan.levels.${filters.level}`),
-    filters.length && t(`library.lengths.${filters.length}`),
-    filters.lowImpact && t('library.filters.lowImpact'),
-    filters.freeOnly && t('library.filters.freeOnly'),
-  ].filter(Boolean);
+  const isFiltered = countSheetFilters(filters) > 0;
 
   const getChipProps = (collection: LibraryFilters['collection']) => ({
     selected: filters.collection === collection,
@@ -40,8 +34,8 @@ export function LibraryControls(props: LibraryControlsProps): ReactNode {
         onChangeText={onChangeSearchText}
         placeholder={t('library.search')}
         filterLabel={t('library.filters.title')}
-        isFiltered={filterLabels.length > 0}
-        onOpenFilters={() => setIsSheetOpen(true)}
+        isFiltered={isFiltered}
+        onOpenFilters={onOpenFilters}
       />
       <ChipRow>
         <Chip label={t('library.all')} {...getChipProps(undefined)} />
@@ -50,17 +44,7 @@ export function LibraryControls(props: LibraryControlsProps): ReactNode {
           <Chip key={category} label={t(`plan.categories.${category}`)} {...getChipProps(category)} />
         ))}
       </ChipRow>
-      {filterLabels.length > 0 && (
-        <AppText variant="smallStrong" color="primary">
-          {filterLabels.join(' · ')}
-        </AppText>
-      )}
-      <LibraryFilterSheet
-        visible={isSheetOpen}
-        filters={filters}
-        onChange={onChangeFilters}
-        onClose={() => setIsSheetOpen(false)}
-      />
+      {isFiltered && <ActiveFilters filters={filters} onChange={onChangeFilters} />}
     </>
   );
 }

@@ -12,11 +12,15 @@ import { videoFavouriteJob } from '@/sync/areas/videoFavourites';
 import { DownloadButton } from './DownloadButton';
 
 interface VideoActionsProps {
-  video: VideoDetail;
+  video: VideoSummary;
   canDownload: boolean;
 }
 
-function toVideoSummary({ segments: _segments, ...summary }: VideoDetail): VideoSummary {
+/** A queued favourite keeps its item, so a detail's segments are left out. */
+function omitSegments({
+  segments: _segments,
+  ...summary
+}: VideoSummary & Partial<VideoDetail>): VideoSummary {
   return summary;
 }
 
@@ -37,7 +41,7 @@ export function VideoActions({ video, canDownload }: VideoActionsProps): ReactNo
         filled={isFavourite}
         color={isFavourite ? 'proteinText' : undefined}
         label={t(isFavourite ? 'library.removeFavourite' : 'library.addFavourite')}
-        onPress={() => setFavourite(toVideoSummary(latestVideo), !isFavourite)}
+        onPress={() => setFavourite(omitSegments(latestVideo), !isFavourite)}
       />
       {canDownload && <DownloadButton video={video} />}
     </View>

@@ -13,7 +13,7 @@ import { useRootNavigation } from '@/navigation/useRootNavigation';
 import { videoFavouriteJob } from '@/sync/areas/videoFavourites';
 import { describeVideo } from '@/utils/videos/videoText';
 
-import { savedVideos } from '../VideoDownloads';
+import { findCompleteDownload, savedVideos } from '../VideoDownloads';
 
 interface VideoCardProps {
   video: VideoSummary;
@@ -27,7 +27,7 @@ export const VideoCard = memo(function VideoCard({ video }: VideoCardProps): Rea
   const navigation = useRootNavigation();
   const setFavourite = useSetFavourite(videoFavouriteJob);
   const [entries] = useStoredValue(savedVideos);
-  const isSaved = entries.some(({ id, sizeBytes }) => id === video.id && sizeBytes !== null);
+  const isSaved = findCompleteDownload(entries, video.id) !== undefined;
 
   return (
     <MediaCard

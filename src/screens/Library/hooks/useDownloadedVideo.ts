@@ -4,7 +4,13 @@ import type { VideoDetail } from '@/api/generated';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useMember } from '@/session/hooks';
 
-import { type DownloadedVideo, getVideoDownloads, type SavedVideo, savedVideos } from '../VideoDownloads';
+import {
+  type DownloadedVideo,
+  findCompleteDownload,
+  getVideoDownloads,
+  type SavedVideo,
+  savedVideos,
+} from '../VideoDownloads';
 import { useIsVideoLocked } from './useIsVideoLocked';
 
 interface DownloadedVideoState {
@@ -19,7 +25,7 @@ export function useDownloadedVideo(videoId: string): DownloadedVideoState {
   const member = useMember();
   const isLocked = useIsVideoLocked();
   const [entries] = useStoredValue(savedVideos);
-  const entry = entries.find(({ id, sizeBytes }) => id === videoId && sizeBytes !== null);
+  const entry = findCompleteDownload(entries, videoId);
   const [entryAtMount] = useState(entry);
   const [opened, setOpened] = useState<{ entry: SavedVideo; download: DownloadedVideo | null }>();
 

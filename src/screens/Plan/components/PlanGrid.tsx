@@ -6,58 +6,67 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { colors } from '@/constants/colors';
-import { spacing } from '@/constants/layout';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Touchable } from '@/components/Touchable';
+import { MIN_TOUCH_TARGET, spacing } from '@/constants/layout';
 
-import { DAY_APPEARANCES, DayCell, getDayStatus } from './DayCell';
+import { getDayStatus } from '../dayStatus';
+import { DayTile } from './DayTile';
+import { PlanLegend } from './PlanLegend';
 import { StreakBadge } from './StreakBadge';
 import type { MemberPlan } from '../hooks/usePlan';
 import { usePlanActions } from '../hooks/usePlanActions';
 
-const LEGEND_STATUSES = ['rest', 'recovery', 'skipped'] as const;
-
-interface PlanGridProps {
-  plan: MemberPlan;
-}
-
-export function PlanGrid({ plan }: PlanGridProps): ReactNode {
+export function PlanGrid({ plan }: { plan: MemberPlan }): ReactNode {
   const { t } = useTranslation();
   const { openDay } = usePlanActions();
-  const shownStatuses = plan.days.map(getDayStatus);
-  const firstPremiumDay = plan.days.find((day) => getDayStatus(day) === 'premium');
+  const { cycle, days, doneCount, firstPremiumDay } = plan;
 
   return (
     <Card padded={false} style={styles.card}>
       <View style={styles.header}>
-        <View>
-          <AppText variant="cardTitle" role="heading">
-            {t(`plan.goals.${plan.goal}`)}
-          </AppText>
-          <AppText variant="small">
-            {t('plan.progress', {
-              level: t(`plan.levels.${plan.level}`),
-              doneCount: plan.doneCount,
-              dayCount: plan.days.length,
-            })}
-          </AppText>
+        <View style={styles.titleRow}>
+          <View style={styles.title}>
+            {cycle > 1 && (
+              <AppText variant="label" color="primary">
+                {t('plan.cycle', { cycle })}
+              </AppText>
+            )}
+            <AppText variant="cardTitle" role="heading">
+              {t(`plan.goals.${plan.goal}`)}
+            </AppText>
+            <AppText variant="small">
+              {t('plan.progress', {
+                level: t(`plan.levels.${plan.level}`),
+                doneCount,
+                dayCount: days.length,
+              })}
+            </AppText>
+          </View>
+          <StreakBadge />
         </View>
-        <StreakBadge />
+        <ProgressBar
+          tone="success"
+          height={6}
+          progress={doneCount / days.length}
+          label={t('plan.progressLabel')}
+        />
       </View>
       <View style={styles.grid}>
-        {plan.days.map((day) => (
-          <DayCell key={day.id} day={day} onPress={() => openDay(day)} />
+        {days.map((day) => (
+          <Touchable
+            key={day.id}
+            aria-label={t('plan.dayLabel', {
+              day: day.dayIndex,
+              status: t(`plan.status.${getDayStatus(day)}`),
+            })}
+            onPress={() => openDay(day)}
+            style={styles.cell}
+          >
+            <DayTile day={day} hasLock={day === firstPremiumDay} />
+          </Touchable>
         ))}
-      </View>
-      <View style={styles.legend} aria-hidden>
-        {LEGEND_STATUSES.filter((status) => shownStatuses.includes(status)).map((status) => {
-          const { icon: Icon, foreground } = DAY_APPEARANCES[status];
-          return (
-            <View key={status} style={styles.legendItem}>
-              <Icon size={13} color={colors[foreground]} />
-              <AppText variant="caption">{t(`plan.legend.${status}`)}</AppText>
-            </View>
-          );
-        })}
+        <PlanLegend days={days} />
       </View>
       {firstPremiumDay && (
         <Button
@@ -65,7 +74,11 @@ export function PlanGrid({ plan }: PlanGridProps): ReactNode {
           variant="tonal"
           tone="points"
           icon={LockOpen}
-          label={t('plan.unlockDays', { dayCount: plan.days.length })}
+          label={t('plan.unlockDays', {
+            from: firstPremiumDay.dayIndex,
+            count: days.length - firstPremiumDay.dayIndex + 1,
+            to: days.length,
+          })}
           onPress={() => openDay(firstPremiumDay)}
           style={styles.unlockButton}
         />
@@ -75,17 +88,18 @@ export function PlanGrid({ plan }: PlanGridProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: 9, paddingVertical: spacing.lg },
-  header: {
+  card: { gap: spacing.sm, paddingHorizontal: 9, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  header: { gap: spacing.sm, paddingHorizontal: 3 },
+  titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.xs,
-    paddingHorizontal: 5,
   },
+  title: { maxWidth: '100%' },
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
-  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, paddingHorizontal: 5 },
+  // Slightly under a seventh, so that rounding cannot wrap the seventh cell.
+  cell: { width: `${100 / 7 - 0.001}%`, minHeight: MIN_TOUCH_TARGET, aspectRatio: 1, padding: 3 },
   unlockButton: { marginHorizontal: 3 },
-  legendItem: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 });

@@ -7,10 +7,10 @@ import { useTranslation } from 'react-i18next';
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { colors } from '@/constants/colors';
-import { toWholeMinutes } from '@/utils/dates';
+import { describeEffort } from '@/utils/videos/videoText';
 import restImage from '@assets/illustrations/rest.webp';
 
-import { getDayStatus } from './DayCell';
+import { getDayStatus } from '../dayStatus';
 import type { MemberPlanDay } from '../hooks/usePlan';
 import { usePlanActions } from '../hooks/usePlanActions';
 
@@ -35,14 +35,7 @@ export function UpcomingDayRow({ day }: UpcomingDayRowProps): ReactNode {
         tone={status === 'available' ? 'primary' : 'neutral'}
         eyebrow={t(`plan.eyebrow.${eyebrowKey}`, { day: day.dayIndex })}
         title={video?.title ?? t('plan.rest.title')}
-        subtitle={
-          video
-            ? t('plan.videoSummary', {
-                minutes: toWholeMinutes(video.durationSec),
-                kcal: video.kcalEstimate,
-              })
-            : t('plan.rest.summary')
-        }
+        subtitle={video ? describeEffort(video.durationSec, video.kcalEstimate) : t('plan.rest.summary')}
         trailing={
           (isPlayable && <CirclePlay size={30} color={colors.primary} />) ||
           (day.needsPremium && <Lock size={18} color={colors.pointsText} />)

@@ -19,6 +19,8 @@ export interface MemberPlan extends Plan {
   currentDay: MemberPlanDay | undefined;
   /** The latest day that was first done on today's date. */
   dayDoneToday: MemberPlanDay | undefined;
+  /** The first unfinished day that needs Premium. */
+  firstPremiumDay: MemberPlanDay | undefined;
   doneCount: number;
 }
 
@@ -34,11 +36,13 @@ export function usePlan(): PlanQuery {
   const today = useToday();
   // Tomorrow is included because travelling west moves her date back.
   const range = { from: addLocalDays(today, -OVERLAY_DAY_COUNT), to: addLocalDays(today, 1) };
-  const workouts = useRecords(workoutRecords, range).records;
-  const dayRecords = useRecords(planDayRecords, range).records;
+  const { records: workouts, isLoading: areWorkoutsLoading } = useRecords(workoutRecords, range);
+  const { records: dayRecords, isLoading: areDaysLoading } = useRecords(planDayRecords, range);
+  // Without her records, a day that she has finished would be offered again.
+  const isLoading = areWorkoutsLoading || areDaysLoading;
 
   const plan = useMemo(() => {
-    if (!data) return undefined;
+    if (!data || isLoading) return undefined;
     const days = overlayPlanDays(data.days, workouts, dayRecords).map((day) => ({
       ...day,
       needsPremium: day.premium && !premiumActive,
@@ -48,9 +52,10 @@ export function usePlan(): PlanQuery {
       days,
       currentDay: days.find((day) => !isDayFinished(day)),
       dayDoneToday: days.filter((day) => getCompletionDate(day, workouts, dayRecords) === today).at(-1),
+      firstPremiumDay: days.find((day) => day.needsPremium && !isDayFinished(day)),
       doneCount: days.filter(({ state }) => state === 'done').length,
     };
-  }, [data, workouts, dayRecords, premiumActive, today]);
+  }, [data, isLoading, workouts, dayRecords, premiumActive, today]);
 
-  return { plan, error, refetch };
+  return { plan, error: data ? undefined : error, refetch };
 }

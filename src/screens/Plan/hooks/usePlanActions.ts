@@ -12,8 +12,8 @@ import type { MemberPlanDay } from './usePlan';
 
 export interface PlanActions {
   openDay: (day: MemberPlanDay) => void;
-  finishRestDay: (day: PlanDay) => Promise<void>;
-  /** Resolves to whether the skip was saved. */
+  /** Resolves to whether it was saved, as does `skipDay`. */
+  finishRestDay: (day: PlanDay) => Promise<boolean>;
   skipDay: (day: PlanDay) => Promise<boolean>;
 }
 
@@ -39,7 +39,9 @@ export function usePlanActions(): PlanActions {
       else navigation.navigate('RestDay', { planDayId: day.id });
     },
     async finishRestDay(day) {
-      if (await finishDay(day, 'done')) services.haptics.play('success');
+      const isSaved = await finishDay(day, 'done');
+      if (isSaved) services.haptics.play('success');
+      return isSaved;
     },
     skipDay: (day) => finishDay(day, 'skipped'),
   };

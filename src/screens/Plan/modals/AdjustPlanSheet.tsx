@@ -2,12 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/apiError';
-import { type Goal, type ProfilePatch, useUpdateProfileMutation } from '@/api/generated';
+import { type ProfilePatch, useUpdateProfileMutation } from '@/api/generated';
 import { AppText } from '@/components/AppText';
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { ChipRow } from '@/components/ChipRow';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SettingGroup } from '@/components/SettingGroup';
@@ -17,7 +15,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { useMember } from '@/session/hooks';
 import { LEVELS } from '@/utils/levelSuggestion';
 
-const GOALS: Goal[] = ['fat_burn', 'core', 'full_body', 'mobility'];
+import { GoalPicker } from '../components/GoalPicker';
 
 interface AdjustPlanSheetProps {
   visible: boolean;
@@ -29,9 +27,11 @@ export function AdjustPlanSheet({ visible, onClose }: AdjustPlanSheetProps): Rea
   const { outbox } = useMember();
   const { showToast } = useToast();
   const [profilePatch, setProfilePatch] = useState<ProfilePatch>({});
-  const { goal, level, lowImpact } = { ...useProfile(), ...profilePatch };
-  const [updateProfile, { isLoading, error, reset }] = useUpdateProfileMutation();
-  const hasChanges = Object.keys(profilePatch).length > 0;
+  const [isSaving, setIsSaving] = useState(false);
+  const profile = useProfile();
+  const { goal, level, lowImpact } = { ...profile, ...profilePatch };
+  const [updateProfile, { error, reset }] = useUpdateProfileMutation();
+  const hasChanges = goal !== profile.goal || level !== profile.level || lowImpact !== profile.lowImpact;
   const change = (fields: ProfilePatch): void => setProfilePatch({ ...profilePatch, ...fields });
 
   function close(): void {
@@ -41,9 +41,12 @@ export function AdjustPlanSheet({ visible, onClose }: AdjustPlanSheetProps): Rea
   }
 
   async function save(): Promise<void> {
+    setIsSaving(true);
     // Days finished offline must reach the server first, or it would replace them.
     await outbox.flush();
-    if ((await updateProfile({ profilePatch })).error) return;
+    const result = await updateProfile({ profilePatch });
+    setIsSaving(false);
+    if (result.error) return;
     close();
     showToast({ message: t('plan.adjust.saved') });
   }
@@ -57,7 +60,7 @@ export function AdjustPlanSheet({ visible, onClose }: AdjustPlanSheetProps): Rea
       footer={
         <Button
           label={t('plan.adjust.save')}
-          loading={isLoading}
+          loading={isSaving}
           disabled={!hasChanges}
           onPress={() => void save()}
         />
@@ -65,16 +68,7 @@ export function AdjustPlanSheet({ visible, onClose }: AdjustPlanSheetProps): Rea
     >
       {error && <Notice variant="error" message={describeError(error)} />}
       <AppText variant="label">{t('plan.adjust.goal')}</AppText>
-      <ChipRow wrap>
-        {GOALS.map((value) => (
-          <Chip
-            key={value}
-            label={t(`plan.goals.${value}`)}
-            selected={value === goal}
-            onPress={() => change({ goal: value })}
-          />
-        ))}
-      </ChipRow>
+      <GoalPicker value={goal} onChange={(value) => change({ goal: value })} />
       <AppText variant="label">{t('plan.adjust.level')}</AppText>
       <SegmentedControl
         label={t('plan.adjust.level')}

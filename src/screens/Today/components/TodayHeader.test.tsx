@@ -8,8 +8,8 @@ import { TestPhone } from '@test/TestPhone';
 import { TodayHeader } from './TodayHeader';
 
 it.each([
-  ['Ada Lovelace', 'Morning, Ada'],
-  ['Maximiliana-Bernadette Smith', 'Good morning'],
+  ['Test Member', 'Morning, Test'],
+  ['Long-Hyphenated-Name Member', 'Good morning'],
 ])('greets %s with "%s"', async (displayName, expectedGreeting) => {
   const phone = new TestPhone();
   phone.server.respond('GET /me/profile', buildProfile({ displayName }));

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { ProgressBar } from '@/components/ProgressBar';
 import { spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { formatTimer } from '@/utils/dates';
 
 interface CompletionMeterProps {
@@ -26,7 +27,12 @@ export function CompletionMeter({ watchedSec, requiredSec }: CompletionMeterProp
           label={t('player.completionLabel')}
         />
       </View>
-      <AppText variant="caption" color={isComplete ? 'successText' : 'secondary'} style={styles.text}>
+      <AppText
+        variant="caption"
+        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+        color={isComplete ? 'successText' : 'secondary'}
+        style={styles.text}
+      >
         {isComplete
           ? t('player.counts')
           : t('player.countsIn', { time: formatTimer(requiredSec - watchedSec) })}

@@ -1,43 +1,53 @@
-import { Fragment, type ReactNode } from 'react';
+import Dumbbell from 'lucide-react-native/icons/dumbbell';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { VideoSegment } from '@/api/generated';
-import { ListCard } from '@/components/ListCard';
+import { AppText } from '@/components/AppText';
 import { ListRow } from '@/components/ListRow';
-import { SectionHeader } from '@/components/SectionHeader';
+import { colors } from '@/constants/colors';
+import { spacing } from '@/constants/layout';
 import { formatTimer } from '@/utils/dates';
+import { formatMinutes } from '@/utils/videos/videoText';
+import { summarizePhases } from '@/utils/workoutSegments';
 
-import { formatSegmentName } from '../formatSegmentName';
-
-interface ExerciseListProps {
-  exercises: VideoSegment[];
-}
-
-/** Lists each move of each phase once, with the number of its rounds. */
-export function ExerciseList({ exercises }: ExerciseListProps): ReactNode {
+export function ExerciseList({ segments }: { segments: VideoSegment[] }): ReactNode {
   const { t } = useTranslation();
-  return [...new Set(exercises.map(({ phase }) => phase))].map((phase) => {
-    const phaseExercises = exercises.filter((exercise) => exercise.phase === phase);
-    const names = phaseExercises.map(formatSegmentName);
-    return (
-      <Fragment key={phase}>
-        <SectionHeader title={t(`player.phases.${phase}`)} />
-        <ListCard>
-          {[...new Set(names)].map((name) => {
-            const { thumbUrl, durationSec } = phaseExercises[names.indexOf(name)]!;
-            const count = names.filter((otherName) => otherName === name).length;
-            return (
-              <ListRow
-                key={name}
-                imageShape="wide"
-                image={thumbUrl ? { uri: thumbUrl } : undefined}
-                title={name}
-                subtitle={t('player.rounds', { count, time: formatTimer(durationSec) })}
-              />
-            );
+  return summarizePhases(segments).map(({ phase, durationSec, moves }) => (
+    <View key={phase} style={styles.phase}>
+      <View style={styles.header}>
+        <AppText variant="section" role="heading">
+          {t(`player.phases.${phase}`)}
+        </AppText>
+        <AppText variant="small">
+          {t('player.phaseSummary', { count: moves.length, minutes: formatMinutes(durationSec) })}
+        </AppText>
+      </View>
+      {moves.map(({ segment, roundCount }) => (
+        <ListRow
+          key={segment.name}
+          imageShape="wide"
+          icon={Dumbbell}
+          image={segment.thumbUrl}
+          title={segment.name}
+          subtitle={t(segment.side ? 'player.sidedRounds' : 'player.rounds', {
+            count: roundCount,
+            time: formatTimer(segment.durationSec),
           })}
-        </ListCard>
-      </Fragment>
-    );
-  });
+        />
+      ))}
+    </View>
+  ));
 }
+
+const styles = StyleSheet.create({
+  phase: { paddingTop: spacing.lg, borderTopWidth: 1, borderTopColor: colors.cardBorder },
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+});

@@ -1,29 +1,28 @@
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import VolumeX from 'lucide-react-native/icons/volume-x';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { VideoDetail } from '@/api/generated';
-import { AppText } from '@/components/AppText';
-import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { spacing } from '@/constants/layout';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useSave } from '@/hooks/useSave';
 import { usePlan } from '@/screens/Plan/hooks/usePlan';
 import { usePlanActions } from '@/screens/Plan/hooks/usePlanActions';
 import { formatTimer } from '@/utils/dates';
-import { calculateRequiredSeconds, countWatchedSeconds, findFirstUnwatchedSec } from '@/utils/watchedTime';
+import { calculateRequiredSeconds, findFirstUnwatchedSec } from '@/utils/watchedTime';
 import { listExercises, locatePosition } from '@/utils/workoutSegments';
 
 import { formatSegmentName } from '../formatSegmentName';
 import { CompletionMeter } from './CompletionMeter';
+import { ExerciseStatus } from './ExerciseStatus';
 import { PlayerControls } from './PlayerControls';
+import { PlayerHeader } from './PlayerHeader';
 import { SegmentBar } from './SegmentBar';
 import { UpNextCard } from './UpNextCard';
 import { VideoStage } from './VideoStage';
+import { usePlayerLayout } from '../hooks/usePlayerLayout';
+import { useTrackedSeconds } from '../hooks/useTrackedSeconds';
 import { useWorkoutExit } from '../hooks/useWorkoutExit';
 import { useWorkoutPlayer } from '../hooks/useWorkoutPlayer';
 import { LeaveWorkoutSheet } from '../modals/LeaveWorkoutSheet';
@@ -44,19 +43,21 @@ export function Player({ video, uri, planDayId }: PlayerProps): ReactNode {
   const [isLeaving, setIsLeaving] = useState(false);
   const [isAtEnd, setIsAtEnd] = useState(false);
   const workout = useWorkoutPlayer({ video, uri, planDayId, onEnd: handleEnd });
-  const { tracker, progress, getReadySec, isPaused, isMuted } = workout;
+  const { tracker, getReadySec, isPaused } = workout;
+  const { positionSec, watchedSec } = useTrackedSeconds(tracker);
+  const { videoHeight, isCompact } = usePlayerLayout();
   const exit = useWorkoutExit(askToLeave);
   useKeepAwake();
 
   const exercises = listExercises(video.segments);
-  const position = locatePosition(video.segments, video.durationSec, progress.positionSec);
+  const position = locatePosition(video.segments, video.durationSec, positionSec);
   const segmentName = position.segment ? formatSegmentName(position.segment) : video.title;
-  const watchedSec = countWatchedSeconds(progress.watchedSpans);
+  const isGettingReady = getReadySec > 0;
   const requiredSec = calculateRequiredSeconds(video.durationSec);
 
   function askToLeave(): void {
     workout.pause();
-    if (watchedSec === 0) exit({ name: 'Main' });
+    if (watchedSec === 0) exit({ name: 'Previous' });
     else setIsLeaving(true);
   }
 
@@ -91,47 +92,34 @@ export function Player({ video, uri, planDayId }: PlayerProps): ReactNode {
       background="card"
       padded={false}
       header={
-        <ScreenHeader
-          leading="close"
-          onBack={askToLeave}
-          title={
-            exercises.length > 0
-              ? t('player.exerciseCount', { number: position.exerciseNumber, count: exercises.length })
-              : undefined
-          }
-          action={
-            <IconButton
-              icon={isMuted ? VolumeX : Volume2}
-              label={t(isMuted ? 'player.unmute' : 'player.mute')}
-              onPress={workout.toggleMute}
-            />
-          }
+        <PlayerHeader
+          position={position}
+          exerciseCount={exercises.length}
+          isMuted={workout.isMuted}
+          onToggleMute={workout.toggleMute}
+          onClose={askToLeave}
         />
       }
     >
       <SegmentBar
         segments={exercises.length > 0 ? exercises : [{ startSec: 0, durationSec: video.durationSec }]}
-        positionSec={progress.positionSec}
+        positionSec={positionSec}
       />
-      <VideoStage player={workout.player} status={workout.status} retry={workout.retry} />
+      <VideoStage
+        player={workout.player}
+        status={workout.status}
+        retry={workout.retry}
+        height={videoHeight}
+        isPaused={isPaused}
+      />
       <View style={styles.body}>
-        <View>
-          <AppText variant="title" role="heading" align="center">
-            {getReadySec > 0 ? t('player.getReady') : segmentName}
-          </AppText>
-          <AppText align="center" color="secondary" style={styles.tip}>
-            {getReadySec > 0 ? segmentName : position.segment?.tip}
-          </AppText>
-          <AppText
-            variant="timer"
-            role="timer"
-            align="center"
-            color={getReadySec > 0 || position.segment?.kind === 'rest' ? 'primary' : 'title'}
-            maxFontSizeMultiplier={1.2}
-          >
-            {getReadySec > 0 ? getReadySec : formatTimer(position.remainingSec)}
-          </AppText>
-        </View>
+        <ExerciseStatus
+          name={isGettingReady ? t('player.getReady') : segmentName}
+          tip={isGettingReady ? t('player.safety') : position.segment?.tip}
+          timerText={isGettingReady ? String(getReadySec) : formatTimer(position.remainingSec)}
+          isResting={isGettingReady || position.segment?.kind === 'rest'}
+          isCompact={isCompact}
+        />
         <PlayerControls
           isPaused={isPaused}
           onTogglePause={isPaused ? workout.play : workout.pause}
@@ -145,8 +133,10 @@ export function Player({ video, uri, planDayId }: PlayerProps): ReactNode {
         <CompletionMeter watchedSec={watchedSec} requiredSec={requiredSec} />
         {position.segment && (
           <UpNextCard
-            exercise={position.nextExercise}
-            remainingSec={video.durationSec - progress.positionSec}
+            exercise={
+              isGettingReady && position.segment.kind === 'work' ? position.segment : position.nextExercise
+            }
+            remainingSec={video.durationSec - positionSec}
           />
         )}
       </View>
@@ -174,7 +164,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.xs,
   },
-  // Two lines are reserved, so that the timer and the buttons stay in place from one exercise to the next.
-  tip: { minHeight: 44, paddingHorizontal: spacing.sm },
   footer: { gap: 6, paddingHorizontal: spacing.screen },
 });

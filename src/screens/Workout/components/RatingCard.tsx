@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useToast } from '@/components/ToastProvider';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useSave } from '@/hooks/useSave';
 import { useStoredValue } from '@/hooks/useStoredValue';
@@ -30,6 +31,7 @@ export function RatingCard({ workout, recentWorkouts }: RatingCardProps): ReactN
   const member = useMember();
   const save = useSave();
   const { showToast } = useToast();
+  const isOnline = useIsOnline();
   const { level } = useProfile();
   const [changedAtMs, setChangedAtMs] = useStoredValue(levelChangedAtMs);
   const suggestedLevel =
@@ -44,7 +46,8 @@ export function RatingCard({ workout, recentWorkouts }: RatingCardProps): ReactN
       setChangedAtMs(Date.parse(workout.startedAt)),
       queueProfileChange(member, { level: newLevel }),
     ];
-    if (await save(Promise.all(writes))) showToast({ message: t('plan.adjust.saved') });
+    if (await save(Promise.all(writes)))
+      showToast({ message: t(isOnline ? 'plan.adjust.saved' : 'plan.adjust.queued') });
   }
 
   return (

@@ -1,62 +1,65 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Download from 'lucide-react-native/icons/download';
 import Lock from 'lucide-react-native/icons/lock';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { useSave } from '@/hooks/useSave';
+import { spacing } from '@/constants/layout';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 import type { MemberPlanDay } from '@/screens/Plan/hooks/usePlan';
-import { useMember } from '@/session/hooks';
 import { formatTimer } from '@/utils/dates';
 
+import { SkipDayButton } from './SkipDayButton';
 import { useSavedProgress } from '../hooks/useSavedProgress';
-import { removeProgress } from '../WorkoutTracker';
 
 interface StartActionsProps {
   videoId: string;
   day: MemberPlanDay | undefined;
   isLocked: boolean;
-  isDownloaded: boolean;
+  /** She is offline, and the video is not downloaded. */
+  needsConnection: boolean;
 }
 
-export function StartActions({ videoId, day, isLocked, isDownloaded }: StartActionsProps): ReactNode {
+export function StartActions({ videoId, day, isLocked, needsConnection }: StartActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const member = useMember();
-  const save = useSave();
-  const isOnline = useIsOnline();
   const progress = useSavedProgress().find((saved) => saved.videoId === videoId);
-  const start = (): void => navigation.navigate('Player', { videoId, planDayId: day?.id });
-
-  async function startOver(): Promise<void> {
-    if (await save(removeProgress(member, videoId))) start();
-  }
 
   if (isLocked || day?.needsPremium)
     return <Button icon={Lock} label={t('player.unlock')} onPress={() => navigation.navigate('Paywall')} />;
   if (day?.state === 'locked') return <Notice message={t('plan.notReached', { day: day.dayIndex - 1 })} />;
-  if (!isOnline && !isDownloaded)
-    return <Notice variant="warning" icon={CloudOff} message={t('player.notSaved')} />;
-  if (!progress)
-    return (
-      <Button
-        icon={Play}
-        label={t(day?.state === 'done' ? 'player.repeat' : 'player.start')}
-        onPress={start}
-      />
-    );
+
+  const startLabel = progress
+    ? t('player.resumeAt', { time: formatTimer(progress.positionSec) })
+    : t(day?.state === 'done' ? 'player.repeat' : 'player.start');
   return (
-    <>
-      <Button
-        icon={Play}
-        label={t('player.resumeAt', { time: formatTimer(progress.positionSec) })}
-        onPress={start}
-      />
-      <Button variant="ghost" label={t('player.startOver')} onPress={() => void startOver()} />
-    </>
+    <View style={styles.row}>
+      {day?.state === 'available' && <SkipDayButton day={day} style={styles.skipButton} />}
+      {needsConnection ? (
+        <Button
+          variant="tonal"
+          icon={Download}
+          label={t('library.saved.screenTitle')}
+          onPress={() => navigation.navigate('SavedVideos')}
+          style={styles.mainButton}
+        />
+      ) : (
+        <Button
+          icon={Play}
+          label={startLabel}
+          onPress={() => navigation.navigate('Player', { videoId, planDayId: day?.id })}
+          style={styles.mainButton}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  skipButton: { flexGrow: 1 },
+  mainButton: { flexGrow: 8, maxWidth: '100%' },
+});

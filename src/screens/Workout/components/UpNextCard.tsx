@@ -7,6 +7,7 @@ import { AppText } from '@/components/AppText';
 import { Picture } from '@/components/Picture';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { formatTimer } from '@/utils/dates';
 
 import { formatSegmentName } from '../formatSegmentName';
@@ -22,12 +23,14 @@ export function UpNextCard({ exercise, remainingSec }: UpNextCardProps): ReactNo
     <View style={styles.card}>
       {exercise?.thumbUrl ? <Picture image={{ uri: exercise.thumbUrl }} style={styles.picture} /> : null}
       <View style={styles.text}>
-        <AppText variant="label">{t('player.upNext')}</AppText>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="label" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+          {t('player.upNext')}
+        </AppText>
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} numberOfLines={2}>
           {exercise ? formatSegmentName(exercise) : t('player.finishLine')}
         </AppText>
       </View>
-      <AppText variant="small" style={styles.time}>
+      <AppText variant="small" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE} style={styles.time}>
         {t('player.timeLeft', { time: formatTimer(remainingSec) })}
       </AppText>
     </View>

@@ -1,35 +1,43 @@
 import { VideoView } from 'expo-video';
+import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
 import { Button } from '@/components/Button';
 import { colors } from '@/constants/colors';
-import { radii, spacing } from '@/constants/layout';
+import { spacing } from '@/constants/layout';
+import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import type { Playback } from '../hooks/usePlayback';
 
-const ASPECT_RATIO = 4 / 3;
-const CONTROLS_HEIGHT = 425;
-const MIN_HEIGHT = 180;
+interface VideoStageProps extends Pick<Playback, 'player' | 'status' | 'retry'> {
+  height: number;
+  isPaused: boolean;
+}
 
-export function VideoStage({
-  player,
-  status,
-  retry,
-}: Pick<Playback, 'player' | 'status' | 'retry'>): ReactNode {
+export function VideoStage({ player, status, retry, height, isPaused }: VideoStageProps): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const window = useWindowDimensions();
-  const width = Math.min(window.width, Math.max(MIN_HEIGHT, window.height - CONTROLS_HEIGHT) * ASPECT_RATIO);
-  const size = { width, height: width / ASPECT_RATIO };
 
   return (
-    <View style={[styles.stage, size, width < window.width && styles.rounded]}>
+    <View style={[styles.stage, { height }]}>
       {/* A texture view can be clipped and covered on Android; the default surface view cannot. */}
-      <VideoView player={player} nativeControls={false} playsInline surfaceType="textureView" style={size} />
+      <VideoView
+        player={player}
+        nativeControls={false}
+        playsInline
+        surfaceType="textureView"
+        style={styles.video}
+      />
+      {isPaused && (
+        <View aria-live="polite" style={styles.paused}>
+          <Badge onPrimary icon={Pause} label={t('player.paused')} />
+        </View>
+      )}
       {status === 'loading' && (
         <View style={styles.overlay}>
           <ActivityIndicator size="large" color={colors.primary} aria-label={t('common.loading')} />
@@ -37,7 +45,7 @@ export function VideoStage({
       )}
       {status === 'error' && (
         <View role="alert" style={[styles.overlay, styles.error]}>
-          <AppText color="onPrimary" align="center">
+          <AppText color="onPrimary" align="center" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {t(isOnline ? 'player.error' : 'player.offlineError')}
           </AppText>
           <Button size="small" variant="onPrimary" label={t('common.retry')} onPress={retry} />
@@ -48,8 +56,9 @@ export function VideoStage({
 }
 
 const styles = StyleSheet.create({
-  stage: { alignSelf: 'center', overflow: 'hidden', backgroundColor: colors.primaryTint },
-  rounded: { borderRadius: radii.featured },
+  stage: { overflow: 'hidden', backgroundColor: colors.primaryTint },
+  video: { width: '100%', height: '100%' },
+  paused: { position: 'absolute', top: spacing.md, left: spacing.screen },
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   error: { gap: spacing.md, padding: spacing.lg, backgroundColor: colors.inverse },
 });

@@ -9,6 +9,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
 import { Skeleton } from '@/components/Skeleton';
 import { SkeletonList } from '@/components/SkeletonList';
+import { useOpenLibrary } from '@/screens/Library/hooks/useOpenLibrary';
 
 interface WorkoutPlaceholderProps {
   error: unknown;
@@ -18,6 +19,7 @@ interface WorkoutPlaceholderProps {
 /** The loading, removed and error states of a video that is not cached. */
 export function WorkoutPlaceholder({ error, onRetry }: WorkoutPlaceholderProps): ReactNode {
   const { t } = useTranslation();
+  const openLibrary = useOpenLibrary();
   const isRemoved = toApiError(error).status === 404;
   return (
     <Screen header={<ScreenHeader />}>
@@ -26,6 +28,8 @@ export function WorkoutPlaceholder({ error, onRetry }: WorkoutPlaceholderProps):
           icon={CircleOff}
           title={t('player.removed.title')}
           message={t('player.removed.message')}
+          actionLabel={t('library.browse')}
+          onAction={openLibrary}
         />
       )}
       {Boolean(error) && !isRemoved && <QueryError error={error} onRetry={onRetry} />}

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { useRootNavigation } from '@/navigation/useRootNavigation';
 
-type Destination = { name: 'Main' } | { name: 'WorkoutSummary'; sessionId: string };
+type Destination = { name: 'Previous' | 'Main' } | { name: 'WorkoutSummary'; sessionId: string };
 
 /** Routes Android back and the close button to `onLeaveAttempt`. Returns the function that really leaves. */
 export function useWorkoutExit(onLeaveAttempt: () => void): (destination: Destination) => void {
@@ -12,6 +12,7 @@ export function useWorkoutExit(onLeaveAttempt: () => void): (destination: Destin
   usePreventRemove(destination === null, onLeaveAttempt);
 
   useEffect(() => {
+    if (destination?.name === 'Previous') navigation.goBack();
     if (destination?.name === 'Main') navigation.popToTop();
     if (destination?.name === 'WorkoutSummary')
       navigation.replace('WorkoutSummary', { sessionId: destination.sessionId });

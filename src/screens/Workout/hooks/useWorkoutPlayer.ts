@@ -1,19 +1,20 @@
-import { useEffect, useEffectEvent, useState } from 'react';
-import { AppState } from 'react-native';
+import { useEffect, useState } from 'react';
 
-import { api, type VideoDetail } from '@/api/generated';
-import { useBehaviorSubject } from '@/hooks/useBehaviorSubject';
+import type { VideoDetail } from '@/api/generated';
+import { fetchPlayableVideo } from '@/api/videos';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useMember } from '@/session/hooks';
 import type { StoredValue } from '@/store/StoredValues';
-import type { WorkoutProgress } from '@/store/workoutProgress';
 import { findCue } from '@/utils/workoutSegments';
 
 import { WorkoutTracker } from '../WorkoutTracker';
 import { useCountdown } from './useCountdown';
+import { useInterruption } from './useInterruption';
 import { type Playback, usePlayback } from './usePlayback';
 
 const GET_READY_SEC = 5;
+/** Keeps a filmed video's music below the cues that the phone speaks. */
+const VOLUME_UNDER_CUES = 0.4;
 const mutePreference: StoredValue<boolean> = { name: 'isWorkoutMuted', defaultValue: false };
 
 interface WorkoutPlayerOptions {
@@ -25,7 +26,6 @@ interface WorkoutPlayerOptions {
 
 export interface WorkoutPlayer extends Playback {
   tracker: WorkoutTracker;
-  progress: WorkoutProgress;
   /** Seconds until the video starts; 0 once it has. */
   getReadySec: number;
   isPaused: boolean;
@@ -39,10 +39,10 @@ export function useWorkoutPlayer({ video, planDayId, uri, onEnd }: WorkoutPlayer
   const member = useMember();
   const { speech, crashReporter } = member.services;
   const [tracker] = useState(() => new WorkoutTracker(member, video, planDayId));
-  const progress = useBehaviorSubject(tracker.progress$);
   const [isMuted, saveIsMuted] = useStoredValue(mutePreference);
   const [isPaused, setIsPaused] = useState(false);
   const getReadySec = useCountdown(GET_READY_SEC, !isPaused);
+  const shouldPlay = getReadySec === 0 && !isPaused;
 
   function pause(): void {
     setIsPaused(true);
@@ -52,18 +52,11 @@ export function useWorkoutPlayer({ video, planDayId, uri, onEnd }: WorkoutPlayer
 
   const playback = usePlayback({
     uri,
-    shouldPlay: getReadySec === 0 && !isPaused,
+    shouldPlay,
     isMuted,
+    volume: video.hasOwnAudio ? 1 : VOLUME_UNDER_CUES,
     getPositionSec: () => tracker.progress.positionSec,
-    async fetchFreshUri() {
-      const request = api.endpoints.getVideo.initiate(
-        { videoId: video.id },
-        { forceRefetch: true, subscribe: false },
-      );
-      const { streamUrl } = await member.store.dispatch(request).unwrap();
-      if (!streamUrl) throw new Error(`videoId=${video.id} has no streamUrl for this member`);
-      return streamUrl;
-    },
+    fetchFreshUri: async () => (await fetchPlayableVideo(member.store, video.id)).streamUrl,
     onTimeUpdate(positionSec, playbackRate) {
       const playedSpan = tracker.advance(positionSec, playbackRate);
       const cue = playedSpan && findCue(video.segments, playedSpan);
@@ -72,27 +65,18 @@ export function useWorkoutPlayer({ video, planDayId, uri, onEnd }: WorkoutPlayer
       speech.stop();
       speech.speak(cue.text);
     },
-    onInterruption: pause,
     onEnd() {
       setIsPaused(true);
       onEnd();
     },
   });
 
-  // A call, the lock screen or another app pauses the workout.
-  const handleAppState = useEffectEvent((appState: string) => appState !== 'active' && pause());
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => handleAppState(appState));
-    return () => {
-      subscription.remove();
-      speech.stop();
-    };
-  }, [speech]);
+  useInterruption(playback.player, shouldPlay && playback.status === 'readyToPlay', pause);
+  useEffect(() => () => speech.stop(), [speech]);
 
   return {
     ...playback,
     tracker,
-    progress,
     getReadySec,
     isPaused,
     isMuted,
