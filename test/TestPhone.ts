@@ -1,5 +1,6 @@
 import axios from 'axios';
 
+import { baseApi } from '@/api/baseApi';
 import type { Services } from '@/services/Services';
 import type { Member } from '@/session/Member';
 import { getSessionManager } from '@/session/SessionManager';
@@ -14,9 +15,15 @@ import { addAirplaneMode } from '../dev/standIns/airplaneMode';
 import { createStandIns } from '../dev/standIns/createStandIns';
 
 const openPhones = new Set<TestPhone>();
+const openedMembers: Member[] = [];
 
 afterEach(async () => {
   for (const phone of openPhones) await phone.terminate();
+});
+
+// RTK Query keeps a 500 ms timer after a subscription changes, which is as long as Jest waits for a worker to exit.
+afterAll(() => {
+  for (const { store } of openedMembers) store.dispatch(baseApi.util.resetApiState());
 });
 
 export function createServer(): FakeServer {
@@ -84,12 +91,16 @@ export class TestPhone {
       now: () => this.now,
       getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
     };
-    return {
+    const services: Services = {
       ...createStandIns({ calls, clock, settings, storage, http: axios.create({ adapter: server.adapter }) }),
       apiUrl: 'http://api.test',
       files,
       httpAdapter: addAirplaneMode(server.adapter, settings),
       ...this.overrides,
     };
+    getSessionManager(services).state$.subscribe((state) => {
+      if (state.status === 'signedIn') openedMembers.push(state.member);
+    });
+    return services;
   }
 }
