@@ -10,6 +10,8 @@ export interface RecordType<Content extends SyncRecord = SyncRecord, FileField e
   partitionBy: 'date' | 'month' | 'id';
   /** A large field that is kept in a file. Only `RecordRepository.get` returns it. */
   fileField?: FileField;
+  /** The phone records it without her input, so it is not counted among her entries that wait to sync. */
+  isAutomatic?: boolean;
   /** Queries to refetch after records of this type are pushed or pulled. */
   invalidatedTags?: ApiTag[];
   /** Names a record for the member when the server refuses it. */

@@ -19,11 +19,13 @@ export function selectUnsyncedRecords(state: AppState, typeName: string): Stored
   return Object.values(state.records.unsynced[typeName] ?? {}).flat();
 }
 
-/** Counts the records and jobs that wait to be sent, or that the server refused. */
-export function selectUnsyncedCount(state: AppState, status: 'pending' | 'rejected'): number {
-  const records = Object.keys(state.records.unsynced).flatMap((typeName) =>
-    selectUnsyncedRecords(state, typeName),
-  );
+/** Counts the jobs, and the records of `typeNames`, that wait to be sent, or that the server refused. */
+export function selectUnsyncedCount(
+  state: AppState,
+  status: 'pending' | 'rejected',
+  typeNames = Object.keys(state.records.unsynced),
+): number {
+  const records = typeNames.flatMap((typeName) => selectUnsyncedRecords(state, typeName));
   const jobs = state.outbox.jobs.filter((job) => (job.rejection ? 'rejected' : 'pending') === status);
   return records.filter((stored) => stored.status === status).length + jobs.length;
 }

@@ -5,18 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/Notice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRootNavigation } from '@/navigation/useRootNavigation';
-import type { AppState } from '@/store/createStore';
 import { useAppSelector } from '@/store/hooks';
-import { stepsRecords } from '@/sync/areas/trackers';
-import { selectUnsyncedCount, selectUnsyncedRecords } from '@/sync/recordSelectors';
+import { selectUnsyncedCount } from '@/sync/recordSelectors';
+import { recordTypes } from '@/sync/registry';
 
-/** Excludes step counts, which the phone records without her logging anything. */
-function selectPendingEntryCount(state: AppState): number {
-  const pendingSteps = selectUnsyncedRecords(state, stepsRecords.name).filter(
-    ({ status }) => status === 'pending',
-  );
-  return selectUnsyncedCount(state, 'pending') - pendingSteps.length;
-}
+const ENTRY_TYPE_NAMES = recordTypes.filter((type) => !type.isAutomatic).map((type) => type.name);
 
 /** Says when entries wait for a connection or were refused. Renders nothing while sync is working. */
 export function SyncNotice(): ReactNode {
@@ -25,7 +18,9 @@ export function SyncNotice(): ReactNode {
   const isOnline = useIsOnline();
   const rejectedCount = useAppSelector((state) => selectUnsyncedCount(state, 'rejected'));
   const delayedCount = useAppSelector((state) =>
-    !state.outbox.isOnline || state.outbox.hasLastSyncFailed ? selectPendingEntryCount(state) : 0,
+    !state.outbox.isOnline || state.outbox.hasLastSyncFailed
+      ? selectUnsyncedCount(state, 'pending', ENTRY_TYPE_NAMES)
+      : 0,
   );
 
   if (rejectedCount > 0) {

@@ -27,6 +27,7 @@ export const fastRecords: RecordType<FastRecord> = {
 export const stepsRecords: RecordType<StepsRecord> = {
   name: 'steps',
   partitionBy: 'month',
+  isAutomatic: true,
   describe: () => i18next.t('trackers.steps.title'),
 };
 
