@@ -4,16 +4,16 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - runFlow: subflows/sign-in.yaml
 - tapOn: Profile and settings
 - scrollUntilVisible:
-    element: Name(, Ada)?
-- tapOn: Name(, Ada)?
-- inputText: ' Lovelace'
+    element: Name(, Member)?
+- tapOn: Name(, Member)?
+- inputText: ' B'
 - tapOn: Close
 - tapOn: Discard
-- tapOn: Name(, Ada)?
+- tapOn: Name(, Member)?
 - eraseText
-- inputText: Grace
+- inputText: Test Member
 - tapOn: Save
-- assertVisible: .*Grace
+- assertVisible: .*Test Member
 - scrollUntilVisible:
     element: Delete account
 - tapOn: Delete account

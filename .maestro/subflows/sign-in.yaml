@@ -21,7 +21,7 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - inputText: ${output.code}
 
 - assertVisible: What should we call you\?
-- inputText: Ada
+- inputText: Member
 - tapOn: Continue
 - tapOn: Abs and core.*
 - tapOn: Continue
@@ -55,6 +55,6 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - tapOn: Not now
 - assertVisible: Would you like gentle reminders\?
 - tapOn: Not now
-- assertVisible: Your plan is ready, Ada
+- assertVisible: Your plan is ready, Member
 - tapOn: Let's go
 - assertVisible: Day 1 of 30.*
