@@ -15,7 +15,7 @@ export interface NoiseModel {
 const RESOLUTION = 2 ** 30;
 
 /** Returns seeded samples in (0, 1). */
-export function createUniformSamples(count: number, seed: number): number[] {
+function createUniformSamples(count: number, seed: number): number[] {
   const integers = fc.noBias(fc.integer({ min: 1, max: RESOLUTION - 1 }));
   return fc.sample(integers, { numRuns: count, seed }).map((sample) => sample / RESOLUTION);
 }

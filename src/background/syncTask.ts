@@ -1,5 +1,3 @@
-import { EMPTY, filter, Observable, switchMap } from 'rxjs';
-
 import type { Services } from '@/services/Services';
 import { getSessionManager } from '@/session/SessionManager';
 import { refreshTrackers, watchTrackers } from '@/trackers/refreshTrackers';
@@ -22,19 +20,14 @@ export function registerSyncTask(services: Services): void {
   });
 
   // Not an effect's cleanup: Android also unmounts the screens when she swipes the app away.
-  sessions.state$
-    .pipe(
-      filter(({ status }) => status !== 'loading'),
-      switchMap((state) => {
-        if (state.status === 'signedIn') {
-          backgroundScheduler.enable().catch(crashReporter.reportError);
-          return new Observable(() => watchTrackers(state.member));
-        }
-        Promise.all([backgroundScheduler.disable(), refreshReminders(services)]).catch(
-          crashReporter.reportError,
-        );
-        return EMPTY;
-      }),
-    )
-    .subscribe();
+  sessions.state$.subscribe((state) => {
+    if (state.status === 'signedIn') {
+      backgroundScheduler.enable().catch(crashReporter.reportError);
+      state.member.subscriptions.add(watchTrackers(state.member));
+    } else if (state.status === 'signedOut') {
+      Promise.all([backgroundScheduler.disable(), refreshReminders(services)]).catch(
+        crashReporter.reportError,
+      );
+    }
+  });
 }

@@ -30,9 +30,10 @@ export class Member {
   readonly jobs: JobQueue;
   readonly outbox: Outbox;
   readonly queryCache: QueryCache;
+  /** Unsubscribed by `close`. */
+  readonly subscriptions = new Subscription();
   private readonly partitions: PartitionStore;
   private readonly abortController = new AbortController();
-  private readonly subscriptions = new Subscription();
   private isErased = false;
 
   constructor(

@@ -40,7 +40,7 @@ type StepReader = { readSteps(from: Date, to: Date): Promise<number | null> };
 const installationId: StoredValue<string | null> = { name: 'stepsInstallationId', defaultValue: null };
 
 /** Keeps this installation's step record of each date. A stored count only ever grows. */
-export class StepCounter {
+class StepCounter {
   readonly status$ = new BehaviorSubject<StepStatus>('loading');
   private readonly mutex = new Mutex();
   private unsaved = { date: '', steps: 0 };

@@ -37,7 +37,7 @@ function listImageUrls({ thumbUrl, segments }: VideoDetail): string[] {
 }
 
 /** One member's offline videos. A download continues when she leaves the screen that started it. */
-export class VideoDownloads {
+class VideoDownloads {
   /** The whole percentage of each running download, by video id. */
   readonly percents$ = new BehaviorSubject<Partial<Record<string, number>>>({});
   private readonly tasks = new Map<string, { controller: AbortController; settled: Promise<unknown> }>();
