@@ -2,10 +2,15 @@ import type { ReactNode } from 'react';
 
 import { AppText } from './AppText';
 
-export function FieldError({ message }: { message?: string | null }): ReactNode {
+interface FieldErrorProps {
+  message?: string | null;
+  align?: 'center';
+}
+
+export function FieldError({ message, align }: FieldErrorProps): ReactNode {
   if (!message) return null;
   return (
-    <AppText role="alert" aria-live="polite" variant="small" color="destructiveText">
+    <AppText role="alert" aria-live="polite" variant="small" color="destructiveText" align={align}>
       {message}
     </AppText>
   );

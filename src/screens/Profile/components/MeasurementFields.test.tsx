@@ -77,3 +77,9 @@ it('does not encourage a target weight above the limit', async () => {
 
   expect(screen.queryByText(/more than today/)).not.toBeOnTheScreen();
 });
+
+it('does not encourage a pregnant member to lose weight', async () => {
+  await renderField('targetWeight', buildProfile({ isPregnantOrBreastfeeding: true }));
+
+  expect(screen.getByText(/^We'll keep that for later/)).toBeOnTheScreen();
+});

@@ -14,7 +14,7 @@ import {
   toFeetAndInches,
 } from '@/utils/units';
 
-import { parseHeightCm, parseWeightKg } from '../profileDraft';
+import { parseHeightCm, parseWeightKg, type ProfileAnswers } from '../profileDraft';
 import { calculateMinHealthyWeightKg, MIN_AGE, PROFILE_LIMITS, roundUpToTypedWeight } from '../profileLimits';
 import type { AnswerForm } from '../useAnswerForm';
 import { FigureField } from './FigureField';
@@ -166,6 +166,13 @@ export function WeightField(form: AnswerForm): ReactNode {
   return <WeightCard form={form} name="weight" minimumKg={PROFILE_LIMITS.weightKg.minimum} />;
 }
 
+function classifyTarget(targetWeightKg: number, answers: ProfileAnswers): 'same' | 'more' | 'less' | 'later' {
+  const changeKg = targetWeightKg - (answers.weightKg ?? 0);
+  if (Math.abs(changeKg) < WEIGHT_TOLERANCE_KG) return 'same';
+  if (changeKg > 0) return 'more';
+  return answers.isPregnantOrBreastfeeding ? 'later' : 'less';
+}
+
 export function TargetWeightField(form: AnswerForm): ReactNode {
   const { t } = useTranslation();
   const { unitSystem, targetWeight } = form.draft;
@@ -173,7 +180,6 @@ export function TargetWeightField(form: AnswerForm): ReactNode {
   const minimumKg = Math.max(PROFILE_LIMITS.weightKg.minimum, calculateMinHealthyWeightKg(heightCm));
   const targetWeightKg = parseWeightKg(targetWeight, unitSystem) ?? 0;
   const differenceKg = Math.abs(targetWeightKg - weightKg);
-  const direction = targetWeightKg < weightKg ? 'less' : 'more';
   const isAccepted = targetWeightKg >= minimumKg && targetWeightKg <= PROFILE_LIMITS.weightKg.maximum;
 
   return (
@@ -184,7 +190,7 @@ export function TargetWeightField(form: AnswerForm): ReactNode {
         {isAccepted && (
           <Notice
             variant="success"
-            message={t(`onboarding.targetWeight.${differenceKg < WEIGHT_TOLERANCE_KG ? 'same' : direction}`, {
+            message={t(`onboarding.targetWeight.${classifyTarget(targetWeightKg, form.answers)}`, {
               difference: formatWeight(differenceKg, unitSystem),
             })}
           />

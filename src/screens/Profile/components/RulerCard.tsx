@@ -25,7 +25,7 @@ export function RulerCard({ error, children, ...rulerProps }: RulerCardProps): R
   return (
     <Card>
       <View style={[styles.inputs, !isTextLarge && styles.narrowInputs]}>{children}</View>
-      <FieldError message={error} />
+      <FieldError message={error} align="center" />
       <Ruler {...rulerProps} />
       <AppText aria-hidden variant="caption" align="center">
         {t('onboarding.rulerHint')}
