@@ -8,6 +8,7 @@ import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
 
 import { OnboardingScreen } from './OnboardingScreen';
+import { permissionSetting } from '../../../dev/settings/general';
 
 jest.mock('expo-localization', () => ({ ...jest.requireActual('expo-localization'), getLocales: jest.fn() }));
 
@@ -41,7 +42,7 @@ async function openHeightStep() {
 }
 
 /** Answers as a pregnant member, in imperial units. */
-async function openNotificationsStep() {
+async function openHealthStep() {
   const phone = await openHeightStep();
   await pressTexts('Imperial');
   typeText('Feet', '5');
@@ -50,8 +51,18 @@ async function openNotificationsStep() {
   typeText('Weight', '153');
   await pressTexts('Continue');
   typeText('Target weight', '140');
-  await pressTexts('Continue', 'Continue', 'Not now');
+  await pressTexts('Continue', 'Continue');
   return phone;
+}
+
+async function openNotificationsStep() {
+  const phone = await openHealthStep();
+  await pressTexts('Not now');
+  return phone;
+}
+
+function getSavedProfile({ server }: TestPhone) {
+  return server.requests.findLast(({ method, path }) => method === 'PUT' && path === '/me/profile')?.body;
 }
 
 beforeEach(() => setLocale({ measurementSystem: 'metric', regionCode: 'DE' }));
@@ -118,9 +129,7 @@ it('saves every answer in metric units', async () => {
 
   await pressTexts('Not now');
 
-  expect(
-    phone.server.requests.findLast(({ method, path }) => method === 'PUT' && path === '/me/profile')?.body,
-  ).toEqual({
+  expect(getSavedProfile(phone)).toEqual({
     displayName: 'Member',
     goal: 'mobility',
     level: 'beginner',
@@ -136,6 +145,18 @@ it('saves every answer in metric units', async () => {
     waterRemindersEnabled: false,
     timeZone: phone.services.clock.getTimeZone(),
   });
+});
+
+it.each([
+  ['granted', true],
+  ['denied', false],
+])('when both permissions are %s, saves health sync and reminders as %p', async (answer, isEnabled) => {
+  const phone = await openHealthStep();
+  await phone.settings.set(permissionSetting.key, answer);
+
+  await pressTexts('Connect', 'Turn on reminders');
+
+  expect(getSavedProfile(phone)).toMatchObject({ healthSync: isEnabled, waterRemindersEnabled: isEnabled });
 });
 
 it('keeps her answers for a retry after a failed save', async () => {
