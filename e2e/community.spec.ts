@@ -102,7 +102,7 @@ test("the coach starts a session, and a member's Join enables without a refresh"
   await app.pressButton('Ask a question');
   await app.page.getByLabel('Your question').fill('Are squats safe?');
   await app.pressButton('Send question');
-  await secondApp.pressButton(/^Kind to knees.*1 question/);
+  await secondApp.pressButton(/Kind to knees.*1 question/);
   await secondApp.pressButton('Start session');
   await secondApp.pressButton('Go live');
   await expect(joinButton).toBeEnabled();

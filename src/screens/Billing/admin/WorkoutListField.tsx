@@ -12,7 +12,7 @@ import { IconButton } from '@/components/IconButton';
 import { ListCard } from '@/components/ListCard';
 import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
-import { spacing } from '@/constants/layout';
+import { MIN_TOUCH_TARGET } from '@/constants/layout';
 
 import { WorkoutPickerSheet } from './WorkoutPickerSheet';
 import { WorkoutRow } from '../components/WorkoutRow';
@@ -84,4 +84,7 @@ export function WorkoutListField({ value: videos, error, onChange }: WorkoutList
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexDirection: 'row', marginRight: -spacing.md } });
+const styles = StyleSheet.create({
+  // Always two buttons wide, so that the first row lays out like the others.
+  actions: { width: 2 * MIN_TOUCH_TARGET, flexDirection: 'row', justifyContent: 'flex-end', },
+});
