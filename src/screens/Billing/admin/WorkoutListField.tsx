@@ -86,5 +86,5 @@ export function WorkoutListField({ value: videos, error, onChange }: WorkoutList
 
 const styles = StyleSheet.create({
   // Always two buttons wide, so that the first row lays out like the others.
-  actions: { width: 2 * MIN_TOUCH_TARGET, flexDirection: 'row', justifyContent: 'flex-end', },
+  actions: { width: 2 * MIN_TOUCH_TARGET, flexDirection: 'row', justifyContent: 'flex-end' },
 });
