@@ -1,8 +1,9 @@
+import asyncio
 from datetime import timedelta
 from itertools import permutations
 
 import pytest
-from sqlalchemy import delete
+from sqlalchemy import delete, text
 
 from bluebell.auth.models import User
 from bluebell.auth.service import mark_user_deleted
@@ -93,6 +94,29 @@ async def test_restore_moves_subscription_of_account_awaiting_purge(
         await mark_user_deleted(session, member.id, context.clock.now())
 
     await send_events(other_member, subscription)
+
+    assert await has_premium(other_member)
+
+
+async def wait_until_blocking(session):
+    """Return when another connection waits for a lock that `session` holds."""
+    statement = text("SELECT 1 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
+    async with asyncio.timeout(10):
+        while not await session.scalar(statement):  # noqa: ASYNC110 - PostgreSQL signals no lock wait
+            await asyncio.sleep(0.01)
+
+
+@pytest.mark.real_commits
+async def test_restore_succeeds_while_account_is_purged(member, other_member, subscription, context):
+    await send_events(member, subscription)
+    async with context.begin() as session:
+        await mark_user_deleted(session, member.id, context.clock.now())
+
+    async with context.begin() as purge_session:
+        await purge_session.execute(delete(User).where(User.id == member.id))
+        restore_task = asyncio.create_task(send_events(other_member, subscription))
+        await wait_until_blocking(purge_session)
+    await restore_task
 
     assert await has_premium(other_member)
 

@@ -109,7 +109,8 @@ async def apply_event(
     """Apply one event. `sender_id` is the signed-in member who sent it, or None when the store did."""
     await _check_package_tier(session, claims)
     await acquire_lock(session, f"purchase:{claims.original_transaction_id}")
-    purchase = await session.get(Purchase, claims.original_transaction_id)
+    # The row lock keeps an account purge from deleting the purchase between this read and its update.
+    purchase = await session.get(Purchase, claims.original_transaction_id, with_for_update=True)
     owner_id = await _resolve_owner_id(session, claims, purchase, sender_id)
     if sender_id is not None and sender_id != owner_id:
         raise ForbiddenError("purchase_of_other_account", "The purchase was made by another account")
