@@ -7,6 +7,8 @@ import { AppText } from '@/components/AppText';
 import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Stepper } from '@/components/Stepper';
+import { spacing } from '@/constants/layout';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useProfile } from '@/hooks/useProfile';
 import { formatNumber } from '@/utils/numbers';
 import { formatIngredientWeight, formatMeasure, scaleIngredient } from '@/utils/recipes/measures';
@@ -17,6 +19,7 @@ import { CheckableRow } from './CheckableRow';
 export function IngredientChecklist({ recipe }: { recipe: RecipeDetail }): ReactNode {
   const { t } = useTranslation();
   const { unitSystem } = useProfile();
+  const isTextLarge = useIsTextLarge();
   const [servings, setServings] = useState(recipe.servings);
   const ingredients = recipe.ingredients.map((ingredient) =>
     scaleIngredient(ingredient, servings / recipe.servings),
@@ -25,22 +28,20 @@ export function IngredientChecklist({ recipe }: { recipe: RecipeDetail }): React
   function renderIngredient({ name, note, measure, grams }: RecipeIngredient, isChecked: boolean): ReactNode {
     const color = isChecked ? 'secondary' : 'title';
     return (
-      <>
-        <View style={styles.name}>
+      <View style={[styles.ingredient, !isTextLarge && styles.row]}>
+        <View style={!isTextLarge && styles.name}>
           <AppText color={color} style={isChecked && styles.checked}>
             {name}
           </AppText>
           {note ? <AppText variant="caption">{note}</AppText> : null}
         </View>
-        <View style={styles.amount}>
-          <AppText variant="bodyStrong" color={color} align="right" maxFontSizeMultiplier={1.5}>
+        <View style={isTextLarge ? styles.amountLine : styles.amountColumn}>
+          <AppText variant="bodyStrong" color={color}>
             {formatMeasure(measure)}
           </AppText>
-          <AppText variant="caption" align="right" maxFontSizeMultiplier={1.5}>
-            {formatIngredientWeight(grams, unitSystem)}
-          </AppText>
+          <AppText variant="caption">{formatIngredientWeight(grams, unitSystem)}</AppText>
         </View>
-      </>
+      </View>
     );
   }
 
@@ -72,7 +73,10 @@ export function IngredientChecklist({ recipe }: { recipe: RecipeDetail }): React
 }
 
 const styles = StyleSheet.create({
+  ingredient: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
-  amount: { maxWidth: '45%' },
+  amountColumn: { maxWidth: '45%', alignItems: 'flex-end' },
+  amountLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
   checked: { textDecorationLine: 'line-through' },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChartCard } from '@/components/ChartCard';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { WeekBarChart } from '@/components/WeekBarChart';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { useRecords } from '@/hooks/useRecords';
 import { workoutRecords } from '@/sync/areas/workouts';
 import { type DateRange, formatLocalDate, type LocalDate } from '@/utils/dates';
@@ -15,13 +16,15 @@ export function WorkoutWeeksCard({ weeks, today }: { weeks: DateRange[]; today: 
   const { t } = useTranslation();
   const { records } = useRecords(workoutRecords, { from: weeks[0]?.from ?? today, to: today });
   const [metric, setMetric] = useState<(typeof METRICS)[number]>('workouts');
+  const labelPattern = useIsTextLarge() ? 'd/M' : 'd MMM';
   const title = t('trackers.progress.byWeek');
   if (records.length === 0)
     return <ChartCard title={title} subtitle={t('trackers.progress.activityEmpty')} />;
 
   const { workouts, minutes } = sumWorkouts(records, getCalendarWeek(today));
   const bars = weeks.map((week) => ({
-    label: formatLocalDate(week.from, 'd MMM'),
+    date: formatLocalDate(week.from, 'd MMM'),
+    label: formatLocalDate(week.from, labelPattern),
     value: sumWorkouts(records, week)[metric],
   }));
 
@@ -30,9 +33,7 @@ export function WorkoutWeeksCard({ weeks, today }: { weeks: DateRange[]; today: 
       <WeekBarChart
         height={140}
         data={bars}
-        label={bars
-          .map(({ label, value }) => t('trackers.progress.weekValue', { date: label, value }))
-          .join(', ')}
+        label={bars.map(({ date, value }) => t('trackers.progress.weekValue', { date, value })).join(', ')}
       />
       <SegmentedControl
         label={t('trackers.progress.metric')}
