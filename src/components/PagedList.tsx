@@ -81,7 +81,8 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={renderFooter()}
       ListFooterComponentStyle={styles.footer}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      // FlashList calls this again after each render at the end, which would retry a failure in a loop.
+      onEndReached={() => query.hasNextPage && !query.error && query.fetchNextPage()}
       onEndReachedThreshold={1}
       refreshControl={
         <RefreshControl refreshing={isRefreshing} onRefresh={refresh} colors={[colors.primary]} />

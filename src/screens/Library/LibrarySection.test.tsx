@@ -1,7 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildProfile } from '@test/factories/account';
 import { buildTenMinuteVideo } from '@test/factories/plan';
+import { FakeError } from '@test/FakeServer';
 import { renderScreen } from '@test/renderScreen';
 import { TestPhone } from '@test/TestPhone';
 
@@ -61,4 +62,23 @@ it('marks a locked video as Premium', async () => {
   await renderScreen(LibrarySection, { phone });
 
   expect(await screen.findByLabelText('Premium')).toBeOnTheScreen();
+});
+
+it('requests a failing next page once, and then waits for Retry', async () => {
+  const phone = createPhone();
+  const countNextPageRequests = () =>
+    phone.server.requests.filter(({ params }) => params.cursor === 'next').length;
+  phone.server.respond('GET /videos', ({ params }) => {
+    if (!params.cursor) return { items: [video], nextCursor: 'next' };
+    // A later request succeeds, so that a list that retries by itself ends the test instead of looping.
+    return countNextPageRequests() === 1
+      ? new FakeError(503, 'unavailable')
+      : { items: [], nextCursor: null };
+  });
+  await renderScreen(LibrarySection, { phone });
+
+  await screen.findByRole('button', { name: 'Retry' });
+  await act(() => phone.member.outbox.flush());
+
+  expect(countNextPageRequests()).toBe(1);
 });
