@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createAccount } from '../support/accounts';
 import { captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
@@ -100,4 +102,18 @@ test('finished plan', async ({ app }) => {
   await app.pressButton('Start a new 30 days');
   await expect(app.getText('Round 2')).toBeVisible();
   await captureScreen(app, 'plan-second-cycle');
+});
+
+test('plan that does not load', async ({ app }) => {
+  await app.page.route('**/plan', () => undefined);
+  await app.launch(await createAccount());
+  await app.openTab('Plan');
+  await captureScreen(app, 'plan-loading');
+  await app.page.route('**/plan', (route) => route.abort());
+  await app.restart();
+  await expect(app.page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(app, 'today-plan-error');
+  await app.navigate('Workout', { videoId: randomUUID() });
+  await expect(app.getText('This workout is no longer available')).toBeVisible();
+  await captureScreen(app, 'workout-removed');
 });

@@ -1,7 +1,11 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import type { BehaviorSubject } from 'rxjs';
 
-export function useBehaviorSubject<Value>(subject: BehaviorSubject<Value>): Value {
+/** Returns `select(subject.value)`, and renders again only when that result changes. */
+export function useSubjectSelector<Value, Selected>(
+  subject: BehaviorSubject<Value>,
+  select: (value: Value) => Selected,
+): Selected {
   const subscribe = useCallback(
     (onChange: () => void) => {
       const subscription = subject.subscribe(onChange);
@@ -9,5 +13,9 @@ export function useBehaviorSubject<Value>(subject: BehaviorSubject<Value>): Valu
     },
     [subject],
   );
-  return useSyncExternalStore(subscribe, () => subject.value);
+  return useSyncExternalStore(subscribe, () => select(subject.value));
+}
+
+export function useBehaviorSubject<Value>(subject: BehaviorSubject<Value>): Value {
+  return useSubjectSelector(subject, (value) => value);
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/ToastProvider';
-import { useBehaviorSubject } from '@/hooks/useBehaviorSubject';
+import { useSubjectSelector } from '@/hooks/useBehaviorSubject';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSave } from '@/hooks/useSave';
 import { useStoredValue } from '@/hooks/useStoredValue';
@@ -29,7 +29,7 @@ export function useDownload(video: Omit<SavedVideo, 'sizeBytes'>): Download {
   const save = useSave();
   const isOnline = useIsOnline();
   const downloads = getVideoDownloads(useMember());
-  const percent = useBehaviorSubject(downloads.percents$)[video.id];
+  const percent = useSubjectSelector(downloads.percents$, (percents) => percents[video.id]);
   const [entries] = useStoredValue(savedVideos);
 
   async function start(): Promise<void> {

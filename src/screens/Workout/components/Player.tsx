@@ -5,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import type { VideoDetail } from '@/api/generated';
 import { Screen } from '@/components/Screen';
 import { spacing } from '@/constants/layout';
+import { useSubjectSelector } from '@/hooks/useBehaviorSubject';
 import { useKeepAwake } from '@/hooks/useKeepAwake';
 import { useSave } from '@/hooks/useSave';
 import { usePlan } from '@/screens/Plan/hooks/usePlan';
 import { usePlanActions } from '@/screens/Plan/hooks/usePlanActions';
 import { formatTimer } from '@/utils/dates';
-import { calculateRequiredSeconds, findFirstUnwatchedSec } from '@/utils/watchedTime';
+import { calculateRequiredSeconds, countWatchedSeconds, findFirstUnwatchedSec } from '@/utils/watchedTime';
 import { listExercises, locatePosition } from '@/utils/workoutSegments';
 
 import { formatSegmentName } from '../formatSegmentName';
@@ -22,7 +23,6 @@ import { SegmentBar } from './SegmentBar';
 import { UpNextCard } from './UpNextCard';
 import { VideoStage } from './VideoStage';
 import { usePlayerLayout } from '../hooks/usePlayerLayout';
-import { useTrackedSeconds } from '../hooks/useTrackedSeconds';
 import { useWorkoutExit } from '../hooks/useWorkoutExit';
 import { useWorkoutPlayer } from '../hooks/useWorkoutPlayer';
 import { LeaveWorkoutSheet } from '../modals/LeaveWorkoutSheet';
@@ -44,7 +44,11 @@ export function Player({ video, uri, planDayId }: PlayerProps): ReactNode {
   const [isAtEnd, setIsAtEnd] = useState(false);
   const workout = useWorkoutPlayer({ video, uri, planDayId, onEnd: handleEnd });
   const { tracker, getReadySec, isPaused } = workout;
-  const { positionSec, watchedSec } = useTrackedSeconds(tracker);
+  // Whole seconds, so that the player does not render on every time update.
+  const positionSec = useSubjectSelector(tracker.progress$, (progress) => Math.floor(progress.positionSec));
+  const watchedSec = useSubjectSelector(tracker.progress$, (progress) =>
+    countWatchedSeconds(progress.watchedSpans),
+  );
   const { videoHeight, isCompact } = usePlayerLayout();
   const exit = useWorkoutExit(askToLeave);
   useKeepAwake();
