@@ -20,7 +20,11 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - tapOn: Delete
 - assertNotVisible: My first day
 
+- scrollUntilVisible:
+    element: Ask a question
+    direction: UP
 - tapOn: Ask a question
+- tapOn: Your question
 - inputText: How do I warm up?
 - tapOn: Send question
 - tapOn: Live Q&A.*

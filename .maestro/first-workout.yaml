@@ -19,4 +19,7 @@ appId: ${APPLICATION_ID || 'com.example.bluebell'}
 - assertVisible: .*Done for today.*
 - tapOn: 10 points
 - scrollUntilVisible:
-    element: Workout finished
+    element: History
+- assertVisible:
+    text: .*\+10.*
+    below: History
