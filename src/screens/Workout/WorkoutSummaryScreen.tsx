@@ -34,7 +34,6 @@ export function WorkoutSummaryScreen({ navigation, route }: ScreenProps<'Workout
     <View style={styles.screen}>
       <HeroScreen
         image={celebrateImage}
-        heightRatio={0.32}
         background="screen"
         footer={
           <>

@@ -11,21 +11,27 @@ import { StreakBadge } from '@/screens/Plan/components/StreakBadge';
 import celebrateImage from '@assets/illustrations/celebrate.webp';
 
 interface DoneCardProps {
-  summary: string;
+  eyebrow: string;
+  activityName: string;
   onPress: () => void;
   children?: ReactNode;
 }
 
 /** Replaces the featured card for the rest of the date on which she trained. */
-export function DoneCard({ summary, onPress, children }: DoneCardProps): ReactNode {
+export function DoneCard({ eyebrow, activityName, onPress, children }: DoneCardProps): ReactNode {
   const { t } = useTranslation();
   const hasPicture = !useIsTextLarge();
   return (
     <Card onPress={onPress}>
       <View style={styles.row}>
         <View style={styles.text}>
-          <AppText variant="title">{t('today.plan.doneToday')}</AppText>
-          <AppText variant="small">{summary}</AppText>
+          <View>
+            <AppText variant="label" color="successText">
+              {eyebrow}
+            </AppText>
+            <AppText variant="title">{t('today.plan.doneToday')}</AppText>
+            <AppText variant="small">{activityName}</AppText>
+          </View>
           <StreakBadge />
         </View>
         {hasPicture && <Picture image={celebrateImage} style={styles.picture} />}

@@ -29,7 +29,8 @@ export function FreeWorkoutCard(): ReactNode {
       <>
         <InterruptedWorkoutNotice />
         <DoneCard
-          summary={`${doneWorkout.title} · ${describeEffort(doneWorkout.completedSec, doneWorkout.kcalBurned)}`}
+          eyebrow={describeEffort(doneWorkout.completedSec, doneWorkout.kcalBurned)}
+          activityName={doneWorkout.title}
           onPress={() => navigation.navigate('WorkoutHistory')}
         />
       </>

@@ -40,7 +40,8 @@ export function PlanCard(): ReactNode {
       <>
         <InterruptedWorkoutNotice />
         <DoneCard
-          summary={`${formatPosition(dayDoneToday)} · ${dayDoneToday.video?.title ?? t('plan.rest.title')}`}
+          eyebrow={formatPosition(dayDoneToday)}
+          activityName={dayDoneToday.video?.title ?? t('plan.rest.title')}
           onPress={() => navigation.navigate('Main', { screen: 'Plan', params: { section: 'days' } })}
         >
           <PlanWeekStrip plan={plan} finishedDay={dayDoneToday} />

@@ -8,6 +8,7 @@ import { Picture } from '@/components/Picture';
 import { colors } from '@/constants/colors';
 import { radii, spacing } from '@/constants/layout';
 import { MAX_FIXED_FONT_SCALE } from '@/constants/typography';
+import { useIsTextLarge } from '@/hooks/useIsTextLarge';
 import { formatTimer } from '@/utils/dates';
 
 import { formatSegmentName } from '../formatSegmentName';
@@ -19,9 +20,10 @@ interface UpNextCardProps {
 
 export function UpNextCard({ exercise, remainingSec }: UpNextCardProps): ReactNode {
   const { t } = useTranslation();
+  const thumbUrl = useIsTextLarge() ? null : exercise?.thumbUrl;
   return (
     <View style={styles.card}>
-      {exercise?.thumbUrl ? <Picture image={{ uri: exercise.thumbUrl }} style={styles.picture} /> : null}
+      {thumbUrl ? <Picture image={thumbUrl} style={styles.picture} /> : null}
       <View style={styles.text}>
         <AppText variant="label" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
           {t('player.upNext')}
