@@ -1,6 +1,6 @@
 import { createAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
-import { finishPlanDays, getPlan, speedUpVideo, waitForVideoTime } from './support/workouts';
+import { finishPlanDays, getPlan, pauseVideoAfter, speedUpVideo, waitForVideoTime } from './support/workouts';
 
 test('playing day 1 to 80%, across a termination, finishes it and earns 10 points once', async ({
   app,
@@ -16,6 +16,7 @@ test('playing day 1 to 80%, across a termination, finishes it and earns 10 point
 
   await app.restart();
   await app.pressButton('Resume');
+  await pauseVideoAfter(app, durationSec * 0.81);
   await speedUpVideo(app);
   await waitForVideoTime(app, durationSec * 0.81);
   await app.pressButton('Close');

@@ -30,6 +30,13 @@ export async function waitForVideoTime({ page }: Preview, positionSec: number): 
     .toBeGreaterThan(positionSec);
 }
 
+/** Pauses from inside the page, because a sped-up video can end during a round trip from the test. */
+export async function pauseVideoAfter({ page }: Preview, positionSec: number): Promise<void> {
+  await page.locator('video').evaluate((video: HTMLVideoElement, pauseSec) => {
+    video.addEventListener('timeupdate', () => video.currentTime > pauseSec && video.pause());
+  }, positionSec);
+}
+
 export async function waitForSummary(app: Preview): Promise<void> {
   await expect(app.getText('Points')).toBeVisible({ timeout: PLAYBACK_TIMEOUT_MS });
 }
