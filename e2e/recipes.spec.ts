@@ -53,6 +53,17 @@ test('"Fits today" offers only recipes within her remaining kcal', async ({ app,
   ]);
 });
 
+test('Back leads from the favourites to the full list', async ({ app, page }) => {
+  await app.launch(await createAccount());
+  await app.navigate('Recipes');
+  await app.pressButton('Show favourites');
+  await app.getText('No favourites yet').waitFor();
+
+  await app.pressButton('Back');
+
+  await expect(page.getByTestId('recipe-card').filter({ visible: true }).first()).toBeVisible();
+});
+
 test('an opened favourite can be found and logged after an offline restart', async ({ app, page }) => {
   const account = await createAccount();
   await app.launch(account);

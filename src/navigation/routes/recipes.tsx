@@ -10,7 +10,7 @@ import { Stack } from '../Stack';
 
 /** A date and meal preset "Add to log". They default to the current ones. */
 export type RecipesParamList = {
-  Recipes: Partial<DiarySlot> | undefined;
+  Recipes: (Partial<DiarySlot> & { showsFavourites?: boolean }) | undefined;
   Recipe: Partial<DiarySlot> & { recipeId: string };
   AdminRecipes: undefined;
   AdminRecipeEditor: { recipeId: string } | undefined;

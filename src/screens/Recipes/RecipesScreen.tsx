@@ -25,9 +25,9 @@ import { useRecipeList } from './hooks/useRecipeList';
 
 export function RecipesScreen({ navigation, route }: ScreenProps<'Recipes'>): ReactNode {
   const { t } = useTranslation();
+  const { showsFavourites = false, date, meal } = route.params ?? {};
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState<RecipeFilters>({});
-  const [showsFavourites, setShowsFavourites] = useState(false);
   const query = useDebouncedValue(searchText.trim());
   const { remainingKcal } = useDayTotals(useToday());
   const listArguments = { ...toListArguments(filters, remainingKcal), query, favourites: showsFavourites };
@@ -36,15 +36,15 @@ export function RecipesScreen({ navigation, route }: ScreenProps<'Recipes'>): Re
   const openRecipe = useCallback(
     (recipeId: string) => {
       Keyboard.dismiss();
-      navigation.navigate('Recipe', { ...route.params, recipeId });
+      navigation.navigate('Recipe', { date, meal, recipeId });
     },
-    [navigation, route.params],
+    [navigation, date, meal],
   );
 
   function showAll(): void {
     setSearchText('');
     setFilters({});
-    setShowsFavourites(false);
+    if (showsFavourites) navigation.goBack();
   }
 
   function renderListHeader(): ReactNode {
@@ -68,13 +68,11 @@ export function RecipesScreen({ navigation, route }: ScreenProps<'Recipes'>): Re
     );
   }
 
-  const favouritesButton = (
+  const favouritesButton = showsFavourites ? undefined : (
     <IconButton
       icon={Heart}
-      label={t(showsFavourites ? 'recipes.showAll' : 'recipes.showFavourites')}
-      filled={showsFavourites}
-      color={showsFavourites ? 'proteinText' : undefined}
-      onPress={() => setShowsFavourites(!showsFavourites)}
+      label={t('recipes.showFavourites')}
+      onPress={() => navigation.push('Recipes', { date, meal, showsFavourites: true })}
     />
   );
 
