@@ -7,7 +7,7 @@ from sqlalchemy import select
 from bluebell.auth.models import EmailCode
 from dev.mail_sink import MailSink
 
-EMAIL = "ada@example.com"
+EMAIL = "member@example.com"
 
 
 @pytest.fixture
@@ -43,9 +43,9 @@ async def test_emailed_code_signs_in_new_member(client, context, run_jobs, monke
 
 async def test_address_and_code_are_accepted_as_typed(client, create_member, request_code):
     member = await create_member(email=EMAIL)
-    code = await request_code("  Ada@Example.COM ")
+    code = await request_code("  Member@Example.COM ")
 
-    body = (await verify_code(client, f" {code[:3]} {code[3:]}", "ADA@example.com")).json()
+    body = (await verify_code(client, f" {code[:3]} {code[3:]}", "MEMBER@example.com")).json()
 
     assert (body["user"]["id"], body["hasProfile"]) == (str(member.id), True)
 

@@ -13,7 +13,7 @@ from bluebell.auth.identity_tokens import IDENTITY_KEYS, hash_nonce
 from bluebell.auth.models import Provider
 from dev.identity_provider import FakeIdentityProvider
 
-EMAIL = "ada@example.com"
+EMAIL = "member@example.com"
 
 
 @pytest.fixture
@@ -33,9 +33,9 @@ async def sign_in(client, token, provider="google", **fields):
 
 
 async def test_identity_token_creates_account(client, create_token):
-    body = await sign_in(client, create_token(), displayName="Ada")
+    body = await sign_in(client, create_token(), displayName="Test Member")
 
-    assert (body["user"]["email"], body["user"]["displayName"]) == (EMAIL, "Ada")
+    assert (body["user"]["email"], body["user"]["displayName"]) == (EMAIL, "Test Member")
 
 
 async def test_verified_address_links_to_existing_account(client, member, create_token):

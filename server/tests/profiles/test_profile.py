@@ -6,7 +6,7 @@ import pytest
 from bluebell.profiles.service import apply_weight
 
 PROFILE = {
-    "displayName": "Ada",
+    "displayName": "Test Member",
     "timeZone": "Europe/London",
     "goal": "core",
     "level": "beginner",
@@ -134,9 +134,9 @@ async def test_saving_again_keeps_omitted_preferences(member):
 
 
 async def test_change_does_not_reach_other_member(member, other_member):
-    await patch_profile(member, displayName="Ada")
+    await patch_profile(member, displayName="Test Member")
 
-    assert (await other_member.get("/me/profile")).json()["displayName"] != "Ada"
+    assert (await other_member.get("/me/profile")).json()["displayName"] != "Test Member"
 
 
 @pytest.mark.real_commits

@@ -27,7 +27,7 @@ it('sends Apple the hashed nonce and the server the raw one', async () => {
   (signInAsync as jest.Mock).mockResolvedValue({
     identityToken: 'token',
     authorizationCode: 'code',
-    fullName: { givenName: 'Ada' },
+    fullName: { givenName: 'Tester' },
   });
 
   const credential = await requestCredential('apple');
@@ -38,7 +38,7 @@ it('sends Apple the hashed nonce and the server the raw one', async () => {
     identityToken: 'token',
     nonce: 'raw-nonce',
     authorizationCode: 'code',
-    displayName: 'Ada',
+    displayName: 'Tester',
   });
 });
 
@@ -51,13 +51,13 @@ it('resolves to null when the Apple sheet is cancelled', async () => {
 it("returns Google's token and leaves no Google session on the phone", async () => {
   (GoogleSignin.signIn as jest.Mock).mockResolvedValue({
     type: 'success',
-    data: { idToken: 'token', user: { givenName: 'Ada' } },
+    data: { idToken: 'token', user: { givenName: 'Tester' } },
   });
 
   expect(await requestCredential('google')).toEqual({
     provider: 'google',
     identityToken: 'token',
-    displayName: 'Ada',
+    displayName: 'Tester',
   });
   expect(GoogleSignin.signOut).toHaveBeenCalled();
 });
