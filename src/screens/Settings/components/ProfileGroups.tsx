@@ -40,8 +40,7 @@ export function ProfileGroups(): ReactNode {
   const weightKg = useCurrentWeightKg();
   const changeProfile = useChangeProfile();
   const [openQuestion, setOpenQuestion] = useState<Question | null>(null);
-  const { unitSystem } = profile;
-  const kcalTarget = Math.max(profile.kcalOverride ?? profile.recommendedKcalTarget, profile.minKcalTarget);
+  const { unitSystem, kcalTarget } = profile;
 
   const getRowProps = (question: Question) => ({
     label: t(`onboarding.${question}.label`),
