@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/useClock';
 import { useRecords } from '@/hooks/useRecords';
 import { SyncNotice } from '@/screens/Status/SyncNotice';
 import { workoutRecords } from '@/sync/areas/workouts';
-import { groupByWeek } from '@/utils/videos/workoutHistory';
+import { groupWorkoutsByWeek } from '@/utils/videos/workoutHistory';
 
 import { HistoryWeek } from './components/HistoryWeek';
 import { WeekMinutesCard } from './components/WeekMinutesCard';
@@ -23,7 +23,7 @@ export function WorkoutHistoryScreen(): ReactNode {
   const today = useToday();
   const openLibrary = useOpenLibrary();
   const { records: workouts, isLoading } = useRecords(workoutRecords);
-  const weeks = useMemo(() => groupByWeek(workouts), [workouts]);
+  const weeks = useMemo(() => groupWorkoutsByWeek(workouts), [workouts]);
 
   const header = workouts.length > 0 && (
     <>

@@ -1,15 +1,15 @@
 import { buildWorkout } from '@test/factories/plan';
 
-import { groupByWeek, sumWorkouts } from './workoutHistory';
+import { groupWorkoutsByWeek, sumWorkouts } from './workoutHistory';
 
 it('groups workouts into weeks from Monday, newest first', () => {
   const workouts = ['2027-01-04', '2027-01-11', '2027-01-10'].map((date) =>
     buildWorkout({ date, startedAt: `${date}T08:00:00Z` }),
   );
 
-  expect(groupByWeek(workouts)).toMatchObject([
-    { id: '2027-01-11', workouts: [{ date: '2027-01-11' }] },
-    { id: '2027-01-04', workouts: [{ date: '2027-01-10' }, { date: '2027-01-04' }] },
+  expect(groupWorkoutsByWeek(workouts)).toMatchObject([
+    { id: '2027-01-11', items: [{ date: '2027-01-11' }] },
+    { id: '2027-01-04', items: [{ date: '2027-01-10' }, { date: '2027-01-04' }] },
   ]);
 });
 

@@ -1,8 +1,7 @@
-import { startOfISOWeek } from 'date-fns/startOfISOWeek';
-
 import type { WorkoutRecord } from '@/api/generated';
 
-import { type DateRange, listLocalDates, type LocalDate, parseLocalDate, toLocalDate } from '../dates';
+import { type DateRange, listLocalDates, type LocalDate } from '../dates';
+import { groupByWeek, type Week } from '../weeks';
 
 export interface WorkoutTotals {
   completedCount: number;
@@ -33,22 +32,7 @@ export function sortNewestFirst(workouts: WorkoutRecord[]): WorkoutRecord[] {
   return [...workouts].sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt));
 }
 
-export interface WorkoutWeek {
-  /** The date of its Monday. */
-  id: LocalDate;
-  workouts: WorkoutRecord[];
-}
-
-export function getWeekStart(date: LocalDate): LocalDate {
-  return toLocalDate(startOfISOWeek(parseLocalDate(date)));
-}
-
 /** Returns the weeks that have a workout, and each week's workouts, newest first. */
-export function groupByWeek(workouts: WorkoutRecord[]): WorkoutWeek[] {
-  const weeks = new Map<LocalDate, WorkoutWeek>();
-  for (const workout of sortNewestFirst(workouts)) {
-    const id = getWeekStart(workout.date);
-    weeks.set(id, { id, workouts: [...(weeks.get(id)?.workouts ?? []), workout] });
-  }
-  return [...weeks.values()];
+export function groupWorkoutsByWeek(workouts: WorkoutRecord[]): Week<WorkoutRecord>[] {
+  return groupByWeek(sortNewestFirst(workouts), ({ date }) => date);
 }
