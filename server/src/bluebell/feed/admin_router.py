@@ -13,9 +13,11 @@ from bluebell.pagination import PageRequestDependency
 from bluebell.signing import UrlBuilderDependency
 
 router = APIRouter(prefix="/admin", tags=["moderation"], dependencies=[Depends(get_admin)])
+# A router's dependencies run before a route's, so `AUTOCOMMIT` must be here to precede `get_admin`.
+queue_router = APIRouter(prefix="/admin", tags=["moderation"], dependencies=[AUTOCOMMIT, Depends(get_admin)])
 
 
-@router.get("/moderation", dependencies=[AUTOCOMMIT])
+@queue_router.get("/moderation")
 async def list_moderation_queue(
     session: SessionDependency, urls: UrlBuilderDependency, page: PageRequestDependency
 ) -> ModerationItemPage:

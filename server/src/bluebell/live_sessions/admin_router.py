@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 
 from bluebell.auth.dependencies import get_admin
-from bluebell.dependencies import AUTOCOMMIT, Now, SessionDependency
+from bluebell.dependencies import Now, SessionDependency
 from bluebell.live_sessions import questions, service
 from bluebell.live_sessions.models import Question, QuestionState
 from bluebell.live_sessions.schemas import (
@@ -19,7 +19,7 @@ from bluebell.pagination import PageRequestDependency
 router = APIRouter(prefix="/admin", tags=["liveSessions"], dependencies=[Depends(get_admin)])
 
 
-@router.get("/live-sessions", dependencies=[AUTOCOMMIT])
+@router.get("/live-sessions")
 async def list_live_sessions(
     session: SessionDependency,
     page: PageRequestDependency,
@@ -57,7 +57,7 @@ async def cancel_live_session(session_id: UUID, session: SessionDependency, now:
     await service.cancel_session(session, session_id, now)
 
 
-@router.get("/live-sessions/{session_id}/questions", dependencies=[AUTOCOMMIT])
+@router.get("/live-sessions/{session_id}/questions")
 async def list_session_questions(
     session_id: UUID,
     session: SessionDependency,
