@@ -24,8 +24,9 @@ def is_completed(completed_sec: int, duration_sec: int) -> bool:
 
 
 async def _is_video_unlocked(session: AsyncSession, entitlement: Entitlement, video: Video) -> bool:
-    access = await resolve_video_access(session, entitlement)
-    return access.can_access_video(video.id, is_premium=video.premium)
+    if not video.premium:
+        return True
+    return (await resolve_video_access(session, entitlement)).can_access_video(video.id, is_premium=True)
 
 
 def _is_day_unlocked(entitlement: Entitlement, day: PlanDay) -> bool:
